@@ -1,0 +1,48 @@
+const ES_MODULE_PACKAGES = ['@noble/hashes', 'p-limit', 'yocto-queue'];
+
+const UNCOMPILED_NATIVE_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  'expo',
+  '@expo',
+  '@gorhom',
+  '@maplibre',
+  '@shopify/flash-list',
+  'lucide-react-native',
+  'sonner-native',
+];
+
+function ignoreAllPackagesExcept(packages) {
+  return [`/node_modules/(?!(${packages.join('|')}))`];
+}
+
+/** Screens and native adapters run once under each of jest-expo's phone presets. */
+function createPhoneProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/{src,dev}/**/*.test.tsx', '<rootDir>/src/adapters/native/**/*.test.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/setupPhone.ts'],
+    transformIgnorePatterns: ignoreAllPackagesExcept([
+      ...UNCOMPILED_NATIVE_PACKAGES,
+      ...ES_MODULE_PACKAGES,
+    ]),
+  };
+}
+
+export default {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/{src,dev,server,test}/**/*.test.ts'],
+      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/src/adapters/native/'],
+      transform: { '\\.(tsx?|m?js)$': '@swc/jest' },
+      transformIgnorePatterns: ignoreAllPackagesExcept(ES_MODULE_PACKAGES),
+    },
+    createPhoneProject('ios'),
+    createPhoneProject('android'),
+  ],
+};
