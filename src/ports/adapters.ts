@@ -1,0 +1,31 @@
+import type { Camera } from './camera';
+import type { Compass } from './compass';
+import type { Device } from './device';
+import type { FilePicker } from './filePicker';
+import type { Files } from './files';
+import type { Geocoder } from './geocoder';
+import type { ImageEncoder } from './imageEncoder';
+import type { Location } from './location';
+import type { Locks } from './locks';
+import type { Network } from './network';
+import type { Printer } from './printer';
+import type { Purchases } from './purchases';
+import type { Sharing } from './sharing';
+
+/** Everything platform-specific. Each entry point passes one set to `createApp`. */
+export interface Adapters {
+  camera: Camera;
+  compass: Compass;
+  device: Device;
+  filePicker: FilePicker;
+  files: Files;
+  geocoder: Geocoder;
+  imageEncoder: ImageEncoder;
+  location: Location;
+  locks: Locks;
+  network: Network;
+  printer: Printer;
+  /** Null where there is no app store. */
+  purchases: Purchases | null;
+  sharing: Sharing;
+}
