@@ -62,6 +62,13 @@ export interface GeometrySummary extends Totals {
   preview: Position[][];
 }
 
+/** The saved Item that a recording adds its vertices to when it finishes. */
+export interface RecordingTarget {
+  itemId: string;
+  /** `extend` continues the path or the outline; `exclusion` adds a hole to the area. */
+  mode: 'extend' | 'exclusion';
+}
+
 export interface Item extends GeometrySummary {
   id: string;
   kind: ItemKind;
@@ -73,6 +80,8 @@ export interface Item extends GeometrySummary {
   /** The area stated in the deed, entered by the user for comparison. */
   deedAreaM2: number | null;
   photos: Photo[];
+  /** Present only on an unsaved Item, which then holds just the added vertices and photos. */
+  target?: RecordingTarget;
   createdAt: string;
   updatedAt: string;
 }
