@@ -1,0 +1,44 @@
+import type { ReactNode, Ref } from 'react';
+import type { Bounds, Position } from '../../../core/geo/position';
+import type {
+  MapMarker,
+  MapPointer,
+  MapPress,
+  MapShape,
+  UserLocation,
+} from '../../../core/map/scene';
+
+/**
+ * What the camera shows until the user moves it, and again after Recentre: `shapes` fits the shapes
+ * once, `user` follows `userLocation`, and `all` keeps the markers and `userLocation` in view.
+ */
+export type MapFocus = 'shapes' | 'user' | 'all';
+
+export interface DragHandle {
+  position: Position;
+  onDrag: (pointer: MapPointer) => void;
+  onDragEnd: (pointer: MapPointer) => void;
+}
+
+export interface MapPanelHandle {
+  fitBounds(bounds: Bounds): void;
+  centerOn(position: Position): void;
+  /** What a press under the crosshair would report; null before the first layout. */
+  getCenterPress(): MapPress | null;
+}
+
+export interface MapPanelProps {
+  ref?: Ref<MapPanelHandle>;
+  /** The map redraws when this array's identity changes. Later shapes draw above earlier ones. */
+  shapes: readonly MapShape[];
+  markers?: readonly MapMarker[];
+  userLocation?: UserLocation | null;
+  /** Defaults to `shapes`. */
+  focus?: MapFocus;
+  dragHandle?: DragHandle | null;
+  hasCrosshair?: boolean;
+  onPress?: (press: MapPress) => void;
+  onMarkerPress?: (marker: MapMarker) => void;
+  /** Drawn over the map's top left corner, such as an accuracy pill. */
+  children?: ReactNode;
+}
