@@ -1,0 +1,29 @@
+import type { Adapters } from '../../ports/adapters';
+import { createWebCamera } from './camera';
+import { createWebCompass } from './compass';
+import { createWebDevice } from './device';
+import { createWebFilePicker } from './filePicker';
+import { createWebFiles } from './files';
+import { createWebImageEncoder } from './imageEncoder';
+import { createWebLocation } from './location';
+import { createWebLocks } from './locks';
+import { createWebNetwork } from './network';
+import { createWebPrinter } from './printer';
+import { createWebSharing } from './sharing';
+
+export function createWebAdapters(): Adapters {
+  return {
+    camera: createWebCamera(),
+    compass: createWebCompass(),
+    device: createWebDevice(),
+    filePicker: createWebFilePicker(),
+    files: createWebFiles(),
+    imageEncoder: createWebImageEncoder(),
+    location: createWebLocation(),
+    locks: createWebLocks(),
+    network: createWebNetwork(),
+    printer: createWebPrinter(),
+    purchases: null,
+    sharing: createWebSharing(),
+  };
+}
