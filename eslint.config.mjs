@@ -12,6 +12,14 @@ export default defineConfig(
   {
     rules: {
       eqeqeq: 'error',
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        {
+          name: 'lucide-react-native',
+          allowTypeImports: true,
+          message: "Import from 'lucide-react-native/icons/NAME': Metro would bundle every icon.",
+        },
+      ],
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
     },
   },
