@@ -1,4 +1,11 @@
-const ES_MODULE_PACKAGES = ['@exodus/bytes', 'geodesy', '@noble/hashes', 'p-limit', 'yocto-queue'];
+const ES_MODULE_PACKAGES = [
+  '@exodus/bytes',
+  'geodesy',
+  '@noble/hashes',
+  'p-limit',
+  'tinyqueue',
+  'yocto-queue',
+];
 
 const UNCOMPILED_NATIVE_PACKAGES = [
   '(jest-)?react-native',
