@@ -20,7 +20,7 @@ export interface Camera {
   requestAccess(): Promise<CameraAccess>;
   /** A live preview from the back camera that fills its parent. */
   Viewfinder: ComponentType<ViewfinderProps>;
-  /** Only the iOS picker enforces `maxCount`, so the result can hold more images. */
+  /** Browsers and older Android pickers ignore `maxCount`, so the result can hold more images. */
   pickFromLibrary(maxCount: number): Promise<LibraryPickResult>;
   /** Deletes a temporary image that `capturePhoto` or `pickFromLibrary` returned. */
   releaseImage(uri: string): void;

@@ -1,0 +1,30 @@
+import type { Adapters } from '../../ports/adapters';
+import { createNativeCamera } from './camera';
+import { createNativeCompass } from './compass';
+import { createNativeDevice } from './device';
+import { createNativeFilePicker } from './filePicker';
+import { createNativeFiles } from './files';
+import { createNativeImageEncoder } from './imageEncoder';
+import { createNativeLocation } from './location';
+import { createInProcessLocks } from './locks';
+import { createNativeNetwork } from './network';
+import { createNativePrinter } from './printer';
+import { createNativePurchases } from './purchases';
+import { createNativeSharing } from './sharing';
+
+export function createNativeAdapters(): Adapters {
+  return {
+    camera: createNativeCamera(),
+    compass: createNativeCompass(),
+    device: createNativeDevice(),
+    filePicker: createNativeFilePicker(),
+    files: createNativeFiles(),
+    imageEncoder: createNativeImageEncoder(),
+    location: createNativeLocation(),
+    locks: createInProcessLocks(),
+    network: createNativeNetwork(),
+    printer: createNativePrinter(),
+    purchases: createNativePurchases(),
+    sharing: createNativeSharing(),
+  };
+}
