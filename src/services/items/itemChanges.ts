@@ -1,0 +1,113 @@
+import { splitIntoBatches } from '../../core/batches';
+import { applyDetails, applyEdit, getNextUpdatedAt } from '../../core/items/applyEdit';
+import type { ItemDetails, ItemEdit } from '../../core/items/draft';
+import type { Item, Photo } from '../../core/items/model';
+import { assertPhotoCount } from '../../core/items/photos';
+import { UserError } from '../../core/userError';
+import { ITEM_BATCH_SIZE, type ItemStore } from '../../store/itemStore';
+import type { PhotoFiles } from '../photos/photoFiles';
+
+interface Dependencies {
+  itemStore: ItemStore;
+  photoFiles: PhotoFiles;
+}
+
+/** Another tab can delete an Item at any time. */
+export function requireItem<T>(item: T | null): T {
+  if (!item) throw new UserError('This record has been deleted.');
+  return item;
+}
+
+export function markUpdated(item: Item): Item {
+  return { ...item, updatedAt: getNextUpdatedAt(item) };
+}
+
+/** Changes to existing Items. Each is one transaction. */
+export function createItemChanges({ itemStore, photoFiles }: Dependencies) {
+  /** Keeps the stored upload states, and drops photos that another tab has removed meanwhile. */
+  function reconcilePhotos(editedPhotos: readonly Photo[], storedPhotos: readonly Photo[]) {
+    return editedPhotos.flatMap((photo) =>
+      photoFiles.isUnsaved(photo) ? [photo] : storedPhotos.filter(({ id }) => id === photo.id),
+    );
+  }
+
+  async function saveEdit(itemId: string, edit: ItemEdit): Promise<Item> {
+    const save = itemStore.runTransaction(async (transaction) => {
+      const previous = requireItem(await transaction.getItem(itemId));
+      const photos = reconcilePhotos(edit.photos ?? previous.photos, previous.photos);
+      const item = markUpdated(applyEdit(previous, { ...edit, photos }));
+      await transaction.putLoadedItem({ item, vertices: edit.vertices });
+      return { previous, item };
+    });
+    const { previous, item } = await photoFiles.trackSave(edit.photos ?? [], save);
+    const keptIds = new Set(item.photos.map((photo) => photo.id));
+    await photoFiles.removeFiles(previous.photos.filter((photo) => !keptIds.has(photo.id)));
+    return item;
+  }
+
+  function updateItem(itemId: string, change: Partial<ItemDetails>): Promise<Item> {
+    return itemStore.runTransaction(async (transaction) => {
+      const item = markUpdated(
+        applyDetails(requireItem(await transaction.getItem(itemId)), change),
+      );
+      await transaction.putItem(item);
+      return item;
+    });
+  }
+
+  function addPhotos(itemId: string, photos: readonly Photo[]): Promise<Item> {
+    const save = itemStore.runTransaction(async (transaction) => {
+      const previous = requireItem(await transaction.getItem(itemId));
+      const item = markUpdated({ ...previous, photos: [...previous.photos, ...photos] });
+      // A recording's photos join those of its target when it finishes.
+      const target = item.target && (await transaction.getItem(item.target.itemId));
+      assertPhotoCount(item.photos.length + (target?.photos.length ?? 0));
+      await transaction.putItem(item);
+      return item;
+    });
+    return photoFiles.trackSave(photos, save);
+  }
+
+  async function removePhoto(itemId: string, photoId: string): Promise<Item> {
+    const { previous, item } = await itemStore.runTransaction(async (transaction) => {
+      const previous = requireItem(await transaction.getItem(itemId));
+      const photos = previous.photos.filter((photo) => photo.id !== photoId);
+      const item = markUpdated({ ...previous, photos });
+      await transaction.putItem(item);
+      return { previous, item };
+    });
+    await photoFiles.removeFiles(previous.photos.filter((photo) => photo.id === photoId));
+    return item;
+  }
+
+  /** Keeps `updatedAt`, and ignores an Item or a photo that no longer exists. */
+  function setPhotoUploads(
+    itemId: string,
+    photoIds: readonly string[],
+    upload: Partial<Pick<Photo, 'uploadState' | 'remoteKey'>>,
+  ): Promise<void> {
+    return itemStore.runTransaction(async (transaction) => {
+      const item = await transaction.getItem(itemId);
+      if (!item?.photos.some((photo) => photoIds.includes(photo.id))) return;
+      const photos = item.photos.map((photo) =>
+        photoIds.includes(photo.id) ? { ...photo, ...upload } : photo,
+      );
+      await transaction.putItem({ ...item, photos });
+    });
+  }
+
+  async function deleteItems(itemIds: readonly string[]): Promise<void> {
+    for (const batch of splitIntoBatches(itemIds, ITEM_BATCH_SIZE)) {
+      const photos: Photo[] = [];
+      await itemStore.runTransaction(async (transaction) => {
+        for (const itemId of batch) {
+          photos.push(...((await transaction.getItem(itemId))?.photos ?? []));
+          await transaction.removeItem(itemId);
+        }
+      });
+      await photoFiles.removeFiles(photos);
+    }
+  }
+
+  return { saveEdit, updateItem, addPhotos, removePhoto, setPhotoUploads, deleteItems };
+}

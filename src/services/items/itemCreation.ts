@@ -1,0 +1,86 @@
+import { splitIntoBatches } from '../../core/batches';
+import { createItemFromDraft } from '../../core/items/applyEdit';
+import type { ItemDraft } from '../../core/items/draft';
+import type { Item, Photo } from '../../core/items/model';
+import type { ItemStore } from '../../store/itemStore';
+import type { PhotoFiles } from '../photos/photoFiles';
+import type { ItemList } from './itemList';
+
+/** Drafts per transaction. A recording's writes take their turn between transactions. */
+const DRAFT_BATCH_SIZE = 25;
+
+interface Dependencies {
+  itemStore: ItemStore;
+  itemList: ItemList;
+  photoFiles: PhotoFiles;
+  deleteItems: (itemIds: readonly string[]) => Promise<void>;
+}
+
+interface CreateOptions {
+  signal?: AbortSignal;
+  onProgress?: (fraction: number) => void;
+}
+
+export function createItemCreation({ itemStore, itemList, photoFiles, deleteItems }: Dependencies) {
+  /** Replaces each photo that belongs to another Item or draft with a copy, added to `copies`. */
+  async function copySharedPhotos(drafts: readonly ItemDraft[], copies: Photo[]) {
+    const claimedIds = new Set<string>();
+    const ownedDrafts: ItemDraft[] = [];
+    for (const draft of drafts) {
+      const photos: Photo[] = [];
+      for (const photo of draft.photos ?? []) {
+        const isShared = claimedIds.has(photo.id) || !photoFiles.isUnsaved(photo);
+        const ownedPhoto = isShared ? await photoFiles.copyAsUnsaved(photo) : photo;
+        if (isShared) copies.push(ownedPhoto);
+        claimedIds.add(photo.id);
+        photos.push(ownedPhoto);
+      }
+      ownedDrafts.push({ ...draft, photos });
+    }
+    return ownedDrafts;
+  }
+
+  async function insertDrafts(drafts: ItemDraft[], { signal, onProgress }: CreateOptions) {
+    const pickColor = itemList.createColorPicker();
+    const startMs = Date.now();
+    const items: Item[] = [];
+    try {
+      for (const batch of splitIntoBatches(drafts, DRAFT_BATCH_SIZE)) {
+        await itemStore.runTransaction(async (transaction) => {
+          for (const draft of batch) {
+            if (signal?.aborted) throw new Error('createItems was aborted');
+            // One millisecond apart, so that the newest-first list keeps the order of `drafts`.
+            const item = createItemFromDraft(draft, pickColor(), new Date(startMs - items.length));
+            await transaction.putLoadedItem({ item, vertices: draft.vertices });
+            items.push(item);
+          }
+        });
+        onProgress?.(items.length / drafts.length);
+      }
+      return items;
+    } catch (error) {
+      await deleteItems(items.map((item) => item.id));
+      throw error;
+    }
+  }
+
+  /** Saves every draft or, after a failure or an abort, none. Each Item owns its photo files. */
+  async function createItems(drafts: readonly ItemDraft[], options: CreateOptions = {}) {
+    const copies: Photo[] = [];
+    try {
+      const ownedDrafts = await copySharedPhotos(drafts, copies);
+      const photos = ownedDrafts.flatMap((draft) => draft.photos ?? []);
+      return await photoFiles.trackSave(photos, insertDrafts(ownedDrafts, options));
+    } catch (error) {
+      await photoFiles.discardUnsaved(copies);
+      throw error;
+    }
+  }
+
+  async function createItem(draft: ItemDraft): Promise<Item> {
+    const [item] = await createItems([draft]);
+    return item as Item;
+  }
+
+  return { createItem, createItems };
+}

@@ -1,0 +1,113 @@
+import type { Photo } from '../../core/items/model';
+import {
+  createPhoto,
+  getPhotoId,
+  getPhotoPath,
+  getThumbnailPath,
+  PHOTO_DIRECTORY,
+} from '../../core/items/photos';
+import { rethrowWriteError } from '../../core/storageFull';
+import type { Files } from '../../ports/files';
+import type { Locks } from '../../ports/locks';
+import type { ItemStore } from '../../store/itemStore';
+
+interface Dependencies {
+  files: Files;
+  locks: Locks;
+  itemStore: Pick<ItemStore, 'listPhotoIds'>;
+}
+
+/**
+ * The life cycle of photo files. They are written before an Item refers to them and removed after
+ * it has stopped. Until its Item is saved, a photo holds a lock that keeps every tab's sweep away.
+ */
+export function createPhotoFiles({ files, locks, itemStore }: Dependencies) {
+  const unsavedPhotos = new Map<string, { releaseLock: (() => void) | null }>();
+  const activeSaves = new Set<Promise<unknown>>();
+
+  const tryLockPhoto = (photoId: string) => locks.tryAcquire(`photo:${photoId}`);
+  const isUnsaved = (photo: Photo) => unsavedPhotos.has(photo.id);
+
+  function forgetUnsaved(photo: Photo) {
+    unsavedPhotos.get(photo.id)?.releaseLock?.();
+    unsavedPhotos.delete(photo.id);
+  }
+
+  /** Never rejects: no Item refers to these files, and the next sweep removes what is left. */
+  async function removeFiles(photos: readonly Pick<Photo, 'id'>[]) {
+    for (const path of photos.flatMap(({ id }) => [getPhotoPath(id), getThumbnailPath(id)])) {
+      await files.removeFile(path).catch((error: unknown) => {
+        console.warn(`Failed to remove ${path}`, error);
+      });
+    }
+  }
+
+  /** Removes those of `photos` that no save, finished or in progress, has attached to an Item. */
+  async function discardUnsaved(photos: readonly Photo[]) {
+    await Promise.allSettled([...activeSaves]);
+    const discardedPhotos = photos.filter(isUnsaved);
+    discardedPhotos.forEach(forgetUnsaved);
+    await removeFiles(discardedPhotos);
+  }
+
+  async function writeUnsaved(
+    fields: Parameters<typeof createPhoto>[0],
+    content: { image: Uint8Array; thumbnail: Uint8Array },
+  ): Promise<Photo> {
+    const photo = createPhoto(fields);
+    unsavedPhotos.set(photo.id, { releaseLock: await tryLockPhoto(photo.id) });
+    try {
+      await files.writeFile(photo.localUri, content.image);
+      await files.writeFile(getThumbnailPath(photo.id), content.thumbnail);
+    } catch (error) {
+      await discardUnsaved([photo]);
+      rethrowWriteError(error);
+    }
+    return photo;
+  }
+
+  async function copyAsUnsaved(photo: Photo): Promise<Photo> {
+    return writeUnsaved(photo, {
+      image: await files.readFile(photo.localUri),
+      thumbnail: await files.readFile(getThumbnailPath(photo.id)),
+    });
+  }
+
+  /** Marks `photos` as saved when `save`, which attaches them to an Item, succeeds. */
+  async function trackSave<Result>(photos: readonly Photo[], save: Promise<Result>) {
+    const trackedSave = save.then(() => photos.forEach(forgetUnsaved));
+    activeSaves.add(trackedSave);
+    await trackedSave.finally(() => activeSaves.delete(trackedSave));
+    return save;
+  }
+
+  /** Removes the files that interrupted work left. `knownPhotos` only narrows the search. */
+  async function sweepFiles(knownPhotos: readonly Photo[]) {
+    const entries = await files.listFiles(PHOTO_DIRECTORY);
+    const candidateIds = new Set(entries.map((entry) => getPhotoId(entry.path)));
+    for (const photo of knownPhotos) candidateIds.delete(photo.id);
+
+    const unlockedIds: string[] = [];
+    for (const id of candidateIds) {
+      const releaseLock = await tryLockPhoto(id);
+      if (releaseLock) unlockedIds.push(id);
+      releaseLock?.();
+    }
+    if (unlockedIds.length === 0) return;
+    // Read after the lock check: an unlocked photo is either saved by now or never will be.
+    const savedIds = await itemStore.listPhotoIds();
+    await removeFiles(unlockedIds.filter((id) => !savedIds.has(id)).map((id) => ({ id })));
+  }
+
+  return {
+    isUnsaved,
+    writeUnsaved,
+    copyAsUnsaved,
+    discardUnsaved,
+    trackSave,
+    removeFiles,
+    sweepFiles,
+  };
+}
+
+export type PhotoFiles = ReturnType<typeof createPhotoFiles>;

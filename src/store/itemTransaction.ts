@@ -1,0 +1,81 @@
+import type { Item, LoadedItem, Vertex } from '../core/items/model';
+import { createItemDocument, type ItemDocument } from './itemDocument';
+import type { Stored, Table, Write } from './table';
+import { EMPTY_LAYOUT, getChunkIds, type StagedVertices, type VertexChunks } from './vertexChunks';
+
+/** Reads see the state before the transaction. Each Item can be written once. */
+export interface ItemTransaction {
+  getItem(itemId: string): Promise<Item | null>;
+  /** The vertices from `startIndex` (default 0) to the end. */
+  getVertices(itemId: string, startIndex?: number): Promise<Vertex[]>;
+  /** Replaces the Item's fields and keeps its vertices. */
+  putItem(item: Item): Promise<void>;
+  /** Inserts or replaces the Item and all its vertices. */
+  putLoadedItem(loadedItem: LoadedItem): Promise<void>;
+  /** Keeps the first `keepCount` vertices and appends; the cost is independent of `keepCount`. */
+  putTail(item: Item, keepCount: number, appended: readonly Vertex[]): Promise<void>;
+  removeItem(itemId: string): Promise<void>;
+}
+
+/** Runs `task`, then commits all its Item writes at once. The caller holds the database lock. */
+export async function runItemTransaction<Result>(
+  table: Table<ItemDocument>,
+  chunks: VertexChunks,
+  task: (transaction: ItemTransaction) => Promise<Result>,
+): Promise<Result> {
+  const documents = new Map<string, Stored<ItemDocument> | undefined>();
+  const writes: Write<ItemDocument>[] = [];
+  const obsoleteChunkIds: string[] = [];
+
+  async function getDocument(itemId: string) {
+    if (!documents.has(itemId)) documents.set(itemId, await table.readOne(itemId));
+    return documents.get(itemId);
+  }
+
+  async function getLayout(itemId: string) {
+    return (await getDocument(itemId))?.layout ?? EMPTY_LAYOUT;
+  }
+
+  function addWrite(item: Item, staged: StagedVertices) {
+    const next = createItemDocument(item, staged.layout);
+    writes.push({ previous: documents.get(item.id), next });
+    obsoleteChunkIds.push(...staged.obsoleteChunkIds);
+  }
+
+  const result = await task({
+    async getItem(itemId) {
+      return (await getDocument(itemId))?.item ?? null;
+    },
+
+    async getVertices(itemId, startIndex) {
+      return chunks.readVertices(itemId, await getLayout(itemId), startIndex);
+    },
+
+    async putItem(item) {
+      addWrite(item, { layout: await getLayout(item.id), obsoleteChunkIds: [] });
+    },
+
+    async putLoadedItem({ item, vertices }) {
+      addWrite(item, await chunks.stageVertices(item.id, await getLayout(item.id), vertices));
+    },
+
+    async putTail(item, keepCount, appended) {
+      const layout = await getLayout(item.id);
+      addWrite(item, await chunks.stageTail(item.id, layout, keepCount, appended));
+    },
+
+    async removeItem(itemId) {
+      const previous = await getDocument(itemId);
+      if (!previous) return;
+      writes.push({ previous, next: null });
+      obsoleteChunkIds.push(...getChunkIds(itemId, previous.layout.chunkNumbers));
+    },
+  });
+
+  await table.commitWrites(writes);
+  // The commit has succeeded whatever happens here; the next sweep removes what is left.
+  await chunks.removeChunks(obsoleteChunkIds).catch((error: unknown) => {
+    console.warn('Failed to remove obsolete vertex chunks', error);
+  });
+  return result;
+}
