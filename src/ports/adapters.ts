@@ -11,6 +11,7 @@ import type { Network } from './network';
 import type { Printer } from './printer';
 import type { Purchases } from './purchases';
 import type { Sharing } from './sharing';
+import type { Storage } from './storage';
 
 /** Everything platform-specific. Each entry point passes one set to `createApp`. */
 export interface Adapters {
@@ -28,4 +29,5 @@ export interface Adapters {
   /** Null where there is no app store. */
   purchases: Purchases | null;
   sharing: Sharing;
+  storage: Storage;
 }

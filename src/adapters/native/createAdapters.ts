@@ -11,6 +11,7 @@ import { createNativeNetwork } from './network';
 import { createNativePrinter } from './printer';
 import { createNativePurchases } from './purchases';
 import { createNativeSharing } from './sharing';
+import { createNativeStorage } from './storage';
 
 export function createNativeAdapters(): Adapters {
   return {
@@ -26,5 +27,6 @@ export function createNativeAdapters(): Adapters {
     printer: createNativePrinter(),
     purchases: createNativePurchases(),
     sharing: createNativeSharing(),
+    storage: createNativeStorage(),
   };
 }

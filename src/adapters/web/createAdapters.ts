@@ -10,6 +10,7 @@ import { createWebLocks } from './locks';
 import { createWebNetwork } from './network';
 import { createWebPrinter } from './printer';
 import { createWebSharing } from './sharing';
+import { createWebStorage } from './storage';
 
 export function createWebAdapters(): Adapters {
   return {
@@ -25,5 +26,6 @@ export function createWebAdapters(): Adapters {
     printer: createWebPrinter(),
     purchases: null,
     sharing: createWebSharing(),
+    storage: createWebStorage(),
   };
 }
