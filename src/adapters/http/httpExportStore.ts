@@ -1,6 +1,6 @@
 import { getContentType } from '../../core/protocol/exportKey';
 import { createIdentityHeaders } from '../../core/protocol/identity';
-import { linkResponseSchema } from '../../core/protocol/responses';
+import { linkResponseSchema } from '../../core/protocol/link';
 import type { Device } from '../../ports/device';
 import { ExportStoreError, type ExportStore } from '../../ports/exportStore';
 

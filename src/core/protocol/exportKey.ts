@@ -29,3 +29,7 @@ export function parseExportKey(text: string): ExportKey | null {
 export function getContentType(keyOrPath: string): string {
   return keyOrPath.endsWith(CSV_PATH) ? 'text/csv; charset=utf-8' : 'image/jpeg';
 }
+
+export function isUuid(text: string): boolean {
+  return new RegExp(`^${UUID}$`).test(text);
+}
