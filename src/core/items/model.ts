@@ -69,6 +69,14 @@ export interface RecordingTarget {
   mode: 'extend' | 'exclusion';
 }
 
+/** What the recorder needs, besides the vertices, to go on after a relaunch. */
+export interface RecordingCursor {
+  /** The part that the next vertex joins. */
+  nextPart: number;
+  /** The vertex count up to the last vertex that the user placed or photographed. */
+  pinnedCount: number;
+}
+
 export interface Item extends GeometrySummary {
   id: string;
   kind: ItemKind;
@@ -82,6 +90,8 @@ export interface Item extends GeometrySummary {
   photos: Photo[];
   /** Present only on an unsaved Item, which then holds just the added vertices and photos. */
   target?: RecordingTarget;
+  /** Present only on an unsaved Item. */
+  cursor?: RecordingCursor;
   createdAt: string;
   updatedAt: string;
 }
