@@ -11,6 +11,7 @@ export interface Device {
   openSettings: ((page: 'appPermissions' | 'locationServices') => Promise<void>) | null;
   /** Opens Google Maps directions to `destination`, or else the platform's maps app. */
   openDirections(destination: Position, label: string): Promise<void>;
+  /** Repeats `true` when a system panel that can change permissions closes over the app. */
   watchForeground(listener: (isForeground: boolean) => void): Unsubscribe;
   /** A random 256-bit secret as 64 hex digits, created on first use and kept on this device. */
   getSecret(): Promise<string>;

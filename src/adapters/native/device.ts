@@ -68,11 +68,17 @@ export function createNativeDevice(): Device {
         : Linking.openSettings(),
 
     watchForeground(listener) {
-      const subscription = AppState.addEventListener('change', (appState) => {
+      const stateSubscription = AppState.addEventListener('change', (appState) => {
         // An inactive iOS app is still visible, behind a system prompt or the app switcher.
         if (appState !== 'inactive') listener(appState === 'active');
       });
-      return () => subscription.remove();
+      // Android's quick settings can switch location on or off without changing the app state.
+      const focusSubscription =
+        Platform.OS === 'android' ? AppState.addEventListener('focus', () => listener(true)) : null;
+      return () => {
+        stateSubscription.remove();
+        focusSubscription?.remove();
+      };
     },
   };
 }

@@ -1,5 +1,4 @@
 import * as ExpoLocation from 'expo-location';
-import { AppState, Platform } from 'react-native';
 import type { Location, LocationAccess, LocationObserver } from '../../ports/location';
 import type { Unsubscribe } from '../../ports/unsubscribe';
 import {
@@ -18,32 +17,16 @@ const WATCH_OPTIONS: ExpoLocation.LocationOptions = {
   mayShowUserSettingsDialog: false,
 };
 
-/** Android's quick settings switch location off with no error event and no app-state change. */
-function watchQuickSettings(onDisabled: () => void): Unsubscribe {
-  if (Platform.OS !== 'android') return () => {};
-  const subscription = AppState.addEventListener('focus', () => {
-    ExpoLocation.hasServicesEnabledAsync().then((isEnabled) => {
-      if (!isEnabled) onDisabled();
-    }, onDisabled);
-  });
-  return () => subscription.remove();
-}
-
 function watchFixes(observer: LocationObserver): Unsubscribe {
   const reportError = () => observer.onError();
   const reportLocation = (location: ExpoLocation.LocationObject) => {
     const fix = toFix(location);
     if (fix) observer.onFix(fix);
   };
-  const stopPositionWatch = startRenewingSubscription(
+  return startRenewingSubscription(
     () => ExpoLocation.watchPositionAsync(WATCH_OPTIONS, reportLocation, reportError),
     reportError,
   );
-  const stopQuickSettingsWatch = watchQuickSettings(reportError);
-  return () => {
-    stopPositionWatch();
-    stopQuickSettingsWatch();
-  };
 }
 
 export function createNativeLocation(): Location {

@@ -26,7 +26,11 @@ export function createWebDevice(): Device {
     watchForeground(listener) {
       const notifyListener = () => listener(!document.hidden);
       document.addEventListener('visibilitychange', notifyListener);
-      return () => document.removeEventListener('visibilitychange', notifyListener);
+      window.addEventListener('focus', notifyListener);
+      return () => {
+        document.removeEventListener('visibilitychange', notifyListener);
+        window.removeEventListener('focus', notifyListener);
+      };
     },
 
     // The lock stops two tabs from each creating a secret.

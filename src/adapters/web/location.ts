@@ -26,26 +26,23 @@ export function createWebLocation(): Location {
   const wakeLock = createWakeLock();
   // Safari's permission state stays `prompt` after the user answers, so results are remembered.
   let observedAccess: LocationAccess = 'undetermined';
-  let hasReceivedFix = false;
 
   function recordFix() {
-    hasReceivedFix = true;
     observedAccess = 'granted';
   }
 
   function recordError(error: GeolocationPositionError) {
-    if (error.code === error.PERMISSION_DENIED) observedAccess = 'denied';
-    // After a first fix, POSITION_UNAVAILABLE means a lost signal and not a disabled provider.
-    else if (error.code === error.POSITION_UNAVAILABLE && !hasReceivedFix)
-      observedAccess = 'disabled';
-    else observedAccess = 'granted';
+    observedAccess = error.code === error.PERMISSION_DENIED ? 'denied' : 'granted';
   }
 
   async function getAccess(): Promise<LocationAccess> {
     const { state } = await navigator.permissions.query({ name: 'geolocation' });
     if (state === 'prompt') return observedAccess;
-    if (state === 'denied') return 'denied';
-    return observedAccess === 'disabled' ? 'disabled' : 'granted';
+    // A denial despite the site's permission comes from the operating system. Only a new request
+    // can tell whether it still applies, so it is reported once.
+    const isDeniedBySystem = state === 'granted' && observedAccess === 'denied';
+    observedAccess = 'undetermined';
+    return isDeniedBySystem ? 'disabled' : state;
   }
 
   return {
