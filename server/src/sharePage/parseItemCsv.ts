@@ -1,0 +1,87 @@
+import Papa from 'papaparse';
+
+export interface Position {
+  lat: number;
+  lon: number;
+}
+
+export interface Total {
+  label: string;
+  metric: string;
+  imperial: string;
+}
+
+export interface ParsedItem {
+  name: string;
+  kind: string;
+  /** A path's segments, or an area's rings. */
+  parts: Position[][];
+  pointCount: number;
+  totals: Total[];
+  /** Maps a photo's file name to the number, from 1, of the point that it was taken at. */
+  photoPointNumbers: Map<string, number>;
+}
+
+/** These bound the work for a file that the app did not write; they exceed the app's own limits. */
+const MAX_ROW_COUNT = 100_000;
+const MAX_PHOTO_COUNT = 200;
+const MAX_CELL_LENGTH = 120;
+
+/** Matches a summary cell such as `area: 52573.43 sq m (12.9912 acres)`. */
+const TOTAL_PATTERN = /^(\w{1,20}): ([\d.]{1,24}) ([a-z ]{1,8}) \(([\d.]{1,24}) ([a-z ]{1,8})\)$/;
+/** The apostrophe that keeps a spreadsheet from running a name as a formula. */
+const FORMULA_ESCAPE_PATTERN = /^'(?='*[=+\-@\t\r])/;
+
+const numberFormat = new Intl.NumberFormat('en-US', {
+  minimumFractionDigits: 2,
+  maximumFractionDigits: 2,
+});
+
+function parseTotal(cell: string): Total[] {
+  const [, label, metricValue, metricUnit, imperialValue, imperialUnit] =
+    TOTAL_PATTERN.exec(cell) ?? [];
+  if (!label) return [];
+  const metric = `${numberFormat.format(Number(metricValue))} ${metricUnit}`;
+  const imperial = `${numberFormat.format(Number(imperialValue))} ${imperialUnit}`;
+  return [{ label, metric, imperial }];
+}
+
+function addRow(item: ParsedItem, cells: string[]): void {
+  const [name = '', kind = '', seq, latCell = '', lonCell = '', , , , photoFiles] = cells;
+  if (kind === 'summary') item.totals = cells.slice(2, 8).flatMap(parseTotal);
+  const position = { lat: parseFloat(latCell), lon: parseFloat(lonCell) };
+  const isPointRow = Math.abs(position.lat) <= 90 && Math.abs(position.lon) <= 180;
+  if (!isPointRow) return;
+
+  if (item.pointCount === 0) {
+    item.name = name.slice(0, MAX_CELL_LENGTH).replace(FORMULA_ESCAPE_PATTERN, '');
+    item.kind = kind;
+  }
+  if (seq === '0' || item.pointCount === 0) item.parts.push([]);
+  item.parts.at(-1)?.push(position);
+  item.pointCount++;
+  if (!photoFiles) return;
+  for (const fileName of photoFiles.split(';', MAX_PHOTO_COUNT - item.photoPointNumbers.size)) {
+    item.photoPointNumbers.set(fileName.slice(0, MAX_CELL_LENGTH), item.pointCount);
+  }
+}
+
+/** Reads an Item's CSV. Rows that are neither a point nor the summary are ignored. */
+export function parseItemCsv(csv: string): ParsedItem {
+  const item: ParsedItem = {
+    name: 'Shared record',
+    kind: '',
+    parts: [],
+    pointCount: 0,
+    totals: [],
+    photoPointNumbers: new Map(),
+  };
+  Papa.parse<string[]>(csv, {
+    delimiter: ',',
+    preview: MAX_ROW_COUNT,
+    // The fast mode splits the whole input into lines before it applies `preview`.
+    fastMode: false,
+    step: (row) => addRow(item, row.data),
+  });
+  return item;
+}
