@@ -1,0 +1,171 @@
+import { createLocalPlane, type LocalPlane, type PlanePoint } from '../geo/localPlane';
+import type { Vertex } from '../items/model';
+import { ERROR_CORRELATION_S, getAccuracyM } from './fixQuality';
+
+const Z_SCORE_95 = 1.96;
+/** An accuracy radius holds 68% of fixes, which is 1.51 standard deviations of one axis. */
+const ACCURACY_SIGMA_RATIO = 1.51;
+/** The assumed error of a point drawn on imagery, per axis. */
+const DRAWN_SIGMA_M = 2;
+/** The assumed mean offset of the boundary from an edge without signal, per metre of that edge. */
+const GAP_OFFSET_RATIO = 0.1;
+/** Reflections change with the surroundings, so errors also decorrelate over this distance. */
+const ERROR_CORRELATION_M = 200;
+
+/**
+ * The state of a ring after one vertex. An error at vertex i changes the area in proportion to the
+ * vector w(i) = sigma(i) × (p(i + 1) − p(i − 1)) / 2, so the area's variance is the sum of
+ * w(i)·w(j) × correlation(i, j) over all pairs. The correlation decays exponentially with time,
+ * which lets that sum grow one vertex at a time. The sums cover the interior vertices: those whose
+ * neighbours do not depend on where the ring closes.
+ */
+interface Prefix extends PlanePoint {
+  ring: Ring;
+  /** The previous vertex of the ring; null at its first vertex, the plane's origin. */
+  previous: Prefix | null;
+  sigmaM: number;
+  timestampMs: number;
+  hasGpsVertex: boolean;
+  /** The correlation between the errors of this vertex and the ring's first. */
+  startCorrelation: number;
+  variance: number;
+  /** The sum of w(i) × correlation(i, this vertex). */
+  recentX: number;
+  recentY: number;
+  /** The sum of w(i) × correlation(i, first vertex). */
+  earlyX: number;
+  earlyY: number;
+}
+
+interface Ring {
+  part: number;
+  startIndex: number;
+  startSigmaM: number;
+  plane: LocalPlane;
+}
+
+/** The 95% margin of an area's outline and holes. Every method is O(1). */
+export interface RunningMargin {
+  append: (vertex: Vertex) => void;
+  removeLast: () => void;
+  /** The margin of the first `vertexCount` vertices (default: all); null if none is from GPS. */
+  getMarginM2: (vertexCount?: number) => number | null;
+}
+
+export function createRunningMargin(initialVertices: readonly Vertex[] = []): RunningMargin {
+  const prefixes: Prefix[] = [];
+
+  /** The variance of all rings up to `last`, with the ring of `last` closed there. */
+  function getClosedVariance(last: Prefix): number {
+    const second = prefixes[last.ring.startIndex + 1];
+    if (!last.previous || !second) return last.variance;
+    const sums = addInteriorVertex(last, { x: 0, y: 0 });
+    const weightX = (last.ring.startSigmaM * (second.x - last.x)) / 2;
+    const weightY = (last.ring.startSigmaM * (second.y - last.y)) / 2;
+    return (
+      sums.variance + weightX * (weightX + 2 * sums.earlyX) + weightY * (weightY + 2 * sums.earlyY)
+    );
+  }
+
+  function append(vertex: Vertex): void {
+    const last = prefixes.at(-1);
+    if (last?.ring.part === vertex.part) {
+      prefixes.push(extendRing(last, vertex));
+      return;
+    }
+    const prefix = startRing(vertex, prefixes.length);
+    if (last) {
+      prefix.variance = getClosedVariance(last);
+      prefix.hasGpsVertex ||= last.hasGpsVertex;
+    }
+    prefixes.push(prefix);
+  }
+
+  function removeLast(): void {
+    prefixes.pop();
+  }
+
+  function getMarginM2(vertexCount = prefixes.length): number | null {
+    const last = prefixes[vertexCount - 1];
+    if (vertexCount < 3 || !last?.hasGpsVertex) return null;
+    return Z_SCORE_95 * Math.sqrt(Math.max(0, getClosedVariance(last)));
+  }
+
+  initialVertices.forEach(append);
+  return { append, removeLast, getMarginM2 };
+}
+
+function startRing(vertex: Vertex, startIndex: number): Prefix {
+  const sigmaM = getSigmaM(vertex);
+  return {
+    x: 0,
+    y: 0,
+    ring: { part: vertex.part, startIndex, startSigmaM: sigmaM, plane: createLocalPlane(vertex) },
+    previous: null,
+    sigmaM,
+    timestampMs: getTimestampMs(vertex) ?? 0,
+    hasGpsVertex: vertex.source === 'gps',
+    startCorrelation: 1,
+    variance: 0,
+    recentX: 0,
+    recentY: 0,
+    earlyX: 0,
+    earlyY: 0,
+  };
+}
+
+function extendRing(last: Prefix, vertex: Vertex): Prefix {
+  const point = last.ring.plane.toPlane(vertex);
+  const sums = addInteriorVertex(last, point);
+  const edgeSquaredM2 = (point.x - last.x) ** 2 + (point.y - last.y) ** 2;
+  const timestampMs = getTimestampMs(vertex) ?? last.timestampMs;
+  const intervalS = Math.abs(timestampMs - last.timestampMs) / 1000;
+  const correlation = getCorrelation(intervalS, Math.sqrt(edgeSquaredM2));
+  const gapVariance = vertex.followsGap ? (GAP_OFFSET_RATIO * edgeSquaredM2) ** 2 : 0;
+  return {
+    x: point.x,
+    y: point.y,
+    ring: last.ring,
+    previous: last,
+    sigmaM: getSigmaM(vertex),
+    timestampMs,
+    hasGpsVertex: last.hasGpsVertex || vertex.source === 'gps',
+    startCorrelation: last.startCorrelation * correlation,
+    variance: sums.variance + gapVariance,
+    recentX: sums.recentX * correlation,
+    recentY: sums.recentY * correlation,
+    earlyX: sums.earlyX,
+    earlyY: sums.earlyY,
+  };
+}
+
+/** The sums of `prefix` with its own vertex included, given the vertex that follows it. */
+function addInteriorVertex(prefix: Prefix, next: PlanePoint) {
+  if (!prefix.previous) return prefix;
+  const weightX = (prefix.sigmaM * (next.x - prefix.previous.x)) / 2;
+  const weightY = (prefix.sigmaM * (next.y - prefix.previous.y)) / 2;
+  return {
+    variance:
+      prefix.variance +
+      weightX * (weightX + 2 * prefix.recentX) +
+      weightY * (weightY + 2 * prefix.recentY),
+    recentX: prefix.recentX + weightX,
+    recentY: prefix.recentY + weightY,
+    earlyX: prefix.earlyX + weightX * prefix.startCorrelation,
+    earlyY: prefix.earlyY + weightY * prefix.startCorrelation,
+  };
+}
+
+function getCorrelation(intervalS: number, distanceM: number): number {
+  return Math.exp(-Math.max(intervalS / ERROR_CORRELATION_S, distanceM / ERROR_CORRELATION_M));
+}
+
+/** Typed, searched and imported coordinates are taken as exact. */
+function getSigmaM(vertex: Vertex): number {
+  if (vertex.source === 'gps') return getAccuracyM(vertex) / ACCURACY_SIGMA_RATIO;
+  return vertex.source === 'map' ? DRAWN_SIGMA_M : 0;
+}
+
+function getTimestampMs({ source, recordedAt }: Vertex): number | null {
+  return source === 'gps' && recordedAt !== null ? Date.parse(recordedAt) : null;
+}
