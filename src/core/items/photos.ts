@@ -2,6 +2,7 @@ import { UserError } from '../userError';
 import { MAX_PHOTO_COUNT, type Photo, type Vertex } from './model';
 
 export const PHOTO_DIRECTORY = 'photos';
+export const PHOTO_LIMIT_MESSAGE = `A record holds at most ${MAX_PHOTO_COUNT} photos. Remove one to add another.`;
 
 export function getPhotoPath(photoId: string): string {
   return `${PHOTO_DIRECTORY}/${photoId}.jpg`;
@@ -16,20 +17,20 @@ export function getPhotoId(path: string): string {
   return path.slice(PHOTO_DIRECTORY.length + 1, path.indexOf('.'));
 }
 
-/** A Photo with a new id, whose files the caller writes. */
-export function createPhoto(
-  fields: Pick<Photo, 'vertexId' | 'width' | 'height' | 'takenAt'>,
-): Photo {
-  const id = crypto.randomUUID();
-  return { ...fields, id, localUri: getPhotoPath(id), remoteKey: null, uploadState: 'local' };
+/** What a Photo keeps on another device or in another Item. */
+export type PhotoFields = Pick<Photo, 'id' | 'vertexId' | 'width' | 'height' | 'takenAt'>;
+
+export interface PhotoContent {
+  image: Uint8Array;
+  thumbnail: Uint8Array;
+}
+
+export function createPhoto(fields: PhotoFields): Photo {
+  return { ...fields, localUri: getPhotoPath(fields.id), remoteKey: null, uploadState: 'local' };
 }
 
 export function assertPhotoCount(photoCount: number): void {
-  if (photoCount > MAX_PHOTO_COUNT) {
-    throw new UserError(
-      `A record holds at most ${MAX_PHOTO_COUNT} photos. Remove one to add another.`,
-    );
-  }
+  if (photoCount > MAX_PHOTO_COUNT) throw new UserError(PHOTO_LIMIT_MESSAGE);
 }
 
 /** Moves each photo whose vertex is not in `vertices` to the whole Item. */

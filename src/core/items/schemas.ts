@@ -4,6 +4,8 @@ import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH, MAX_PHOTO_COUNT, MAX_VERTEX_COUNT } 
 import type { Item, Vertex, VertexSource } from './model';
 
 const VERTEX_SOURCES = new Set<VertexSource>(['gps', 'manual', 'search', 'map', 'import']);
+/** `Date.parse` alone accepts arbitrary text that contains a year. */
+const ISO_CHARACTERS = /^[\d:.TZ+-]+$/;
 
 /** Not a zod schema, which takes seconds for 50,000 vertices without a JIT compiler. */
 export function isValidVertex(vertex: Vertex): boolean {
@@ -23,7 +25,9 @@ export function isValidVertex(vertex: Vertex): boolean {
 }
 
 function isTimestamp(value: unknown): boolean {
-  return typeof value === 'string' && !Number.isNaN(Date.parse(value));
+  return (
+    typeof value === 'string' && ISO_CHARACTERS.test(value) && !Number.isNaN(Date.parse(value))
+  );
 }
 
 export const photoSchema = z.object({

@@ -2,6 +2,7 @@ import { splitIntoBatches } from '../../core/batches';
 import { createItemFromDraft } from '../../core/items/applyEdit';
 import type { ItemDraft } from '../../core/items/draft';
 import type { Item, Photo } from '../../core/items/model';
+import { createCheckpoint, type TaskOptions } from '../../core/longTask';
 import type { ItemStore } from '../../store/itemStore';
 import type { PhotoFiles } from '../photos/photoFiles';
 import type { ItemList } from './itemList';
@@ -14,11 +15,6 @@ interface Dependencies {
   itemList: ItemList;
   photoFiles: PhotoFiles;
   deleteItems: (itemIds: readonly string[]) => Promise<void>;
-}
-
-interface CreateOptions {
-  signal?: AbortSignal;
-  onProgress?: (fraction: number) => void;
 }
 
 export function createItemCreation({ itemStore, itemList, photoFiles, deleteItems }: Dependencies) {
@@ -40,7 +36,8 @@ export function createItemCreation({ itemStore, itemList, photoFiles, deleteItem
     return ownedDrafts;
   }
 
-  async function insertDrafts(drafts: ItemDraft[], { signal, onProgress }: CreateOptions) {
+  async function insertDrafts(drafts: ItemDraft[], options: TaskOptions) {
+    const checkpoint = createCheckpoint(options);
     const pickColor = itemList.createColorPicker();
     const startMs = Date.now();
     const items: Item[] = [];
@@ -48,14 +45,14 @@ export function createItemCreation({ itemStore, itemList, photoFiles, deleteItem
       for (const batch of splitIntoBatches(drafts, DRAFT_BATCH_SIZE)) {
         await itemStore.runTransaction(async (transaction) => {
           for (const draft of batch) {
-            if (signal?.aborted) throw new Error('createItems was aborted');
             // One millisecond apart, so that the newest-first list keeps the order of `drafts`.
             const item = createItemFromDraft(draft, pickColor(), new Date(startMs - items.length));
             await transaction.putLoadedItem({ item, vertices: draft.vertices });
             items.push(item);
           }
         });
-        onProgress?.(items.length / drafts.length);
+        // Outside the transaction: a checkpoint waits on a timer, which freezes in the background.
+        await checkpoint(items.length / drafts.length);
       }
       return items;
     } catch (error) {
@@ -65,7 +62,7 @@ export function createItemCreation({ itemStore, itemList, photoFiles, deleteItem
   }
 
   /** Saves every draft or, after a failure or an abort, none. Each Item owns its photo files. */
-  async function createItems(drafts: readonly ItemDraft[], options: CreateOptions = {}) {
+  async function createItems(drafts: readonly ItemDraft[], options: TaskOptions = {}) {
     const copies: Photo[] = [];
     try {
       const ownedDrafts = await copySharedPhotos(drafts, copies);

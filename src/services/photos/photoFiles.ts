@@ -5,6 +5,8 @@ import {
   getPhotoPath,
   getThumbnailPath,
   PHOTO_DIRECTORY,
+  type PhotoContent,
+  type PhotoFields,
 } from '../../core/items/photos';
 import { rethrowWriteError } from '../../core/storageFull';
 import type { Files } from '../../ports/files';
@@ -22,14 +24,14 @@ interface Dependencies {
  * it has stopped. Until its Item is saved, a photo holds a lock that keeps every tab's sweep away.
  */
 export function createPhotoFiles({ files, locks, itemStore }: Dependencies) {
-  const unsavedPhotos = new Map<string, { releaseLock: (() => void) | null }>();
+  const unsavedPhotos = new Map<string, { releaseLock: () => void }>();
   const activeSaves = new Set<Promise<unknown>>();
 
   const tryLockPhoto = (photoId: string) => locks.tryAcquire(`photo:${photoId}`);
   const isUnsaved = (photo: Photo) => unsavedPhotos.has(photo.id);
 
   function forgetUnsaved(photo: Photo) {
-    unsavedPhotos.get(photo.id)?.releaseLock?.();
+    unsavedPhotos.get(photo.id)?.releaseLock();
     unsavedPhotos.delete(photo.id);
   }
 
@@ -50,12 +52,12 @@ export function createPhotoFiles({ files, locks, itemStore }: Dependencies) {
     await removeFiles(discardedPhotos);
   }
 
-  async function writeUnsaved(
-    fields: Parameters<typeof createPhoto>[0],
-    content: { image: Uint8Array; thumbnail: Uint8Array },
-  ): Promise<Photo> {
+  /** The Photo gets another id if `fields.id` is locked, as during a sweep of its old files. */
+  async function writeUnsaved(fields: PhotoFields, content: PhotoContent): Promise<Photo> {
+    const releaseLock = await tryLockPhoto(fields.id);
+    if (!releaseLock) return writeUnsaved({ ...fields, id: crypto.randomUUID() }, content);
     const photo = createPhoto(fields);
-    unsavedPhotos.set(photo.id, { releaseLock: await tryLockPhoto(photo.id) });
+    unsavedPhotos.set(photo.id, { releaseLock });
     try {
       await files.writeFile(photo.localUri, content.image);
       await files.writeFile(getThumbnailPath(photo.id), content.thumbnail);
@@ -67,10 +69,13 @@ export function createPhotoFiles({ files, locks, itemStore }: Dependencies) {
   }
 
   async function copyAsUnsaved(photo: Photo): Promise<Photo> {
-    return writeUnsaved(photo, {
-      image: await files.readFile(photo.localUri),
-      thumbnail: await files.readFile(getThumbnailPath(photo.id)),
-    });
+    return writeUnsaved(
+      { ...photo, id: crypto.randomUUID() },
+      {
+        image: await files.readFile(photo.localUri),
+        thumbnail: await files.readFile(getThumbnailPath(photo.id)),
+      },
+    );
   }
 
   /** Marks `photos` as saved when `save`, which attaches them to an Item, succeeds. */
@@ -87,16 +92,19 @@ export function createPhotoFiles({ files, locks, itemStore }: Dependencies) {
     const candidateIds = new Set(entries.map((entry) => getPhotoId(entry.path)));
     for (const photo of knownPhotos) candidateIds.delete(photo.id);
 
-    const unlockedIds: string[] = [];
-    for (const id of candidateIds) {
-      const releaseLock = await tryLockPhoto(id);
-      if (releaseLock) unlockedIds.push(id);
-      releaseLock?.();
+    const lockedPhotos: { id: string; releaseLock: () => void }[] = [];
+    try {
+      for (const id of candidateIds) {
+        const releaseLock = await tryLockPhoto(id);
+        if (releaseLock) lockedPhotos.push({ id, releaseLock });
+      }
+      if (lockedPhotos.length === 0) return;
+      // Read while the locks are held: each of these photos is either saved by now or abandoned.
+      const savedIds = await itemStore.listPhotoIds();
+      await removeFiles(lockedPhotos.filter(({ id }) => !savedIds.has(id)));
+    } finally {
+      for (const { releaseLock } of lockedPhotos) releaseLock();
     }
-    if (unlockedIds.length === 0) return;
-    // Read after the lock check: an unlocked photo is either saved by now or never will be.
-    const savedIds = await itemStore.listPhotoIds();
-    await removeFiles(unlockedIds.filter((id) => !savedIds.has(id)).map((id) => ({ id })));
   }
 
   return {
