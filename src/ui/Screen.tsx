@@ -38,7 +38,7 @@ export function Screen({
           {leading}
           <View style={[styles.title, leading === null && styles.leadingTitle]}>
             {typeof title === 'string' ? (
-              <Text variant="title" role="heading" numberOfLines={1}>
+              <Text variant="title" role="heading" numberOfLines={2} maxFontSizeMultiplier={1.3}>
                 {title}
               </Text>
             ) : (

@@ -8,8 +8,9 @@ import {
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
-import { BackHandler, Keyboard, Modal, Platform, useWindowDimensions, View } from 'react-native';
+import { Keyboard, Modal, Platform, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { subscribeToBackButton } from './backButton';
 import { IconButton } from './IconButton';
 import { IsInSheetContext } from './sheetContext';
 import { Column, layout, Row } from './Stack';
@@ -46,12 +47,7 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps) {
     Keyboard.dismiss();
     isPresentedRef.current = true;
     modalRef.current?.present();
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      modalRef.current?.dismiss();
-      return true;
-    });
-    return () => subscription.remove();
+    return subscribeToBackButton(() => modalRef.current?.dismiss());
   }, [isOpen]);
 
   function handleDismiss() {

@@ -17,6 +17,7 @@ const LIGHT_COLORS = {
   divider: '#DCE1D7',
   outline: '#76827A',
   placeholder: '#67726A',
+  position: '#1A73E8',
   scrim: 'rgba(0, 0, 0, 0.55)',
 };
 
@@ -39,6 +40,7 @@ const DARK_COLORS: Colors = {
   divider: '#2A322C',
   outline: '#7C887E',
   placeholder: '#8D988F',
+  position: '#4C9AFF',
   scrim: 'rgba(0, 0, 0, 0.7)',
 };
 

@@ -1,6 +1,6 @@
 import { localGeocoder } from '../../../dev/standIns/localGeocoder';
 import { createManualNetwork } from '../../../dev/standIns/manualNetwork';
-import { createPlacesService } from './placesService';
+import { createPlacesService } from './createPlacesService';
 
 test('returns the matches of the trimmed text', async () => {
   const places = createPlacesService({ geocoder: localGeocoder, network: createManualNetwork() });

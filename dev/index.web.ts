@@ -1,0 +1,4 @@
+import { createWebAdapters } from '../src/adapters/web/createAdapters';
+import { startDevApp } from './startDevApp';
+
+startDevApp(createWebAdapters());

@@ -1,0 +1,53 @@
+import { createNativeLocks } from '../../src/adapters/native/locks';
+import type { Adapters } from '../../src/ports/adapters';
+import { localGeocoder } from './localGeocoder';
+import { createLocalPurchases } from './localPurchases';
+import { createManualLocation } from './manualLocation';
+import { createManualNetwork } from './manualNetwork';
+import { createMemoryFiles } from './memoryFiles';
+import { createMemoryStorage } from './memoryStorage';
+
+const doNothing = () => {};
+const watchNothing = () => doNothing;
+const resolveEmpty = () => Promise.resolve();
+
+/** Adapters that touch no device, for tests and command-line tools. */
+export function createMemoryAdapters() {
+  const files = createMemoryFiles();
+  return {
+    camera: {
+      requestAccess: () => Promise.resolve('unavailable'),
+      Viewfinder: () => null,
+      pickFromLibrary: () => Promise.resolve({ status: 'cancelled' }),
+      releaseImage: doNothing,
+    },
+    compass: { watchHeading: watchNothing },
+    device: {
+      getRegionCode: () => null,
+      vibrate: doNothing,
+      copyText: resolveEmpty,
+      openSettings: resolveEmpty,
+      openDirections: resolveEmpty,
+      watchForeground: watchNothing,
+      getSecret: () => Promise.resolve('5e'.repeat(32)),
+    },
+    filePicker: { pickFiles: () => Promise.resolve([]), watchIncomingFiles: watchNothing },
+    files,
+    geocoder: localGeocoder,
+    imageEncoder: {
+      encodeJpeg: (sourceUri, maxSidePx) =>
+        Promise.resolve({ bytes: new TextEncoder().encode(sourceUri), width: maxSidePx, height: maxSidePx }),
+    },
+    location: createManualLocation(),
+    locks: createNativeLocks(),
+    network: createManualNetwork(),
+    printer: { exportPdf: resolveEmpty },
+    purchases: createLocalPurchases(files),
+    sharing: {
+      composeEmail: () => Promise.resolve('handedOff'),
+      composeTextMessage: () => Promise.resolve('handedOff'),
+      shareFile: () => Promise.resolve('handedOff'),
+    },
+    storage: createMemoryStorage(),
+  } satisfies Adapters;
+}

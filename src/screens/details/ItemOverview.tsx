@@ -1,0 +1,69 @@
+import { format } from 'date-fns/format';
+import { useMemo } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { getAreaBreakdown } from '../../core/items/areaBreakdown';
+import { formatMeasurement, KIND_LABELS } from '../../core/items/describe';
+import type { LoadedItem } from '../../core/items/model';
+import { formatCount } from '../../core/units/formatNumber';
+import { Icon } from '../../ui/Icon';
+import { Section } from '../../ui/Section';
+import { Column, layout, Row } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { readableColumn, size, spacing } from '../../ui/theme';
+import { AreaMargin } from '../widgets/AreaMargin';
+import { ItemReadout } from '../widgets/ItemReadout';
+import { KIND_ICONS } from '../widgets/kindIcons';
+import { ShapeOutline } from '../widgets/ShapeOutline';
+import { useSettings } from '../widgets/useSettings';
+import { AreaFacts } from './AreaFacts';
+
+/** Everything above the point table. `vertices` is empty until they have loaded. */
+export function ItemOverview({ item, vertices }: LoadedItem) {
+  const settings = useSettings();
+  const window = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const contentWidth = Math.min(window.width - insets.left - insets.right, size.readableWidth) - 2 * spacing.lg;
+  const outlineHeight = item.kind === 'point' ? 112 : Math.max(128, Math.round(window.height / 4));
+
+  const needsBreakdown = item.kind === 'area' && (item.hasCrossing || item.preview.length > 1);
+  const breakdown = useMemo(
+    () => (needsBreakdown ? getAreaBreakdown(vertices) : null),
+    [needsBreakdown, vertices],
+  );
+
+  return (
+    <Column gap="lg" style={styles.overview}>
+      <ShapeOutline item={item} width={contentWidth} height={outlineHeight} crossings={breakdown?.crossings} />
+      <Column gap="none">
+        <Row gap="xs">
+          <Icon glyph={KIND_ICONS[item.kind]} tone="muted" size={16} />
+          <Text variant="captionStrong" tone="muted" style={layout.fill}>
+            {[KIND_LABELS[item.kind], formatCount(item.vertexCount, 'point'), format(item.createdAt, 'd MMM yyyy')].join(' · ')}
+          </Text>
+        </Row>
+        {item.kind === 'point' ? (
+          <Text variant="title" selectable>{formatMeasurement(item, settings)}</Text>
+        ) : (
+          <ItemReadout areaM2={item.areaM2} lengthM={item.lengthM} />
+        )}
+        <AreaMargin areaM2={item.areaM2} areaMarginM2={item.areaMarginM2} />
+      </Column>
+      {item.kind === 'area' && <AreaFacts item={item} vertices={vertices} breakdown={breakdown} />}
+      {item.notes !== '' && (
+        <Section title="Notes">
+          <Text selectable>{item.notes}</Text>
+        </Section>
+      )}
+      <Section title="Points">
+        <Text variant="caption" tone="muted">
+          Tap a point to find it again. Bearings are from true north.
+        </Text>
+      </Section>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  overview: { ...readableColumn, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+});

@@ -1,0 +1,18 @@
+import type { Adapters } from '../ports/adapters';
+import { createStorageServices } from './createStorageServices';
+import { createLocationService } from './location/createLocationService';
+import { createPlacesService } from './places/createPlacesService';
+
+export async function createServices(adapters: Adapters) {
+  const storageServices = await createStorageServices(adapters);
+  const location = createLocationService(adapters);
+
+  return {
+    ...storageServices,
+    device: adapters.device,
+    location,
+    places: createPlacesService(adapters),
+  };
+}
+
+export type Services = Awaited<ReturnType<typeof createServices>>;

@@ -1,0 +1,59 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  type NavigationContainerRefWithCurrent,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+import { DetailsScreen } from '../screens/details/DetailsScreen';
+import { DisclaimerScreen } from '../screens/disclaimer/DisclaimerScreen';
+import { LibraryScreen } from '../screens/library/LibraryScreen';
+import type { Routes } from '../screens/routes';
+import { useServices } from '../screens/servicesContext';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { showError } from '../screens/widgets/showError';
+import { useSettings } from '../screens/widgets/useSettings';
+import { useIsDark } from '../ui/theme';
+import { linking } from './linking';
+import { ScreenBoundary } from './ScreenBoundary';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+interface NavigatorProps {
+  navigationRef: NavigationContainerRefWithCurrent<Routes>;
+  overlay: ReactNode;
+}
+
+export function Navigator({ navigationRef, overlay }: NavigatorProps) {
+  const { maintenance } = useServices();
+  const { disclaimerAccepted } = useSettings();
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={useIsDark() ? DarkTheme : DefaultTheme}
+      linking={linking}
+      onReady={() => void maintenance.runStartupTasks().catch(showError)}
+      documentTitle={{ enabled: false }}
+    >
+      <BottomSheetModalProvider>
+        <Stack.Navigator
+          screenOptions={{ headerShown: false }}
+          screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
+        >
+          {disclaimerAccepted ? (
+            <>
+              <Stack.Screen name="Library" component={LibraryScreen} />
+              <Stack.Screen name="Details" component={DetailsScreen} />
+              <Stack.Screen name="Settings" component={SettingsScreen} />
+            </>
+          ) : (
+            <Stack.Screen name="Disclaimer" component={DisclaimerScreen} />
+          )}
+        </Stack.Navigator>
+{overlay}
+      </BottomSheetModalProvider>
+    </NavigationContainer>
+  );
+}
