@@ -30,6 +30,12 @@ function createPhoneProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/{src,dev}/**/*.test.tsx', '<rootDir>/src/adapters/native/**/*.test.ts'],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    moduleNameMapper: {
+      // The preset does not transform .mjs files, so Jest takes the CommonJS build.
+      '^lucide-react-native/icons/(.*)$':
+        '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+    },
     setupFilesAfterEnv: ['<rootDir>/test/setupPhone.ts'],
     transformIgnorePatterns: ignoreAllPackagesExcept([
       ...UNCOMPILED_NATIVE_PACKAGES,

@@ -8,7 +8,7 @@ import sirv from 'sirv';
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 
 function findChromium(): string {
-  const candidates = (process.env.PATH ?? '')
+  const candidates = String(process.env.PATH)
     .split(path.delimiter)
     .flatMap((directory) =>
       ['chromium', 'chromium-browser', 'google-chrome'].map((name) => path.join(directory, name)),

@@ -12,8 +12,9 @@ function exportProject(projectDirectory: string, outputDirectory: string): void 
   const expoCli = createRequire(import.meta.url).resolve('expo/bin/cli');
   execFileSync(
     process.execPath,
-    [expoCli, 'export', projectDirectory, '--platform', 'web', '--output-dir', outputDirectory],
+    [expoCli, 'export', '--platform', 'web', '--output-dir', outputDirectory],
     {
+      cwd: projectDirectory,
       stdio: 'inherit',
       env: { ...process.env, EXPO_OFFLINE: '1', EXPO_PUBLIC_OFFLINE_STAND_INS: '1' },
     },

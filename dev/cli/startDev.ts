@@ -32,7 +32,8 @@ if (process.env.DATABASE_URL) {
 
 const expoCli = createRequire(import.meta.url).resolve('expo/bin/cli');
 const expoArguments = commandArguments.filter((argument) => argument !== '--offline');
-startNode([expoCli, 'start', 'dev', '--dev-client', ...expoArguments], 'inherit').on('exit', (code) =>
-  process.exit(code ?? 0),
+startNode([expoCli, 'start', 'dev', '--dev-client', ...expoArguments], 'inherit').on(
+  'exit',
+  (code) => process.exit(code ?? 0),
 );
 for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => process.exit(0));

@@ -40,20 +40,59 @@ export function DevPanel({ simulator }: { simulator: Simulator }) {
   if (!disclaimerAccepted) return null;
   return (
     <>
-      <Touchable testID="dev-panel-button" hitSlop={spacing.lg} onPress={() => setIsOpen(true)} style={[styles.tab, { top: insets.top }]}>
-        <Text variant="captionStrong" tone="warning" allowFontScaling={false}>Dev panel</Text>
+      <Touchable
+        testID="dev-panel-button"
+        hitSlop={spacing.lg}
+        onPress={() => setIsOpen(true)}
+        style={[styles.tab, { top: insets.top }]}
+      >
+        <Text variant="captionStrong" tone="warning" allowFontScaling={false}>
+          Dev panel
+        </Text>
       </Touchable>
       <Sheet title="Dev panel" isOpen={isOpen} onClose={() => setIsOpen(false)}>
         <Row wraps>
-          <Button label="Walk a field" icon={KIND_ICONS.area} variant="primary" onPress={() => walkRoute('field')} style={layout.grow} />
-          <Button label="Walk a trail" icon={KIND_ICONS.path} variant="tonal" onPress={() => walkRoute('trail')} style={layout.grow} />
+          <Button
+            label="Walk a field"
+            icon={KIND_ICONS.area}
+            variant="primary"
+            onPress={() => walkRoute('field')}
+            style={layout.grow}
+          />
+          <Button
+            label="Walk a trail"
+            icon={KIND_ICONS.path}
+            variant="tonal"
+            onPress={() => walkRoute('trail')}
+            style={layout.grow}
+          />
         </Row>
-        <SegmentedControl label="Speed" options={SPEED_OPTIONS} value={String(speedUp)} onChange={(value) => setState({ speedUp: Number(value) })} />
-        <Text variant="captionStrong" tone="muted">Location</Text>
-        <SegmentedControl label="Location" options={GPS_OPTIONS} value={gps} onChange={(value) => setState({ gps: value })} />
+        <SegmentedControl
+          label="Speed"
+          options={SPEED_OPTIONS}
+          value={String(speedUp)}
+          onChange={(value) => setState({ speedUp: Number(value) })}
+        />
+        <Text variant="captionStrong" tone="muted">
+          Location
+        </Text>
+        <SegmentedControl
+          label="Location"
+          options={GPS_OPTIONS}
+          value={gps}
+          onChange={(value) => setState({ gps: value })}
+        />
         <Card isList>
-          <SwitchRow label="Poor accuracy" value={hasPoorAccuracy} onChange={(value) => setState({ hasPoorAccuracy: value, gps: 'granted' })} />
-          <SwitchRow label="Offline" value={isOffline} onChange={(value) => setState({ isOffline: value })} />
+          <SwitchRow
+            label="Poor accuracy"
+            value={hasPoorAccuracy}
+            onChange={(value) => setState({ hasPoorAccuracy: value, gps: 'granted' })}
+          />
+          <SwitchRow
+            label="Offline"
+            value={isOffline}
+            onChange={(value) => setState({ isOffline: value })}
+          />
         </Card>
       </Sheet>
     </>

@@ -1,4 +1,4 @@
-import { createNativeLocks } from '../../src/adapters/native/locks';
+import { createInProcessLocks } from '../../src/adapters/native/locks';
 import type { Adapters } from '../../src/ports/adapters';
 import { localGeocoder } from './localGeocoder';
 import { createLocalPurchases } from './localPurchases';
@@ -36,10 +36,14 @@ export function createMemoryAdapters() {
     geocoder: localGeocoder,
     imageEncoder: {
       encodeJpeg: (sourceUri, maxSidePx) =>
-        Promise.resolve({ bytes: new TextEncoder().encode(sourceUri), width: maxSidePx, height: maxSidePx }),
+        Promise.resolve({
+          bytes: new TextEncoder().encode(sourceUri),
+          width: maxSidePx,
+          height: maxSidePx,
+        }),
     },
     location: createManualLocation(),
-    locks: createNativeLocks(),
+    locks: createInProcessLocks(),
     network: createManualNetwork(),
     printer: { exportPdf: resolveEmpty },
     purchases: createLocalPurchases(files),

@@ -40,7 +40,10 @@ export function seedItem(page, sample) {
 
 /** Opens Details from the Library. */
 export async function openItem(page, name) {
-  await page.getByRole('button').filter({ has: page.getByText(name, { exact: true }) }).click();
+  await page
+    .getByRole('button')
+    .filter({ has: page.getByText(name, { exact: true }) })
+    .click();
   await expect(page.getByRole('heading', { name, exact: true })).toBeVisible();
 }
 

@@ -2,9 +2,11 @@ import type { Adapters } from '../ports/adapters';
 import { createStorageServices } from './createStorageServices';
 import { createLocationService } from './location/createLocationService';
 import { createPlacesService } from './places/createPlacesService';
+import { createPremiumService } from './premium/createPremiumService';
 
 export async function createServices(adapters: Adapters) {
   const storageServices = await createStorageServices(adapters);
+  const { settings } = storageServices;
   const location = createLocationService(adapters);
 
   return {
@@ -12,6 +14,7 @@ export async function createServices(adapters: Adapters) {
     device: adapters.device,
     location,
     places: createPlacesService(adapters),
+    premium: createPremiumService({ ...adapters, settings }),
   };
 }
 

@@ -14,7 +14,13 @@ interface FailureScreenProps {
   onAction: () => void;
 }
 
-export function FailureScreen({ title, message, error, actionLabel, onAction }: FailureScreenProps) {
+export function FailureScreen({
+  title,
+  message,
+  error,
+  actionLabel,
+  onAction,
+}: FailureScreenProps) {
   return (
     <Screen
       title="Gps Area Mapping"
@@ -27,7 +33,13 @@ export function FailureScreen({ title, message, error, actionLabel, onAction }: 
           title={title}
           message={message}
         >
-          <Text variant="caption" tone="muted" selectable numberOfLines={6} style={layout.centeredText}>
+          <Text
+            variant="caption"
+            tone="muted"
+            selectable
+            numberOfLines={6}
+            style={layout.centeredText}
+          >
             {String(error)}
           </Text>
         </EmptyState>

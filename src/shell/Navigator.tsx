@@ -52,7 +52,7 @@ export function Navigator({ navigationRef, overlay }: NavigatorProps) {
             <Stack.Screen name="Disclaimer" component={DisclaimerScreen} />
           )}
         </Stack.Navigator>
-{overlay}
+        {overlay}
       </BottomSheetModalProvider>
     </NavigationContainer>
   );

@@ -1,4 +1,5 @@
 import type { Adapters } from '../../ports/adapters';
+import { createPhotonGeocoder } from '../http/photonGeocoder';
 import { createNativeCamera } from './camera';
 import { createNativeCompass } from './compass';
 import { createNativeDevice } from './device';
@@ -20,6 +21,7 @@ export function createNativeAdapters(): Adapters {
     device: createNativeDevice(),
     filePicker: createNativeFilePicker(),
     files: createNativeFiles(),
+    geocoder: createPhotonGeocoder(),
     imageEncoder: createNativeImageEncoder(),
     location: createNativeLocation(),
     locks: createInProcessLocks(),

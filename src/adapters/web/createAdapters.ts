@@ -1,4 +1,5 @@
 import type { Adapters } from '../../ports/adapters';
+import { createPhotonGeocoder } from '../http/photonGeocoder';
 import { createWebCamera } from './camera';
 import { createWebCompass } from './compass';
 import { createWebDevice } from './device';
@@ -19,6 +20,7 @@ export function createWebAdapters(): Adapters {
     device: createWebDevice(),
     filePicker: createWebFilePicker(),
     files: createWebFiles(),
+    geocoder: createPhotonGeocoder(),
     imageEncoder: createWebImageEncoder(),
     location: createWebLocation(),
     locks: createWebLocks(),

@@ -62,7 +62,9 @@ export function sortItems(
     case 'newest':
       return newestFirst;
     case 'nearest':
-      return origin ? sortByKey(newestFirst, (item) => getItemDistanceM(item, origin)) : newestFirst;
+      return origin
+        ? sortByKey(newestFirst, (item) => getItemDistanceM(item, origin))
+        : newestFirst;
     case 'name':
       return sortByKey(newestFirst, getNameSortKey);
     case 'size':

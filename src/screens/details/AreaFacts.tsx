@@ -6,7 +6,11 @@ import { HOLE_PROBLEM_MESSAGES, type AreaBreakdown } from '../../core/items/area
 import { compareWithDeed } from '../../core/items/deed';
 import type { LoadedItem } from '../../core/items/model';
 import { splitIntoParts } from '../../core/items/parts';
-import { formatArea, formatAreaWithSecondUnit, formatLengthWithSecondUnit } from '../../core/units/format';
+import {
+  formatArea,
+  formatAreaWithSecondUnit,
+  formatLengthWithSecondUnit,
+} from '../../core/units/format';
 import { Banner } from '../../ui/Banner';
 import { Card } from '../../ui/Card';
 import { FactRow } from '../../ui/FactRow';
@@ -24,23 +28,45 @@ export function AreaFacts({ item, vertices, breakdown }: AreaFactsProps) {
   return (
     <>
       {item.hasCrossing && (
-        <Banner tone="warning" title={CROSSING_WARNING} message="The crossing is circled above. Use Edit to move or delete a point." />
+        <Banner
+          tone="warning"
+          title={CROSSING_WARNING}
+          message="The crossing is circled above. Use Edit to move or delete a point."
+        />
       )}
       {breakdown?.holeProblems.map((problem) => (
-        <Banner key={problem} tone="warning" title="Check the exclusions" message={HOLE_PROBLEM_MESSAGES[problem]} />
+        <Banner
+          key={problem}
+          tone="warning"
+          title="Check the exclusions"
+          message={HOLE_PROBLEM_MESSAGES[problem]}
+        />
       ))}
       <Card>
         {breakdown && breakdown.holes.length > 0 && (
           <>
-            <FactRow label="Gross area" value={formatAreaWithSecondUnit(breakdown.grossM2, units)} />
-            <FactRow label="Excluded" value={formatAreaWithSecondUnit(breakdown.excludedM2, units)} />
+            <FactRow
+              label="Gross area"
+              value={formatAreaWithSecondUnit(breakdown.grossM2, units)}
+            />
+            <FactRow
+              label="Excluded"
+              value={formatAreaWithSecondUnit(breakdown.excludedM2, units)}
+            />
             <FactRow label="Net area" value={formatAreaWithSecondUnit(breakdown.netM2, units)} />
           </>
         )}
-        <FactRow label="Perimeter" value={formatLengthWithSecondUnit(item.perimeterM ?? 0, units)} />
+        <FactRow
+          label="Perimeter"
+          value={formatLengthWithSecondUnit(item.perimeterM ?? 0, units)}
+        />
         {deed && <FactRow label="Deed" value={formatAreaWithSecondUnit(deed.deedAreaM2, units)} />}
         {!item.hasCrossing && (
-          <FactRow isQuiet label="Flat-plane estimate" value={vertices.length > 0 ? formatArea(flatPlaneAreaM2, units) : '…'} />
+          <FactRow
+            isQuiet
+            label="Flat-plane estimate"
+            value={vertices.length > 0 ? formatArea(flatPlaneAreaM2, units) : '…'}
+          />
         )}
       </Card>
       {deed && (

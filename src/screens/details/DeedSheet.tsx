@@ -28,7 +28,9 @@ function DeedForm({ item, onSaved }: { item: Item; onSaved: () => void }) {
   const { units } = useSettings();
   const [unit, setUnit] = useState<AreaUnit>(units === 'metric' ? 'ha' : 'acres');
   const [text, setText] = useState(
-    item.deedAreaM2 === null ? '' : String(Number((item.deedAreaM2 / AREA_UNITS_M2[unit]).toFixed(6))),
+    item.deedAreaM2 === null
+      ? ''
+      : String(Number((item.deedAreaM2 / AREA_UNITS_M2[unit]).toFixed(6))),
   );
   const [isSubmitted, setIsSubmitted] = useState(false);
   const parsed = parseDeedAreaM2(text, unit, item.areaM2 ?? 0);
@@ -53,7 +55,11 @@ function DeedForm({ item, onSaved }: { item: Item; onSaved: () => void }) {
         onChangeText={setText}
         onSubmitEditing={submitForm}
         error={!parsed.ok && isSubmitted ? parsed.error : null}
-        hint={parsed.ok ? `Read as ${formatAreaWithSecondUnit(parsed.value, units)}` : 'As the deed or listing states it'}
+        hint={
+          parsed.ok
+            ? `Read as ${formatAreaWithSecondUnit(parsed.value, units)}`
+            : 'As the deed or listing states it'
+        }
       />
       <SegmentedControl label="Unit" options={UNIT_OPTIONS} value={unit} onChange={setUnit} />
       <Button label="Compare" variant="primary" isBusy={save.isBusy} onPress={submitForm} />

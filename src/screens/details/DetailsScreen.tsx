@@ -68,11 +68,22 @@ export function DetailsScreen({ route, navigation }: ScreenProps<'Details'>) {
         }
         ListEmptyComponent={<ItemFallback state={loaded} />}
         renderItem={({ item: vertex, index }) => (
-          <PointRow item={item} vertices={vertices} vertex={vertex} index={index} onPress={() => setSelectedIndex(index)} />
+          <PointRow
+            item={item}
+            vertices={vertices}
+            vertex={vertex}
+            index={index}
+            onPress={() => setSelectedIndex(index)}
+          />
         )}
       />
       {selectedIndex !== null && (
-        <FindPointSheet item={item} vertices={vertices} vertexIndex={selectedIndex} onClose={() => setSelectedIndex(null)} />
+        <FindPointSheet
+          item={item}
+          vertices={vertices}
+          vertexIndex={selectedIndex}
+          onClose={() => setSelectedIndex(null)}
+        />
       )}
     </Screen>
   );

@@ -10,8 +10,18 @@ export function ItemActions({ itemId }: { itemId: string }) {
   const sharedProps = { layout: 'stacked', style: layout.fill } as const;
   return (
     <Row style={styles.row}>
-      <Button {...sharedProps} label="Edit" icon={Pencil} onPress={() => navigation.navigate('Edit', { itemId })} />
-      <Button {...sharedProps} label="View on map" icon={Map} onPress={() => navigation.navigate('ItemMap', { itemId })} />
+      <Button
+        {...sharedProps}
+        label="Edit"
+        icon={Pencil}
+        onPress={() => navigation.navigate('Edit', { itemId })}
+      />
+      <Button
+        {...sharedProps}
+        label="View on map"
+        icon={Map}
+        onPress={() => navigation.navigate('ItemMap', { itemId })}
+      />
     </Row>
   );
 }

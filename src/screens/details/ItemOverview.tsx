@@ -23,7 +23,8 @@ export function ItemOverview({ item, vertices }: LoadedItem) {
   const settings = useSettings();
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const contentWidth = Math.min(window.width - insets.left - insets.right, size.readableWidth) - 2 * spacing.lg;
+  const contentWidth =
+    Math.min(window.width - insets.left - insets.right, size.readableWidth) - 2 * spacing.lg;
   const outlineHeight = item.kind === 'point' ? 112 : Math.max(128, Math.round(window.height / 4));
 
   const needsBreakdown = item.kind === 'area' && (item.hasCrossing || item.preview.length > 1);
@@ -34,16 +35,27 @@ export function ItemOverview({ item, vertices }: LoadedItem) {
 
   return (
     <Column gap="lg" style={styles.overview}>
-      <ShapeOutline item={item} width={contentWidth} height={outlineHeight} crossings={breakdown?.crossings} />
+      <ShapeOutline
+        item={item}
+        width={contentWidth}
+        height={outlineHeight}
+        crossings={breakdown?.crossings}
+      />
       <Column gap="none">
         <Row gap="xs">
           <Icon glyph={KIND_ICONS[item.kind]} tone="muted" size={16} />
           <Text variant="captionStrong" tone="muted" style={layout.fill}>
-            {[KIND_LABELS[item.kind], formatCount(item.vertexCount, 'point'), format(item.createdAt, 'd MMM yyyy')].join(' · ')}
+            {[
+              KIND_LABELS[item.kind],
+              formatCount(item.vertexCount, 'point'),
+              format(item.createdAt, 'd MMM yyyy'),
+            ].join(' · ')}
           </Text>
         </Row>
         {item.kind === 'point' ? (
-          <Text variant="title" selectable>{formatMeasurement(item, settings)}</Text>
+          <Text variant="title" selectable>
+            {formatMeasurement(item, settings)}
+          </Text>
         ) : (
           <ItemReadout areaM2={item.areaM2} lengthM={item.lengthM} />
         )}

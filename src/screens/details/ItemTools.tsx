@@ -27,9 +27,26 @@ export function ItemTools({ item }: { item: Item }) {
   });
 
   const tools: (MenuOption & { kinds?: ItemKind[] })[] = [
-    { kinds: ['area'], label: 'Draw an exclusion', description: 'Leave out a pond, building or wood', icon: SquaresSubtract, onSelect: () => navigation.navigate('Edit', { itemId, tool: 'exclusion' }) },
-    { kinds: ['area'], label: 'Split', description: 'Divide the area along a line', icon: Scissors, onSelect: () => navigation.navigate('Split', { itemId }) },
-    { kinds: ['area'], label: 'Compare with deed', icon: Scale, onSelect: () => setOpenSheet('deed') },
+    {
+      kinds: ['area'],
+      label: 'Draw an exclusion',
+      description: 'Leave out a pond, building or wood',
+      icon: SquaresSubtract,
+      onSelect: () => navigation.navigate('Edit', { itemId, tool: 'exclusion' }),
+    },
+    {
+      kinds: ['area'],
+      label: 'Split',
+      description: 'Divide the area along a line',
+      icon: Scissors,
+      onSelect: () => navigation.navigate('Split', { itemId }),
+    },
+    {
+      kinds: ['area'],
+      label: 'Compare with deed',
+      icon: Scale,
+      onSelect: () => setOpenSheet('deed'),
+    },
     { label: 'Duplicate', icon: CopyPlus, onSelect: duplicate.run },
   ];
 

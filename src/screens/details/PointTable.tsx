@@ -25,9 +25,17 @@ export function PointTableHeader({ item }: Pick<LoadedItem, 'item'>) {
   const numberColumnStyle = useNumberColumnStyle(item.vertexCount);
   return (
     <View aria-hidden style={[styles.row, styles.header]}>
-      <Text variant="captionStrong" tone="muted" style={numberColumnStyle}>#</Text>
-      <Text variant="captionStrong" tone="muted" style={layout.fill}>Position, time</Text>
-      {item.kind !== 'point' && <Text variant="captionStrong" tone="muted">Side, bearing</Text>}
+      <Text variant="captionStrong" tone="muted" style={numberColumnStyle}>
+        #
+      </Text>
+      <Text variant="captionStrong" tone="muted" style={layout.fill}>
+        Position, time
+      </Text>
+      {item.kind !== 'point' && (
+        <Text variant="captionStrong" tone="muted">
+          Side, bearing
+        </Text>
+      )}
       <View style={styles.photoColumn}>
         <Icon glyph={Camera} tone="muted" size={18} />
       </View>
@@ -50,21 +58,43 @@ export function PointRow({ item, vertices, vertex, index, onPress }: PointRowPro
   const side = getSide(item.kind, vertices, index);
   const sideLines = side ? [formatLength(side.lengthM, units), formatBearing(side.bearingDeg)] : [];
   const photoCount = item.photos.filter(({ vertexId }) => vertexId === vertex.id).length;
-  const label = [`Point ${index + 1}`, position, time, ...sideLines, formatCount(photoCount, 'photo')];
+  const label = [
+    `Point ${index + 1}`,
+    position,
+    time,
+    ...sideLines,
+    formatCount(photoCount, 'photo'),
+  ];
 
   return (
-    <Touchable aria-label={label.join(', ')} accessibilityHint="Find this point" onPress={onPress} style={styles.row}>
-      <Text variant="captionStrong" tone="primary" style={numberColumnStyle}>{index + 1}</Text>
+    <Touchable
+      aria-label={label.join(', ')}
+      accessibilityHint="Find this point"
+      onPress={onPress}
+      style={styles.row}
+    >
+      <Text variant="captionStrong" tone="primary" style={numberColumnStyle}>
+        {index + 1}
+      </Text>
       <Column gap="none" fills>
         <Text variant="captionStrong">{position}</Text>
-        <Text variant="caption" tone="muted">{time}</Text>
+        <Text variant="caption" tone="muted">
+          {time}
+        </Text>
       </Column>
       <View style={styles.sideColumn}>
         <Text variant="captionStrong">{sideLines[0]}</Text>
-        <Text variant="caption" tone="muted">{sideLines[1]}</Text>
+        <Text variant="caption" tone="muted">
+          {sideLines[1]}
+        </Text>
       </View>
       <View style={styles.photoColumn}>
-        <Text variant={photoCount > 0 ? 'captionStrong' : 'caption'} tone={photoCount > 0 ? 'primary' : 'muted'}>{photoCount}</Text>
+        <Text
+          variant={photoCount > 0 ? 'captionStrong' : 'caption'}
+          tone={photoCount > 0 ? 'primary' : 'muted'}
+        >
+          {photoCount}
+        </Text>
       </View>
     </Touchable>
   );

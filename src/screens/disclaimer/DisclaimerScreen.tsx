@@ -22,7 +22,9 @@ export function DisclaimerScreen() {
     <Screen
       title="Gps Area Mapping"
       leading={null}
-      footer={<Button label="Accept" variant="primary" isBusy={accept.isBusy} onPress={accept.run} />}
+      footer={
+        <Button label="Accept" variant="primary" isBusy={accept.isBusy} onPress={accept.run} />
+      }
     >
       <ScrollBody>
         {height >= MIN_ILLUSTRATED_HEIGHT && (
@@ -32,9 +34,21 @@ export function DisclaimerScreen() {
         )}
         <Banner tone="warning" title={DISCLAIMER_TITLE} message={DISCLAIMER_TEXT} />
         <View>
-          <ListRow icon={Footprints} label="Walk, ride or drive round it" description="See the area and length as you go, and how close they are." />
-          <ListRow icon={WifiOff} label="No signal needed" description="Each point is saved the moment it is recorded." />
-          <ListRow icon={ShieldCheck} label="No account" description="Your records stay on this device until you share them." />
+          <ListRow
+            icon={Footprints}
+            label="Walk, ride or drive round it"
+            description="See the area and length as you go, and how close they are."
+          />
+          <ListRow
+            icon={WifiOff}
+            label="No signal needed"
+            description="Each point is saved the moment it is recorded."
+          />
+          <ListRow
+            icon={ShieldCheck}
+            label="No account"
+            description="Your records stay on this device until you share them."
+          />
         </View>
       </ScrollBody>
     </Screen>

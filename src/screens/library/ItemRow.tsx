@@ -58,7 +58,11 @@ export const ItemRow = memo(function ItemRow(props: ItemRowProps) {
         </Row>
       </Column>
       {isSelected !== undefined && (
-        <Icon glyph={isSelected ? SquareCheck : Square} tone={isSelected ? 'primary' : 'muted'} size={26} />
+        <Icon
+          glyph={isSelected ? SquareCheck : Square}
+          tone={isSelected ? 'primary' : 'muted'}
+          size={26}
+        />
       )}
     </Touchable>
   );

@@ -34,9 +34,17 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
     actions: (
       <>
         {hasItems && (
-          <IconButton icon={ListChecks} label="Select for combined map" onPress={() => setSelectedIds(new Set())} />
+          <IconButton
+            icon={ListChecks}
+            label="Select for combined map"
+            onPress={() => setSelectedIds(new Set())}
+          />
         )}
-        <IconButton icon={Settings} label="Settings" onPress={() => navigation.navigate('Settings')} />
+        <IconButton
+          icon={Settings}
+          label="Settings"
+          onPress={() => navigation.navigate('Settings')}
+        />
       </>
     ),
     footer: <NewItemButtons />,
@@ -85,7 +93,10 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
         ListEmptyComponent={
           isComplete ? (
             <EmptyState title="No matching records" message="Try another name or kind.">
-              <Button label="Show all records" onPress={() => setQuery({ ...query, searchText: '', kind: 'all' })} />
+              <Button
+                label="Show all records"
+                onPress={() => setQuery({ ...query, searchText: '', kind: 'all' })}
+              />
             </EmptyState>
           ) : (
             <Spinner />
@@ -106,5 +117,10 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
 }
 
 const styles = StyleSheet.create({
-  listHeader: { ...readableColumn, paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  listHeader: {
+    ...readableColumn,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.sm,
+  },
 });

@@ -9,11 +9,32 @@ export function NewItemButtons() {
   const sharedProps = { layout: 'stacked', style: styles.button } as const;
   return (
     <Row style={styles.row}>
-      <Button {...sharedProps} label="New Path" icon={KIND_ICONS.path} variant="tonal" onPress={() => navigation.navigate('Recorder', { kind: 'path' })} />
-      <Button {...sharedProps} label="New Area" icon={KIND_ICONS.area} variant="primary" onPress={() => navigation.navigate('Recorder', { kind: 'area' })} />
-      <Button {...sharedProps} label="New Point" icon={KIND_ICONS.point} variant="tonal" onPress={() => navigation.navigate('NewPoint')} />
+      <Button
+        {...sharedProps}
+        label="New Path"
+        icon={KIND_ICONS.path}
+        variant="tonal"
+        onPress={() => navigation.navigate('Recorder', { kind: 'path' })}
+      />
+      <Button
+        {...sharedProps}
+        label="New Area"
+        icon={KIND_ICONS.area}
+        variant="primary"
+        onPress={() => navigation.navigate('Recorder', { kind: 'area' })}
+      />
+      <Button
+        {...sharedProps}
+        label="New Point"
+        icon={KIND_ICONS.point}
+        variant="tonal"
+        onPress={() => navigation.navigate('NewPoint')}
+      />
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ row: { alignItems: 'stretch' }, button: { flex: 1, minHeight: 64 } });
+const styles = StyleSheet.create({
+  row: { alignItems: 'stretch' },
+  button: { flex: 1, minHeight: 64 },
+});

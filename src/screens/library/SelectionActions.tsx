@@ -33,7 +33,13 @@ export function SelectionActions({ itemIds, onDeleted }: SelectionActionsProps) 
   const disabled = itemIds.length === 0 || deleteSelection.isBusy;
   return (
     <Row>
-      <IconButton icon={Trash} label="Delete" tone="danger" disabled={disabled} onPress={deleteSelection.run} />
+      <IconButton
+        icon={Trash}
+        label="Delete"
+        tone="danger"
+        disabled={disabled}
+        onPress={deleteSelection.run}
+      />
       <Button
         label="Combined Map"
         icon={Layers}

@@ -33,7 +33,11 @@ function useSortOrigin(isEnabled: boolean): Position | null {
 
 export function useLibraryQuery() {
   const { items, isComplete } = useStore(useServices().items.state);
-  const [query, setQuery] = useState<LibraryQuery>({ searchText: '', kind: 'all', order: 'newest' });
+  const [query, setQuery] = useState<LibraryQuery>({
+    searchText: '',
+    kind: 'all',
+    order: 'newest',
+  });
   const { searchText, kind, order } = useDeferredValue(query);
   const origin = useSortOrigin(order === 'nearest');
 

@@ -50,12 +50,26 @@ export function SettingsScreen() {
     <Screen title="Settings">
       <ScrollBody>
         <Section title="Units">
-          <SegmentedControl label="Units" options={UNIT_OPTIONS} value={settings.units} onChange={(units) => savePreferences({ units })} />
-          <Text variant="caption" tone="muted">{UNIT_EXAMPLES[settings.units]}</Text>
+          <SegmentedControl
+            label="Units"
+            options={UNIT_OPTIONS}
+            value={settings.units}
+            onChange={(units) => savePreferences({ units })}
+          />
+          <Text variant="caption" tone="muted">
+            {UNIT_EXAMPLES[settings.units]}
+          </Text>
         </Section>
         <Section title="Coordinates">
-          <SegmentedControl label="Coordinate format" options={COORDINATE_FORMAT_OPTIONS} value={settings.coordinateFormat} onChange={(coordinateFormat) => savePreferences({ coordinateFormat })} />
-          <Text variant="caption" tone="muted">{formatPosition(EXAMPLE_POSITION, settings.coordinateFormat)}</Text>
+          <SegmentedControl
+            label="Coordinate format"
+            options={COORDINATE_FORMAT_OPTIONS}
+            value={settings.coordinateFormat}
+            onChange={(coordinateFormat) => savePreferences({ coordinateFormat })}
+          />
+          <Text variant="caption" tone="muted">
+            {formatPosition(EXAMPLE_POSITION, settings.coordinateFormat)}
+          </Text>
         </Section>
         <Section title="Auto-track">
           <Card>
@@ -66,13 +80,28 @@ export function SettingsScreen() {
               onChange={(autoTrack) => savePreferences({ autoTrack })}
             />
             <Row gap="md" style={styles.fields}>
-              <IntegerSettingField label="Distance (metres)" value={settings.trackDistanceM} range={TRACK_DISTANCE_RANGE_M} onChange={(trackDistanceM) => savePreferences({ trackDistanceM })} />
-              <IntegerSettingField label="Interval (seconds)" value={settings.trackIntervalS} range={TRACK_INTERVAL_RANGE_S} onChange={(trackIntervalS) => savePreferences({ trackIntervalS })} />
+              <IntegerSettingField
+                label="Distance (metres)"
+                value={settings.trackDistanceM}
+                range={TRACK_DISTANCE_RANGE_M}
+                onChange={(trackDistanceM) => savePreferences({ trackDistanceM })}
+              />
+              <IntegerSettingField
+                label="Interval (seconds)"
+                value={settings.trackIntervalS}
+                range={TRACK_INTERVAL_RANGE_S}
+                onChange={(trackIntervalS) => savePreferences({ trackIntervalS })}
+              />
             </Row>
           </Card>
         </Section>
         <Section title="Default map style">
-          <SegmentedControl label="Default map style" options={MAP_STYLE_OPTIONS} value={settings.mapStyle} onChange={(mapStyle) => savePreferences({ mapStyle })} />
+          <SegmentedControl
+            label="Default map style"
+            options={MAP_STYLE_OPTIONS}
+            value={settings.mapStyle}
+            onChange={(mapStyle) => savePreferences({ mapStyle })}
+          />
         </Section>
         <Section title="Disclaimer">
           <Text tone="muted">{`${DISCLAIMER_TITLE}. ${DISCLAIMER_TEXT}`}</Text>

@@ -5,7 +5,13 @@ import { useColors } from '../../ui/theme';
 const CONTOUR_LINES =
   'M0 44C34 58 52 20 84 0M0 72C50 86 74 34 124 0M0 100C70 112 104 44 168 0' +
   'M272 84C232 92 226 140 168 176M272 116C246 122 240 150 208 176';
-const CORNERS = [[52, 132], [70, 48], [166, 30], [226, 74], [204, 138]];
+const CORNERS = [
+  [52, 132],
+  [70, 48],
+  [166, 30],
+  [226, 74],
+  [204, 138],
+];
 const WALKER = { x: 132, y: 146 };
 
 /** A field whose boundary has almost been walked. */
@@ -22,7 +28,14 @@ export function FieldIllustration() {
         <Circle key={x} cx={x} cy={y} r={6} fill={colors.background} {...line} strokeWidth={3} />
       ))}
       <Circle cx={WALKER.x} cy={WALKER.y} r={21} fill={colors.position} opacity={0.2} />
-      <Circle cx={WALKER.x} cy={WALKER.y} r={9} fill={colors.position} stroke="white" strokeWidth={3} />
+      <Circle
+        cx={WALKER.x}
+        cy={WALKER.y}
+        r={9}
+        fill={colors.position}
+        stroke="white"
+        strokeWidth={3}
+      />
     </GraphPaper>
   );
 }

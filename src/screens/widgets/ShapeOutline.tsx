@@ -50,10 +50,26 @@ export function ShapeOutline({ item, width, height, crossings = [] }: ShapeOutli
         strokeLinejoin="round"
       />
       {dots.map(toPoint).map(({ x, y }, index) => (
-        <Circle key={index} cx={x} cy={y} r={dotRadius} fill="white" stroke={color} strokeWidth={3} />
+        <Circle
+          key={index}
+          cx={x}
+          cy={y}
+          r={dotRadius}
+          fill="white"
+          stroke={color}
+          strokeWidth={3}
+        />
       ))}
       {crossings.map(toPoint).map(({ x, y }, index) => (
-        <Circle key={index} cx={x} cy={y} r={11} fill="none" stroke={colors.warning} strokeWidth={3} />
+        <Circle
+          key={index}
+          cx={x}
+          cy={y}
+          r={11}
+          fill="none"
+          stroke={colors.warning}
+          strokeWidth={3}
+        />
       ))}
     </GraphPaper>
   );

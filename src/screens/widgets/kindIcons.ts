@@ -4,4 +4,8 @@ import Route from 'lucide-react-native/icons/route';
 import type { ItemKind } from '../../core/items/model';
 import type { IconGlyph } from '../../ui/Icon';
 
-export const KIND_ICONS: Record<ItemKind, IconGlyph> = { path: Route, area: Pentagon, point: MapPin };
+export const KIND_ICONS: Record<ItemKind, IconGlyph> = {
+  path: Route,
+  area: Pentagon,
+  point: MapPin,
+};
