@@ -2,6 +2,7 @@ const ES_MODULE_PACKAGES = [
   '@exodus/bytes',
   'geodesy',
   '@noble/hashes',
+  '@scure/base',
   'p-limit',
   'tinyqueue',
   'yocto-queue',
