@@ -32,7 +32,8 @@ export function createLocationService({ location, device }: Dependencies) {
 
   function syncPlatformWatch(): void {
     const { access } = state.getState();
-    const shouldWatch = subscriptions.size > 0 && (access === 'granted' || access === 'approximate');
+    const shouldWatch =
+      subscriptions.size > 0 && (access === 'granted' || access === 'approximate');
     if (shouldWatch) {
       stopPlatformWatch ??= location.watchFixes({
         onFix: publishFix,
