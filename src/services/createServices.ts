@@ -3,6 +3,7 @@ import { createStorageServices } from './createStorageServices';
 import { createLocationService } from './location/createLocationService';
 import { createPlacesService } from './places/createPlacesService';
 import { createPremiumService } from './premium/createPremiumService';
+import { createRecorderService } from './recorder/createRecorderService';
 
 export async function createServices(adapters: Adapters) {
   const storageServices = await createStorageServices(adapters);
@@ -15,6 +16,12 @@ export async function createServices(adapters: Adapters) {
     location,
     places: createPlacesService(adapters),
     premium: createPremiumService({ ...adapters, settings }),
+    recorder: createRecorderService({
+      ...adapters,
+      ...storageServices,
+      location,
+      backgroundLocation: adapters.location,
+    }),
   };
 }
 
