@@ -59,7 +59,7 @@ export function createUnfinishedItemsService({ itemStore, itemList }: Dependenci
   /** Saves the recording as an Item of its own. */
   function finishItem(itemId: string, edit: Omit<ItemEdit, 'photos'>): Promise<Item> {
     return itemStore.runTransaction(async (transaction) => {
-      const { target, ...recording } = requireItem(await transaction.getItem(itemId));
+      const { target, cursor, ...recording } = requireItem(await transaction.getItem(itemId));
       const item = markUpdated(applyEdit({ ...recording, status: 'saved' }, edit));
       await transaction.putLoadedItem({ item, vertices: edit.vertices });
       return item;

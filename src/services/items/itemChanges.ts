@@ -40,8 +40,7 @@ export function createItemChanges({ itemStore, photoFiles }: Dependencies) {
       return { previous, item };
     });
     const { previous, item } = await photoFiles.trackSave(edit.photos ?? [], save);
-    const keptIds = new Set(item.photos.map((photo) => photo.id));
-    await photoFiles.removeFiles(previous.photos.filter((photo) => !keptIds.has(photo.id)));
+    await photoFiles.removeDroppedFiles(previous.photos, item.photos);
     return item;
   }
 
@@ -76,7 +75,7 @@ export function createItemChanges({ itemStore, photoFiles }: Dependencies) {
       await transaction.putItem(item);
       return { previous, item };
     });
-    await photoFiles.removeFiles(previous.photos.filter((photo) => photo.id === photoId));
+    await photoFiles.removeDroppedFiles(previous.photos, item.photos);
     return item;
   }
 

@@ -30,9 +30,11 @@ export function createPhotoFiles({ files, locks, itemStore }: Dependencies) {
   const tryLockPhoto = (photoId: string) => locks.tryAcquire(`photo:${photoId}`);
   const isUnsaved = (photo: Photo) => unsavedPhotos.has(photo.id);
 
-  function forgetUnsaved(photo: Photo) {
-    unsavedPhotos.get(photo.id)?.releaseLock();
-    unsavedPhotos.delete(photo.id);
+  function untrackPhotos(photos: readonly Photo[]) {
+    for (const { id } of photos) {
+      unsavedPhotos.get(id)?.releaseLock();
+      unsavedPhotos.delete(id);
+    }
   }
 
   /** Never rejects: no Item refers to these files, and the next sweep removes what is left. */
@@ -44,11 +46,16 @@ export function createPhotoFiles({ files, locks, itemStore }: Dependencies) {
     }
   }
 
+  function removeDroppedFiles(previousPhotos: readonly Photo[], currentPhotos: readonly Photo[]) {
+    const currentIds = new Set(currentPhotos.map((photo) => photo.id));
+    return removeFiles(previousPhotos.filter((photo) => !currentIds.has(photo.id)));
+  }
+
   /** Removes those of `photos` that no save, finished or in progress, has attached to an Item. */
   async function discardUnsaved(photos: readonly Photo[]) {
     await Promise.allSettled([...activeSaves]);
     const discardedPhotos = photos.filter(isUnsaved);
-    discardedPhotos.forEach(forgetUnsaved);
+    untrackPhotos(discardedPhotos);
     await removeFiles(discardedPhotos);
   }
 
@@ -80,7 +87,7 @@ export function createPhotoFiles({ files, locks, itemStore }: Dependencies) {
 
   /** Marks `photos` as saved when `save`, which attaches them to an Item, succeeds. */
   async function trackSave<Result>(photos: readonly Photo[], save: Promise<Result>) {
-    const trackedSave = save.then(() => photos.forEach(forgetUnsaved));
+    const trackedSave = save.then(() => untrackPhotos(photos));
     activeSaves.add(trackedSave);
     await trackedSave.finally(() => activeSaves.delete(trackedSave));
     return save;
@@ -113,7 +120,9 @@ export function createPhotoFiles({ files, locks, itemStore }: Dependencies) {
     copyAsUnsaved,
     discardUnsaved,
     trackSave,
+    markSaved: untrackPhotos,
     removeFiles,
+    removeDroppedFiles,
     sweepFiles,
   };
 }
