@@ -1,5 +1,4 @@
-import { measureSimpleRing } from '../geo/edgeSums';
-import { MAX_MARKED_CROSSING_COUNT, overlayRings, type Overlay } from '../geo/overlay/overlayRings';
+import { MAX_MARKED_CROSSING_COUNT, overlayRings } from '../geo/overlay/overlayRings';
 import type { Position } from '../geo/position';
 import { splitIntoParts } from './parts';
 
@@ -27,10 +26,6 @@ export interface AreaBreakdown {
 const MIN_PROBLEM_FRACTION = 0.001;
 const MIN_PROBLEM_AREA_M2 = 0.01;
 
-function getEnclosedAreaM2(ring: readonly Position[], overlay: Overlay): number {
-  return overlay.crossings.length > 0 ? overlay.enclosedM2 : measureSimpleRing(ring).areaM2;
-}
-
 /** Measures an area's vertices in O(n log n), whatever their crossings and holes. */
 export function getAreaBreakdown(
   vertices: readonly (Position & { part: number })[],
@@ -38,14 +33,14 @@ export function getAreaBreakdown(
   const rings = splitIntoParts(vertices);
   const [outline = [], ...holeRings] = rings;
   const overlay = overlayRings(rings);
-  const grossM2 = getEnclosedAreaM2(outline, overlay);
+  const grossM2 = overlay.enclosedM2;
   const excludedM2 = Math.max(0, Math.min(grossM2, overlay.holesInsideM2));
 
   const crossings = [...overlay.crossings];
   const holes = holeRings.map((ring) => {
     const holeOverlay = overlayRings([ring], ring.length / (vertices.length - outline.length));
     crossings.push(...holeOverlay.crossings);
-    return { part: ring[0]?.part ?? 0, areaM2: getEnclosedAreaM2(ring, holeOverlay) };
+    return { part: ring[0]?.part ?? 0, areaM2: holeOverlay.enclosedM2 };
   });
 
   const holeSumM2 = holes.reduce((sumM2, hole) => sumM2 + hole.areaM2, 0);

@@ -3,6 +3,12 @@ import type { ItemKind } from './model';
 
 export const MINIMUM_POINT_COUNTS: Record<ItemKind, number> = { point: 1, path: 2, area: 3 };
 
+export const MINIMUM_POINTS_MESSAGES: Record<ItemKind, string> = {
+  point: 'A point record needs its one point.',
+  path: 'A path needs at least 2 different points.',
+  area: 'An area needs at least 3 different points.',
+};
+
 /**
  * How many more distinct positions `vertices` need to form an Item of `kind`. For an area only the
  * first ring counts, so a hole is checked by passing its own vertices.

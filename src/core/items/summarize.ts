@@ -1,6 +1,7 @@
 import { getBounds } from '../geo/bounds';
 import { getDistanceM } from '../geo/distance';
 import { sumEdges } from '../geo/edgeSums';
+import { getAreaMarginM2 } from '../tracking/areaMargin';
 import { getAreaBreakdown, type AreaBreakdown } from './areaBreakdown';
 import type { GeometrySummary, ItemKind, Totals, Vertex } from './model';
 import { splitIntoParts } from './parts';
@@ -32,7 +33,7 @@ export function summarizeGeometry(kind: ItemKind, vertices: readonly Vertex[]): 
   return {
     ...totals,
     vertexCount: vertices.length,
-    areaMarginM2: null,
+    areaMarginM2: kind === 'area' ? getAreaMarginM2(vertices) : null,
     hasCrossing: breakdown !== null && breakdown.crossings.length > 0,
     bounds: getBounds(vertices),
     preview: createPreview(splitIntoParts(vertices)),

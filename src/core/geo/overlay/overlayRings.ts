@@ -1,4 +1,5 @@
 import { interpolatePosition } from '../distance';
+import { measureSimpleRing } from '../edgeSums';
 import type { Position } from '../position';
 import { createCorners, type Ring } from './planeEdges';
 import { rasterizeCorners } from './rasterize';
@@ -49,7 +50,10 @@ export function overlayRings(rings: readonly Ring[], budgetFraction = 1): Overla
   const crossedAreaM2 = Math.min(counterclockwiseM2, clockwiseM2) + repeatedM2;
   const maxCrossingCount = MAX_MARKED_CROSSING_COUNT * budgetFraction;
   return {
-    enclosedM2: counterclockwiseM2 + clockwiseM2 + repeatedM2,
+    enclosedM2:
+      crossedAreaM2 > 0
+        ? counterclockwiseM2 + clockwiseM2 + repeatedM2
+        : measureSimpleRing(rings[0] ?? []).areaM2,
     holesInsideM2,
     holesOutsideM2,
     crossings:

@@ -1,7 +1,8 @@
 import { getDistanceM, interpolatePosition } from '../distance';
 import { createEqualAreaProjection } from '../equalAreaPlane';
 import type { PlanePoint } from '../localPlane';
-import { isSamePosition, type Position } from '../position';
+import type { Position } from '../position';
+import { forEachEdge, removeRepeats } from '../ring';
 import type { ListNode } from './skipList';
 
 export type Ring = readonly Position[];
@@ -47,14 +48,6 @@ function getHoleWeight(ringIndex: number): number {
   return Math.round((2 + Math.sin(ringIndex * ringIndex)) * 2 ** 32);
 }
 
-function forEachEdge(corners: Corner[], visitEdge: (start: Corner, end: Corner) => void): void {
-  let start = corners.at(-1);
-  corners.forEach((end) => {
-    if (start) visitEdge(start, end);
-    start = end;
-  });
-}
-
 function getTaxicabLengthM(start: PlanePoint, end: PlanePoint): number {
   return Math.abs(end.x - start.x) + Math.abs(end.y - start.y);
 }
@@ -81,15 +74,6 @@ function linkCorners(corners: Corner[], outlineWeight: number, holeWeight: numbe
     };
     start.outgoing = edge;
     end.incoming = edge;
-  });
-}
-
-function removeRepeats(ring: Ring): Ring {
-  let previous = ring.at(-1);
-  return ring.filter((position) => {
-    const isRepeat = previous !== undefined && isSamePosition(previous, position);
-    previous = position;
-    return !isRepeat;
   });
 }
 

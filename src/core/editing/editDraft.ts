@@ -1,0 +1,85 @@
+import { isSamePosition, type Position } from '../geo/position';
+import { createVertex } from '../items/createVertex';
+import { getMissingPointCount, MINIMUM_POINTS_MESSAGES } from '../items/minimumPoints';
+import type { Item, ItemKind, LoadedItem, Vertex } from '../items/model';
+import { splitIntoParts } from '../items/parts';
+import { detachPhotos } from '../items/photos';
+import { UserError } from '../userError';
+
+/** An Item's unsaved state. Each function here returns a new draft that shares unchanged data. */
+export interface EditDraft extends Pick<Item, 'kind' | 'name' | 'notes' | 'color' | 'photos'> {
+  vertices: readonly Vertex[];
+}
+
+export type Placement = Position & Pick<Vertex, 'source'>;
+
+export function createEditDraft({ item, vertices }: LoadedItem): EditDraft {
+  const { kind, name, notes, color, photos } = item;
+  return { kind, name, notes, color, photos, vertices };
+}
+
+/** The vertex keeps its id, time and photos. What the GPS measured at its old position is dropped. */
+export function moveVertex(draft: EditDraft, vertexId: string, placement: Placement): EditDraft {
+  const index = draft.vertices.findIndex(({ id }) => id === vertexId);
+  const vertex = draft.vertices[index];
+  if (!vertex || isSamePosition(vertex, placement)) return draft;
+  const { lat, lon, source } = placement;
+  const vertices = draft.vertices.slice();
+  vertices[index] = { ...vertex, lat, lon, source, accuracyM: null, altitudeM: null };
+  return { ...draft, vertices };
+}
+
+export function insertVertex(draft: EditDraft, index: number, vertex: Vertex): EditDraft {
+  const vertices = draft.vertices.slice();
+  vertices.splice(index, 0, vertex);
+  return { ...draft, vertices };
+}
+
+export function addHole(draft: EditDraft, corners: readonly Position[]): EditDraft {
+  if (corners.length === 0) return draft;
+  const part = (draft.vertices.at(-1)?.part ?? 0) + 1;
+  const recordedAt = new Date().toISOString();
+  const hole = corners.map((corner) =>
+    createVertex({ ...corner, part, source: 'map', recordedAt }),
+  );
+  return { ...draft, vertices: draft.vertices.concat(hole) };
+}
+
+/** Moves the photos of `deletedVertices` to the whole Item, and renumbers the remaining parts. */
+export function deleteVertices(draft: EditDraft, deletedVertices: readonly Vertex[]): EditDraft {
+  const deletedIds = new Set(deletedVertices.map(({ id }) => id));
+  const parts = splitIntoParts(draft.vertices.filter(({ id }) => !deletedIds.has(id)));
+  const vertices = parts.flatMap((partVertices, part) =>
+    partVertices.map((vertex) => (vertex.part === part ? vertex : { ...vertex, part })),
+  );
+  return { ...draft, vertices, photos: detachPhotos(draft.photos, deletedIds) };
+}
+
+function assertMinimumPoints(kind: ItemKind, vertices: readonly Vertex[]): void {
+  if (getMissingPointCount(kind, vertices) > 0) throw new UserError(MINIMUM_POINTS_MESSAGES[kind]);
+}
+
+/**
+ * What deleting `vertex` removes: itself, or its whole hole if too few of the hole's points would
+ * remain. Throws if the Item would fall below its minimum.
+ */
+export function getDeletedVertices(
+  { kind, vertices }: EditDraft,
+  vertex: Vertex,
+): readonly Vertex[] {
+  const line = kind === 'area' ? vertices.filter(({ part }) => part === vertex.part) : vertices;
+  const remaining = line.filter(({ id }) => id !== vertex.id);
+  const isInHole = kind === 'area' && vertex.part !== 0;
+  if (isInHole && getMissingPointCount(kind, remaining) > 0) return line;
+  assertMinimumPoints(kind, remaining);
+  return [vertex];
+}
+
+/** Moving one point onto another can leave a draft below the minimum, too. */
+export function assertSavable({ kind, vertices }: EditDraft): void {
+  assertMinimumPoints(kind, vertices);
+  const holes = kind === 'area' ? splitIntoParts(vertices).slice(1) : [];
+  if (holes.some((hole) => getMissingPointCount(kind, hole) > 0)) {
+    throw new UserError('An exclusion needs at least 3 different points.');
+  }
+}

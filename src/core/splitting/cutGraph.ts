@@ -1,0 +1,110 @@
+import { interpolatePosition } from '../geo/distance';
+import type { PlanePoint } from '../geo/localPlane';
+import type { Position } from '../geo/position';
+import { forEachEdge } from '../geo/ring';
+import {
+  findIntersection,
+  getPlaneDistanceM,
+  getPointAlong,
+  isTouching,
+  locatePoint,
+  toSegments,
+  type Segment,
+} from './planeGeometry';
+
+/** A node of a planar graph in which the ground lies to the left of every directed edge. */
+export interface GraphNode extends PlanePoint {
+  position: Position;
+  successors: GraphNode[];
+}
+
+export function createNode(position: Position, { x, y }: PlanePoint): GraphNode {
+  return { x, y, position, successors: [] };
+}
+
+/** Adds a node wherever `segment` crosses `ring`, and adds the nodes that it meets to `contacts`. */
+function insertContacts(ring: GraphNode[], segment: Segment, contacts: GraphNode[]): GraphNode[] {
+  const nodes: GraphNode[] = [];
+  forEachEdge(ring, (start, end) => {
+    if (isTouching(end, segment)) {
+      contacts.push(end);
+    } else {
+      const fraction = findIntersection([start, end], segment);
+      if (fraction !== null && !isTouching(start, segment)) {
+        // A position on the geodesic itself leaves the ring's area unchanged.
+        const position = interpolatePosition(start.position, end.position, fraction);
+        const node = createNode(position, getPointAlong([start, end], fraction));
+        contacts.push(node);
+        nodes.push(node);
+      }
+    }
+    nodes.push(end);
+  });
+  return nodes;
+}
+
+/** Intersects `line` with `rings`. Returns both with their shared nodes, the contacts, inserted. */
+export function intersectLine(line: readonly GraphNode[], rings: readonly GraphNode[][]) {
+  const route: GraphNode[] = [];
+  const contacts = new Set<GraphNode>();
+  let cutRings = rings;
+  for (const segment of toSegments(line)) {
+    const [start, end] = segment;
+    const segmentContacts: GraphNode[] = [];
+    cutRings = cutRings.map((ring) => insertContacts(ring, segment, segmentContacts));
+    segmentContacts.sort((a, b) => getPlaneDistanceM(start, a) - getPlaneDistanceM(start, b));
+    for (const contact of segmentContacts) {
+      if (contact !== route.at(-1)) route.push(contact);
+      contacts.add(contact);
+    }
+    if (locatePoint(end, cutRings) !== 'boundary') route.push(end);
+  }
+  return { rings: cutRings, route, contacts };
+}
+
+/** Links the rings' edges, and in both directions each stretch of the route over the ground. */
+export function linkGraph({ rings, route, contacts }: ReturnType<typeof intersectLine>): void {
+  for (const ring of rings) forEachEdge(ring, (start, end) => start.successors.push(end));
+
+  let isOverGround = false;
+  for (const segment of toSegments(route)) {
+    const [start, end] = segment;
+    if (contacts.has(start)) {
+      isOverGround = locatePoint(getPointAlong(segment, 0.5), rings) === 'inside';
+    }
+    if (!isOverGround) continue;
+    start.successors.push(end);
+    end.successors.push(start);
+  }
+}
+
+/** The successor of `node` that turns farthest left after arriving from `previous`. */
+function findLeftmostSuccessor(previous: GraphNode, node: GraphNode): GraphNode {
+  function getTurnRad(next: GraphNode): number {
+    if (next === previous) return -Infinity;
+    const [inX, inY] = [node.x - previous.x, node.y - previous.y];
+    const [outX, outY] = [next.x - node.x, next.y - node.y];
+    return Math.atan2(inX * outY - inY * outX, inX * outX + inY * outY);
+  }
+  return node.successors.reduce((best, next) =>
+    getTurnRad(next) > getTurnRad(best) ? next : best,
+  );
+}
+
+/** The boundaries of the graph's faces: outlines run counterclockwise and holes clockwise. */
+export function traceLoops(nodes: readonly GraphNode[]): GraphNode[][] {
+  const untracedEdges = new Map(nodes.map((node) => [node, new Set(node.successors)]));
+  const loops: GraphNode[][] = [];
+  untracedEdges.forEach((successors, first) => {
+    for (const second of successors) {
+      const loop: GraphNode[] = [];
+      let [start, end] = [first, second];
+      while (untracedEdges.get(start)?.delete(end)) {
+        loop.push(start);
+        [start, end] = [end, findLeftmostSuccessor(start, end)];
+      }
+      loops.push(loop);
+    }
+  });
+  return loops;
+}

@@ -1,0 +1,151 @@
+import { getSignedAreaM2, sumRingEdges } from '../geo/edgeSums';
+import { createEqualAreaProjection } from '../geo/equalAreaPlane';
+import { isSamePosition, type Position } from '../geo/position';
+import { forEachEdge, removeRepeats } from '../geo/ring';
+import { getAreaBreakdown } from '../items/areaBreakdown';
+import { createVertex } from '../items/createVertex';
+import { MAX_VERTEX_COUNT, type Vertex } from '../items/model';
+import { splitIntoParts } from '../items/parts';
+import { createNode, intersectLine, linkGraph, traceLoops, type GraphNode } from './cutGraph';
+import {
+  findIntersection,
+  getPlaneDistanceM,
+  getPointAlong,
+  locatePoint,
+  toSegments,
+} from './planeGeometry';
+
+export interface Piece {
+  vertices: Vertex[];
+  areaM2: number;
+}
+
+export const SPLIT_PROBLEM_MESSAGES = {
+  missesArea: 'The line does not divide the area. Draw it from one side to another.',
+  lineCrossesItself: 'The line crosses itself. Undo its last point.',
+  tooComplex: 'The line makes too many parts or points. Draw a simpler one.',
+  invalidArea:
+    'This area has edges that cross, or an exclusion that overlaps a boundary. Fix that in Edit first.',
+};
+
+export type SplitProblem = keyof typeof SPLIT_PROBLEM_MESSAGES;
+
+export interface Split {
+  /** Largest first; empty if there is a problem. */
+  pieces: Piece[];
+  problem: SplitProblem | null;
+}
+
+/** Each contact costs one pass over the rings. */
+const MAX_CONTACT_COUNT = 100;
+const MIN_LOOP_AREA_M2 = 1e-4;
+const MAX_RELATIVE_AREA_ERROR = 1e-5;
+/** Longer than any distance in the equal-area plane. */
+const RAY_LENGTH_M = 3e7;
+
+/** Moves `end` away from `neighbor` until it meets the outline, unless it is not inside it. */
+function extendToOutline(end: GraphNode, neighbor: GraphNode, outline: GraphNode[]): void {
+  if (locatePoint(end, [outline]) !== 'inside') return;
+  let target = getPointAlong([neighbor, end], RAY_LENGTH_M / getPlaneDistanceM(neighbor, end));
+  forEachEdge(outline, (...edge) => {
+    const fraction = findIntersection(edge, [end, target]);
+    if (fraction !== null) target = getPointAlong(edge, fraction);
+  });
+  Object.assign(end, target);
+}
+
+function crossesItself(line: readonly GraphNode[]): boolean {
+  const segments = toSegments(line);
+  return segments.some((segment, index) =>
+    segments.slice(index + 2).some((other) => findIntersection(segment, other) !== null),
+  );
+}
+
+function getLoopAreaM2(loop: readonly GraphNode[]): number {
+  return getSignedAreaM2(sumRingEdges(loop.map((node) => node.position)));
+}
+
+/** Groups loops into polygons: an outline followed by the holes inside it. */
+function groupLoops(loops: readonly GraphNode[][]): GraphNode[][][] {
+  const measuredLoops = loops.map((nodes) => ({ nodes, areaM2: getLoopAreaM2(nodes) }));
+  const holes = measuredLoops.filter(({ areaM2 }) => areaM2 < -MIN_LOOP_AREA_M2);
+  const outlines = measuredLoops.filter(({ areaM2 }) => areaM2 > MIN_LOOP_AREA_M2);
+
+  function containsHole(outline: GraphNode[], hole: GraphNode[]): boolean {
+    for (const node of hole) {
+      const location = locatePoint(node, [outline]);
+      if (location !== 'boundary') return location === 'inside';
+    }
+    return true;
+  }
+
+  return outlines.map(({ nodes: outline }) => [
+    outline,
+    ...holes.map(({ nodes }) => nodes).filter((hole) => containsHole(outline, hole)),
+  ]);
+}
+
+function isVertex(position: Position): position is Vertex {
+  return 'id' in position;
+}
+
+/** An original vertex keeps its id, and with it its photos, the first time that it occurs. */
+function createPiece(polygon: readonly GraphNode[][]): Piece {
+  const recordedAt = new Date().toISOString();
+  const usedIds = new Set<string>();
+  const vertices = polygon.flatMap((loop, part) =>
+    loop.map(({ position }) => {
+      if (!isVertex(position) || usedIds.has(position.id)) {
+        return createVertex({ source: 'map', recordedAt, ...position, part });
+      }
+      usedIds.add(position.id);
+      return position.part === part ? position : { ...position, part };
+    }),
+  );
+  return { vertices, areaM2: getAreaBreakdown(vertices).netM2 };
+}
+
+function refuseSplit(problem: SplitProblem): Split {
+  return { pieces: [], problem };
+}
+
+/**
+ * Divides an area of `areaM2` along `linePositions`. An end of the line that stops inside the
+ * outline is extended to it. The pieces sum to `areaM2`, or else the split is refused.
+ */
+export function splitArea(
+  { vertices, areaM2 }: { vertices: readonly Vertex[]; areaM2: number },
+  linePositions: readonly Position[],
+): Split {
+  const project = createEqualAreaProjection(vertices);
+  const toNode = (position: Position) => createNode(position, project(position));
+  const rings = splitIntoParts(vertices).map((ring) => removeRepeats(ring).map(toNode));
+  const [outline = [], ...holes] = rings;
+  const isClockwise = getLoopAreaM2(outline) < 0;
+  if (isClockwise) outline.reverse();
+  for (const hole of holes) if (getLoopAreaM2(hole) > 0) hole.reverse();
+
+  const line = linePositions.map(toNode);
+  const segments = toSegments(line).filter(([a, b]) => !isSamePosition(a.position, b.position));
+  const [firstSegment, lastSegment] = [segments[0], segments.at(-1)];
+  if (!firstSegment || !lastSegment) return refuseSplit('missesArea');
+  extendToOutline(firstSegment[0], firstSegment[1], outline);
+  extendToOutline(lastSegment[1], lastSegment[0], outline);
+  const cutLine = [firstSegment[0], ...segments.map(([, end]) => end)];
+  if (crossesItself(cutLine)) return refuseSplit('lineCrossesItself');
+
+  const cut = intersectLine(cutLine, rings);
+  if (cut.contacts.size > MAX_CONTACT_COUNT) return refuseSplit('tooComplex');
+  linkGraph(cut);
+  const polygons = groupLoops(traceLoops([...cut.rings.flat(), ...cut.route]));
+
+  // The pieces are numbered in the direction in which the area was walked.
+  if (isClockwise) for (const loop of polygons.flat()) loop.reverse();
+  const pieces = polygons.map(createPiece).sort((a, b) => b.areaM2 - a.areaM2);
+  const errorM2 = pieces.reduce((sumM2, piece) => sumM2 + piece.areaM2, -areaM2);
+  if (Math.abs(errorM2) > areaM2 * MAX_RELATIVE_AREA_ERROR) return refuseSplit('invalidArea');
+  if (pieces.length < 2) return refuseSplit('missesArea');
+  if (pieces.some((piece) => piece.vertices.length > MAX_VERTEX_COUNT))
+    return refuseSplit('tooComplex');
+  return { pieces, problem: null };
+}
