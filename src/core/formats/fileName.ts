@@ -1,4 +1,5 @@
-import { truncateText } from './text';
+import type { Photo } from '../items/model';
+import { truncateText } from '../items/names';
 
 /** At 3 bytes per code unit, this leaves room for a suffix within a file system's 255 bytes. */
 const MAX_BASE_NAME_LENGTH = 60;
@@ -12,4 +13,9 @@ export function toSafeFileName(name: string): string {
   const baseName = truncateText(printableName, MAX_BASE_NAME_LENGTH).replace(/^[. ]+|[. ]+$/g, '');
   if (!baseName) return 'Record';
   return WINDOWS_DEVICE_NAME.test(baseName) ? `_${baseName}` : baseName;
+}
+
+/** The name of a photo in every export. */
+export function getPhotoFileName(photo: Photo): string {
+  return `${photo.id}.jpg`;
 }

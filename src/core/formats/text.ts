@@ -1,7 +1,6 @@
-/** Cuts `text` to at most `maxLength` UTF-16 code units without splitting a surrogate pair. */
-export function truncateText(text: string, maxLength: number): string {
-  return text.length <= maxLength ? text : text.slice(0, maxLength).replace(/[\ud800-\udbff]$/, '');
-}
+import { splitIntoBatches } from '../batches';
+
+const ELEMENTS_PER_CHUNK = 1000;
 
 /** The shortest text that reads back as `value`, without an exponent, which GPX forbids. */
 export function formatDecimal(value: number): string {
@@ -16,17 +15,15 @@ export function formatUtcTime(isoTime: string): string {
   return isoTime.replace('.000Z', 'Z');
 }
 
-const ELEMENTS_PER_CHUNK = 1000;
-
 /** Formats a long list in chunks, so that a writer's caller can stream it and yield in between. */
 export function* formatInChunks<T>(
   elements: readonly T[],
   formatElement: (element: T, index: number) => string,
+  separator = '',
 ): Generator<string> {
-  for (let start = 0; start < elements.length; start += ELEMENTS_PER_CHUNK) {
-    yield elements
-      .slice(start, start + ELEMENTS_PER_CHUNK)
-      .map((element, index) => formatElement(element, start + index))
-      .join('');
+  let index = 0;
+  for (const batch of splitIntoBatches(elements, ELEMENTS_PER_CHUNK)) {
+    if (index > 0) yield separator;
+    yield batch.map((element) => formatElement(element, index++)).join(separator);
   }
 }

@@ -1,16 +1,10 @@
 import Papa from 'papaparse';
-import type { Item, LoadedItem, Photo, Vertex } from '../../items/model';
+import type { Item, LoadedItem, Vertex } from '../../items/model';
 import { splitIntoParts } from '../../items/parts';
+import { AREA_UNITS_M2, LENGTH_UNITS_M } from '../../units/units';
+import { getPhotoFileName } from '../fileName';
 import { formatDecimal, formatInChunks, formatMetres, formatUtcTime } from '../text';
 import { CSV_HEADER, FORMULA_PATTERN } from './recordLayout';
-
-const FOOT_M = 0.3048;
-const ACRE_M2 = 4046.8564;
-
-/** The name of a photo in every export. */
-export function getPhotoFileName(photo: Photo): string {
-  return `${photo.id}.jpg`;
-}
 
 /** Semicolons and tabs are quoted too, for spreadsheets that use them as the separator. */
 function formatTextCell(text: string): string {
@@ -19,12 +13,12 @@ function formatTextCell(text: string): string {
 
 function formatAreaCell(areaM2: number | null): string {
   if (areaM2 === null) return '';
-  return `area: ${areaM2.toFixed(2)} sq m (${(areaM2 / ACRE_M2).toFixed(4)} acres)`;
+  return `area: ${areaM2.toFixed(2)} sq m (${(areaM2 / AREA_UNITS_M2.acres).toFixed(4)} acres)`;
 }
 
 function formatLengthCell(label: string, lengthM: number | null): string {
   if (lengthM === null) return '';
-  return `${label}: ${lengthM.toFixed(2)} m (${(lengthM / FOOT_M).toFixed(2)} ft)`;
+  return `${label}: ${lengthM.toFixed(2)} m (${(lengthM / LENGTH_UNITS_M.ft).toFixed(2)} ft)`;
 }
 
 function groupPhotoFiles(item: Item): Map<string | null, string> {

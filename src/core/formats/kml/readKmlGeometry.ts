@@ -1,0 +1,81 @@
+import { splitIntoBatches } from '../../batches';
+import type { FilePoint, Geometry } from '../feature';
+import { assertPointCount } from '../limits';
+import { parseOptionalNumber } from '../values';
+import { findDescendants, getChildText, type XmlElement } from '../xml/parseXml';
+
+function createPoint(tuple: string[], time = ''): FilePoint {
+  return {
+    lat: parseOptionalNumber(tuple[1]) ?? NaN,
+    lon: parseOptionalNumber(tuple[0]) ?? NaN,
+    altitudeM: parseOptionalNumber(tuple[2]),
+    time,
+  };
+}
+
+/** Like Google Earth, accepts spaces around commas, and commas between three-value tuples. */
+function splitTuples(text: string): string[][] {
+  const words = text.split(/\s+/).filter((word) => word !== '');
+  assertPointCount(words.length);
+  const hasOnlyWholeTuples = words.every((word) => /[^,],[^,]/.test(word));
+  const tuples = hasOnlyWholeTuples ? words : words.join(' ').replace(/ ?, ?/g, ',').split(' ');
+  return tuples.flatMap((tuple) => {
+    const values = tuple.replace(/^,|,$/g, '').split(',');
+    if (values.length <= 3) return [values];
+    // Without any decimal point, the extra commas may be decimal commas: the tuple is unreadable.
+    if (!tuple.includes('.')) return [[]];
+    return values.length === 4 ? [values] : splitIntoBatches(values, 3);
+  });
+}
+
+function readCoordinates(element: XmlElement): FilePoint[] {
+  const points = splitTuples(getChildText(element, 'coordinates')).map((tuple) =>
+    createPoint(tuple),
+  );
+  // Google Earth writes an altitude of 0 for every shape that is drawn on the ground.
+  const isOnGround = getChildText(element, 'altitudemode') !== 'absolute';
+  if (isOnGround && points.every((point) => point.altitudeM === 0)) {
+    for (const point of points) point.altitudeM = null;
+  }
+  return points;
+}
+
+function readTrack(track: XmlElement): FilePoint[] {
+  const times = findDescendants(track, 'when');
+  return findDescendants(track, 'coord').flatMap((coord, index) => {
+    const text = coord.text.trim();
+    // An empty gx:coord marks a time for which there is no position.
+    return text ? createPoint(text.split(/[\s,]+/), times[index]?.text.trim()) : [];
+  });
+}
+
+function readPolygon(polygon: XmlElement): FilePoint[][] {
+  const readRings = (boundaryName: string) =>
+    findDescendants(polygon, boundaryName)
+      .flatMap((boundary) => findDescendants(boundary, 'linearring'))
+      .map(readCoordinates);
+  return [readRings('outerboundaryis')[0] ?? [], ...readRings('innerboundaryis')];
+}
+
+/** Adds the geometries among the children of `parent` to `geometry`. */
+export function collectKmlGeometry(parent: XmlElement, geometry: Geometry): void {
+  for (const element of parent.children) {
+    switch (element.name) {
+      case 'point':
+        geometry.points.push(...readCoordinates(element).slice(0, 1));
+        break;
+      case 'linestring':
+      case 'linearring':
+        geometry.lines.push(readCoordinates(element));
+        break;
+      case 'track':
+        geometry.lines.push(readTrack(element));
+        break;
+      case 'polygon':
+        geometry.polygons.push(readPolygon(element));
+        break;
+      default:
+        if (/^multi|^geometrycollection$/.test(element.name)) collectKmlGeometry(element, geometry);
+    }
+  }
+}

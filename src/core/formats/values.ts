@@ -1,0 +1,23 @@
+import { parseDecimal } from '../coordinates/parseAngle';
+
+const TIME_PATTERN =
+  /^(\d{4})[-/](\d\d)[-/](\d\d)(?:[T ](\d\d?):(\d\d)(?::(\d\d)(?:[.,](\d+))?)?)? ?(?:Z|UTC|GMT|([+-]\d\d):?(\d\d)?)?$/i;
+
+/** Returns null for empty text and NaN for text that is not a number. */
+export function parseOptionalNumber(text = ''): number | null {
+  const trimmedText = text.trim();
+  return trimmedText === '' ? null : parseDecimal(trimmedText);
+}
+
+/** Converts a year-first time to ISO 8601 in UTC. A time without an offset is taken as UTC. */
+export function parseTime(text: string): string | null {
+  const match = TIME_PATTERN.exec(text);
+  if (!match) return null;
+  const [, year, month, day, hour = '', minute = '00', second = '00', fraction = ''] = match;
+  const milliseconds = fraction.padEnd(3, '0').slice(0, 3);
+  const offset = match[8] ? `${match[8]}:${match[9] ?? '00'}` : 'Z';
+  const isoTime = `${year}-${month}-${day}T${hour.padStart(2, '0')}:${minute}:${second}.${milliseconds}${offset}`;
+  const timeMs = Date.parse(isoTime);
+  if (Number.isNaN(timeMs)) return null;
+  return offset === 'Z' ? isoTime : new Date(timeMs).toISOString();
+}
