@@ -1,5 +1,6 @@
 import type { Adapters } from '../ports/adapters';
 import { createStorageServices } from './createStorageServices';
+import { createFileExportService } from './fileExport/createFileExportService';
 import { createLocationService } from './location/createLocationService';
 import { createPlacesService } from './places/createPlacesService';
 import { createPremiumService } from './premium/createPremiumService';
@@ -13,6 +14,7 @@ export async function createServices(adapters: Adapters) {
   return {
     ...storageServices,
     device: adapters.device,
+    fileExport: createFileExportService({ ...adapters, ...storageServices }),
     location,
     places: createPlacesService(adapters),
     premium: createPremiumService({ ...adapters, settings }),
