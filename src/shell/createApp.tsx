@@ -1,17 +1,12 @@
 import { createNavigationContainerRef } from '@react-navigation/native';
-import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import type { Adapters } from '../ports/adapters';
 import type { Routes } from '../screens/routes';
 import { ServicesContext } from '../screens/servicesContext';
-import { DialogHost } from '../ui/DialogHost';
 import { useAreFontsSettled } from '../ui/fonts';
+import { Root } from '../ui/Root';
 import { Spinner } from '../ui/Spinner';
-import { useColors } from '../ui/theme';
-import { ToastHost } from '../ui/toast';
 import { FailureScreen } from './FailureScreen';
 import { Navigator } from './Navigator';
 import { startServices } from './startServices';
@@ -49,16 +44,10 @@ export function createApp(adapters: Adapters) {
   }
 
   function App({ overlay }: AppProps) {
-    const colors = useColors();
     return (
-      <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.background }}>
-        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-          <StatusBar style="auto" />
-          <Content overlay={overlay} />
-          <DialogHost />
-          <ToastHost />
-        </SafeAreaProvider>
-      </GestureHandlerRootView>
+      <Root>
+        <Content overlay={overlay} />
+      </Root>
     );
   }
 

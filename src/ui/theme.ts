@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme, type TextStyle } from 'react-native';
+import { createContext, useContext } from 'react';
+import { StyleSheet, type TextStyle } from 'react-native';
 
 const LIGHT_COLORS = {
   background: '#FFFFFF',
@@ -75,8 +76,11 @@ export const readableColumn = {
   alignSelf: 'center',
 } as const;
 
+/** The root holds the only subscription to the system's colour scheme, and provides it here. */
+export const IsDarkContext = createContext(false);
+
 export function useIsDark(): boolean {
-  return useColorScheme() === 'dark';
+  return useContext(IsDarkContext);
 }
 
 export function useColors(): Colors {
