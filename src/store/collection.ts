@@ -1,4 +1,5 @@
-import { stripMetadata, type Identified, type Table } from './table';
+import type { Identified } from './collectionDefinition';
+import { stripMetadata, type Table } from './table';
 
 /** Runs `task` while no other task, in this or any other tab, uses the database. Not reentrant. */
 export type RunExclusive = <Result>(task: () => Promise<Result>) => Promise<Result>;

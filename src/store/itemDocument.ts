@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import type { Item } from '../core/items/model';
 import { itemSchema } from '../core/items/schemas';
-import type { CollectionDefinition } from './table';
+import type { CollectionDefinition } from './collectionDefinition';
 import { vertexLayoutSchema, type VertexLayout } from './vertexChunks';
 
 /** The only commit point: chunks and photo files count once this document refers to them. */

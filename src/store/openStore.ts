@@ -4,9 +4,10 @@ import pLimit from 'p-limit';
 import { addRxPlugin, createRxDatabase, type RxStorage } from 'rxdb';
 import { RxDBMigrationSchemaPlugin } from 'rxdb/plugins/migration-schema';
 import { createCollection, type Collection, type RunExclusive } from './collection';
+import type { CollectionDefinition, Identified } from './collectionDefinition';
 import { ITEMS } from './itemDocument';
 import { createItemStore, type ItemStore } from './itemStore';
-import { openTable, type CollectionDefinition, type Identified, type Table } from './table';
+import { openTable, type Table } from './table';
 import { CHUNKS } from './vertexChunks';
 
 /** Tombstones hold only an id, and purging reads a whole IndexedDB table, so it is done rarely. */

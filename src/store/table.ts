@@ -1,29 +1,9 @@
 import { normalizeMangoQuery, prepareQuery, rxStorageWriteErrorToRxError } from 'rxdb';
-import type {
-  BulkWriteRow,
-  MangoQuery,
-  MigrationStrategies,
-  RxCollection,
-  RxDatabase,
-  RxDocumentData,
-  RxJsonSchema,
-} from 'rxdb';
+import type { BulkWriteRow, MangoQuery, RxCollection, RxDatabase, RxDocumentData } from 'rxdb';
 import * as z from 'zod/mini';
 import { rethrowWriteError } from '../core/storageFull';
-
-export interface Identified {
-  id: string;
-}
-
-export interface CollectionDefinition<T extends Identified> {
-  name: string;
-  /** Checked before every write. */
-  schema: z.ZodMiniType<T>;
-  /** String fields that `readRange` can use, besides `id`. */
-  indexes?: (keyof T & string)[];
-  /** Key N converts a document from version N - 1. The highest key is the current version. */
-  migrations?: MigrationStrategies;
-}
+import { toRxCollectionCreator } from './collectionDefinition';
+import type { CollectionDefinition, Identified } from './collectionDefinition';
 
 /** A document with RxDB's revision metadata. */
 export type Stored<T> = RxDocumentData<T>;
@@ -33,20 +13,7 @@ export type Write<T> =
 
 export type Table<T extends Identified> = Awaited<ReturnType<typeof openTable<T>>>;
 
-const KEY_PROPERTY = { type: 'string', maxLength: 128 } as const;
 const WRITES_PER_DRAIN = 32;
-
-function createRxSchema<T extends Identified>(definition: CollectionDefinition<T>) {
-  const keyFields = ['id', ...(definition.indexes ?? [])];
-  return {
-    version: Object.keys(definition.migrations ?? {}).length,
-    type: 'object',
-    primaryKey: 'id',
-    properties: Object.fromEntries(keyFields.map((field) => [field, KEY_PROPERTY])),
-    required: keyFields,
-    indexes: keyFields,
-  } satisfies RxJsonSchema<Record<string, string>>;
-}
 
 export function stripMetadata<T>(stored: Stored<T>): T {
   const { _attachments, _deleted, _meta, _rev, ...document } = stored;
@@ -62,10 +29,8 @@ export async function openTable<T extends Identified>(
   database: RxDatabase,
   definition: CollectionDefinition<T>,
 ) {
-  const { name, schema, migrations } = definition;
-  const collections = await database.addCollections({
-    [name]: { schema: createRxSchema(definition), migrationStrategies: migrations },
-  });
+  const { name, schema } = definition;
+  const collections = await database.addCollections({ [name]: toRxCollectionCreator(definition) });
   const collection = collections[name] as RxCollection<T>;
   const { storageInstance } = collection;
   let writeCount = 0;

@@ -2,7 +2,8 @@ import * as z from 'zod/mini';
 import { splitIntoBatches } from '../core/batches';
 import type { Vertex } from '../core/items/model';
 import { decodeVertices, encodeVertices } from '../core/items/vertexEncoding';
-import type { CollectionDefinition, Table } from './table';
+import type { CollectionDefinition } from './collectionDefinition';
+import type { Table } from './table';
 
 /** Part of the stored format: every chunk of an Item but the last holds exactly this many. */
 const CHUNK_SIZE = 256;

@@ -8,13 +8,14 @@ async function changeItem([directory, operation, writeIndex]) {
   const adapters = createStorageAdapters(directory);
   const { items, photos } = await createStorageServices(adapters);
   const [item] = await items.listAllItems();
+  const addedPhoto = await photos.importPhoto('added', null);
   killBeforeWrite(adapters, Number(writeIndex));
 
   if (operation === 'delete') return items.deleteItem(item.id);
   await items.saveEdit(item.id, {
     name: 'New',
     vertices: createWalk(4500, 1),
-    photos: [item.photos[0], await photos.importPhoto('added', null)],
+    photos: [item.photos[0], addedPhoto],
   });
 }
 

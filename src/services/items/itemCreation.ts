@@ -61,17 +61,21 @@ export function createItemCreation({ itemStore, itemList, photoFiles, deleteItem
     }
   }
 
-  /** Saves every draft or, after a failure or an abort, none. Each Item owns its photo files. */
-  async function createItems(drafts: readonly ItemDraft[], options: TaskOptions = {}) {
+  async function copyPhotosAndInsert(drafts: readonly ItemDraft[], options: TaskOptions) {
     const copies: Photo[] = [];
     try {
       const ownedDrafts = await copySharedPhotos(drafts, copies);
-      const photos = ownedDrafts.flatMap((draft) => draft.photos ?? []);
-      return await photoFiles.trackSave(photos, insertDrafts(ownedDrafts, options));
+      return await photoFiles.trackSave(copies, insertDrafts(ownedDrafts, options));
     } catch (error) {
       await photoFiles.discardUnsaved(copies);
       throw error;
     }
+  }
+
+  /** Saves every draft or, after a failure or an abort, none. Each Item owns its photo files. */
+  function createItems(drafts: readonly ItemDraft[], options: TaskOptions = {}): Promise<Item[]> {
+    const photos = drafts.flatMap((draft) => draft.photos ?? []);
+    return photoFiles.trackSave(photos, copyPhotosAndInsert(drafts, options));
   }
 
   async function createItem(draft: ItemDraft): Promise<Item> {
