@@ -5,7 +5,7 @@ import type { Config } from './config';
 import { createFileRepository } from './database/fileRepository';
 import { createLinkRepository } from './database/linkRepository';
 import { migrateDatabase } from './database/migrations';
-import { createPool } from './database/pool';
+import { COUNTER_CONNECTION_COUNT, createPool, DATA_CONNECTION_COUNT } from './database/pool';
 import { applyError, HttpError } from './httpError';
 import { createRateLimits } from './limits/rateLimits';
 import { createUploadBuffer } from './limits/uploadBuffer';
@@ -16,8 +16,6 @@ import { shareRoutes } from './routes/shareRoutes';
 import { STYLE_SHEET_SOURCE } from './sharePage/styleSheet';
 
 const REQUEST_TIMEOUT_MS = 60_000;
-const DATA_CONNECTION_COUNT = 8;
-const COUNTER_CONNECTION_COUNT = 2;
 
 const SECURITY_HEADERS = {
   'cache-control': 'no-store',

@@ -23,35 +23,20 @@ const SELECT_ITEM_FILES = `
 export type FileRepository = ReturnType<typeof createFileRepository>;
 
 export function createFileRepository(pool: pg.Pool, config: Config) {
-  async function checkDeviceQuota(client: pg.PoolClient, key: ExportKey, sizeBytes: number) {
-    const { rows } = await client.query<{ hasRoom: boolean }>(
-      `SELECT coalesce(sum(octet_length(content)), 0) <= $4 AND count(*) < $5 AS "hasRoom"
-       FROM export_files WHERE device_id = $1 AND (item_id, path) <> ($2, $3)`,
-      [
-        key.deviceId,
-        key.itemId,
-        key.path,
-        config.MAX_DEVICE_MB * BYTES_PER_MB - sizeBytes,
-        config.MAX_DEVICE_FILES,
-      ],
-    );
-    if (!rows[0]?.hasRoom) {
-      const quota = `${config.MAX_DEVICE_MB} MB in ${config.MAX_DEVICE_FILES} files`;
-      throw new HttpError(413, `A device may store at most ${quota}`);
-    }
-  }
+  const { MAX_DEVICE_MB, MAX_DEVICE_FILES } = config;
 
   return {
-    putFile(key: ExportKey, content: Buffer): Promise<void> {
-      return runExclusiveTransaction(pool, key.deviceId, async (client) => {
-        await checkDeviceQuota(client, key, content.length);
-        await client.query(
-          `INSERT INTO export_files (device_id, item_id, path, content) VALUES ($1, $2, $3, $4)
-           ON CONFLICT (device_id, item_id, path)
-           DO UPDATE SET content = excluded.content, revision = DEFAULT, updated_at = DEFAULT`,
-          [key.deviceId, key.itemId, key.path, content],
-        );
+    /** Resolves after the commit. */
+    async putFile({ deviceId, itemId, path }: ExportKey, content: Buffer): Promise<void> {
+      const { rows } = await pool.query<{ isStored: boolean }>({
+        name: 'put-export-file',
+        text: 'SELECT put_export_file($1, $2, $3, $4, $5, $6) AS "isStored"',
+        values: [deviceId, itemId, path, content, MAX_DEVICE_MB * BYTES_PER_MB, MAX_DEVICE_FILES],
       });
+      if (!rows[0]?.isStored) {
+        const quota = `${MAX_DEVICE_MB} MB in ${MAX_DEVICE_FILES} files`;
+        throw new HttpError(413, `A device may store at most ${quota}`);
+      }
     },
 
     /** Takes the device's lock, so that it cannot overtake a write that is still committing. */

@@ -15,6 +15,25 @@ const MIGRATIONS = [
    -- JPEG does not compress, and uncompressed values can be read in slices.
    ALTER TABLE export_files ALTER COLUMN content SET STORAGE EXTERNAL;
 
+   -- Returns false past the quota. As a function it takes one round trip instead of five.
+   CREATE FUNCTION put_export_file(
+     new_device_id text, new_item_id uuid, new_path text, new_content bytea,
+     max_device_bytes bigint, max_device_files integer
+   ) RETURNS boolean LANGUAGE plpgsql AS $$
+   BEGIN
+     PERFORM pg_advisory_xact_lock(hashtextextended(new_device_id, 0));
+     IF (SELECT coalesce(sum(octet_length(content)), 0) + octet_length(new_content) > max_device_bytes
+                OR count(*) >= max_device_files
+         FROM export_files
+         WHERE device_id = new_device_id AND (item_id, path) <> (new_item_id, new_path)) THEN
+       RETURN false;
+     END IF;
+     INSERT INTO export_files VALUES (new_device_id, new_item_id, new_path, new_content)
+     ON CONFLICT (device_id, item_id, path)
+     DO UPDATE SET content = excluded.content, revision = DEFAULT, updated_at = DEFAULT;
+     RETURN true;
+   END $$;
+
    CREATE TABLE share_links (
      device_id    text        NOT NULL,
      item_id      uuid        NOT NULL,

@@ -1,5 +1,8 @@
 import pg from 'pg';
 
+export const DATA_CONNECTION_COUNT = 8;
+export const COUNTER_CONNECTION_COUNT = 2;
+
 const CONNECTION_TIMEOUT_MS = 10_000;
 const QUERY_TIMEOUT_MS = 25_000;
 
