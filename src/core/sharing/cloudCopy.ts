@@ -1,41 +1,34 @@
+import * as z from 'zod/mini';
 import type { Item } from '../items/model';
 
-export interface ShareLink {
-  url: string;
-  expiresAt: string;
-}
+const shareLinkSchema = z.object({ url: z.string(), expiresAt: z.string() });
 
 /**
  * What the export store holds of one Item. It outlives the Item until the remote files are
  * removed, so a deletion needs no queue entry of its own and cannot be lost.
  */
-export interface CloudCopy {
+export const cloudCopySchema = z.object({
   /** The Item's ID. */
-  id: string;
+  id: z.string(),
   /** Photos that may exist remotely. An ID is added before its upload starts. */
-  attemptedPhotoIds: string[];
-  uploadedPhotoIds: string[];
-  /** Digest of the remote CSV; null while its content is unknown. */
-  csvDigest: string | null;
-  /** `Item.updatedAt` as of the last complete export. */
-  itemUpdatedAt: string | null;
-  exportedAt: string | null;
-  link: ShareLink | null;
-}
+  attemptedPhotoIds: z.array(z.string()),
+  /** Photos that are known to exist remotely. */
+  uploadedPhotoIds: z.array(z.string()),
+  /** Null while the remote CSV's content is unknown. */
+  csv: z.nullable(
+    z.object({ checksum: z.number(), itemUpdatedAt: z.string(), exportedAt: z.string() }),
+  ),
+  link: z.nullable(shareLinkSchema),
+});
+
+export type ShareLink = z.infer<typeof shareLinkSchema>;
+export type CloudCopy = z.infer<typeof cloudCopySchema>;
 
 export function createCloudCopy(itemId: string): CloudCopy {
-  return {
-    id: itemId,
-    attemptedPhotoIds: [],
-    uploadedPhotoIds: [],
-    csvDigest: null,
-    itemUpdatedAt: null,
-    exportedAt: null,
-    link: null,
-  };
+  return { id: itemId, attemptedPhotoIds: [], uploadedPhotoIds: [], csv: null, link: null };
 }
 
-export function getMissingPhotos(copy: CloudCopy | undefined, item: Item) {
+export function getMissingPhotos(copy: CloudCopy | null, item: Item) {
   return item.photos.filter((photo) => !copy?.uploadedPhotoIds.includes(photo.id));
 }
 
@@ -45,10 +38,10 @@ export function getOrphanedPhotoIds(copy: CloudCopy, item: Item | null): string[
   return copy.attemptedPhotoIds.filter((photoId) => !localPhotoIds.has(photoId));
 }
 
-export function isCopyCurrent(copy: CloudCopy | undefined, item: Item): boolean {
-  return copy?.itemUpdatedAt === item.updatedAt && getMissingPhotos(copy, item).length === 0;
+export function isCopyCurrent(copy: CloudCopy | null, item: Item): boolean {
+  return copy?.csv?.itemUpdatedAt === item.updatedAt && getMissingPhotos(copy, item).length === 0;
 }
 
-export function getActiveLink(copy: CloudCopy | undefined, nowMs = Date.now()): ShareLink | null {
-  return copy?.link && Date.parse(copy.link.expiresAt) > nowMs ? copy.link : null;
+export function getActiveLink(copy: CloudCopy | null): ShareLink | null {
+  return copy?.link && Date.parse(copy.link.expiresAt) > Date.now() ? copy.link : null;
 }

@@ -1,15 +1,17 @@
-export type ExportChannel = 'email' | 'sms' | 'cloud' | 'file';
-export type ExportJobState = 'pending' | 'running' | 'done' | 'failed';
+import * as z from 'zod/mini';
 
-export interface ExportJob {
-  id: string;
-  itemIds: string[];
-  channel: ExportChannel;
-  state: ExportJobState;
+export const exportJobSchema = z.object({
+  id: z.string(),
+  itemIds: z.array(z.string()),
+  channel: z.enum(['email', 'sms', 'cloud', 'file']),
+  state: z.enum(['pending', 'running', 'done', 'failed']),
   /** The reason for a failure, worded for the user. */
-  error: string | null;
-  createdAt: string;
-}
+  error: z.nullable(z.string()),
+  createdAt: z.string(),
+});
+
+export type ExportJob = z.infer<typeof exportJobSchema>;
+export type ExportChannel = ExportJob['channel'];
 
 export function createExportJob(channel: ExportChannel, itemIds: readonly string[]): ExportJob {
   return {
@@ -22,6 +24,7 @@ export function createExportJob(channel: ExportChannel, itemIds: readonly string
   };
 }
 
-export function isJobActive(job: ExportJob): boolean {
-  return job.state === 'pending' || job.state === 'running';
+/** A `running` job counts, because the process that ran it may have ended. */
+export function isQueuedCloudJob({ channel, state }: ExportJob): boolean {
+  return channel === 'cloud' && (state === 'pending' || state === 'running');
 }

@@ -1,0 +1,110 @@
+import { createStore } from 'zustand/vanilla';
+import { getActiveLink, getOrphanedPhotoIds, type ShareLink } from '../../core/sharing/cloudCopy';
+import { isQueuedCloudJob } from '../../core/sharing/exportJob';
+import { OfflineError } from '../../core/sharing/offlineError';
+import { UserError } from '../../core/userError';
+import type { Adapters } from '../../ports/adapters';
+import { ExportStoreError, type ExportStore } from '../../ports/exportStore';
+import type { ItemsService } from '../items/createItemsService';
+import type { ExportRecordStore } from '../sharing/exportRecordStore';
+import { createExportQueue, type QueueState } from './exportQueue';
+import { createItemTransfer } from './itemTransfer';
+import { createRequestSender, type RetryPolicy } from './requestSender';
+
+interface Dependencies extends Pick<Adapters, 'device' | 'files' | 'locks' | 'network'> {
+  exportStore: ExportStore;
+  items: ItemsService;
+  records: ExportRecordStore;
+  retryPolicy?: RetryPolicy;
+}
+
+export type CloudService = ReturnType<typeof createCloudService>;
+
+/** Resumes unfinished uploads and removals at once, on reconnection and on return to the app. */
+export function createCloudService(dependencies: Dependencies) {
+  const { device, exportStore, items, locks, network, records, retryPolicy } = dependencies;
+  const state = createStore<QueueState>(() => ({ isOnline: true, progress: null }));
+  const sendRequest = createRequestSender(network, retryPolicy);
+  const transfer = createItemTransfer({ ...dependencies, sendRequest });
+  const queue = createExportQueue({ locks, network, records, transfer, setState: state.setState });
+
+  function resumeQueue(): void {
+    const { jobs, copies } = records.state.getState();
+    if (copies.size === 0 && ![...jobs.values()].some(isQueuedCloudJob)) return;
+    queue.requestPass().catch((error: unknown) => console.warn('The export queue failed', error));
+  }
+
+  /** Takes the Items out of their cloud jobs. A file that is being sent is finished first. */
+  async function cancelExport(itemIds: readonly string[], keptJobId?: string): Promise<void> {
+    const cancelledIds = new Set(itemIds);
+    for (const { id, channel } of await records.jobs.listDocuments()) {
+      if (channel !== 'cloud' || id === keptJobId) continue;
+      await records.jobs.updateDocument(id, (job) => {
+        const keptIds = job?.itemIds.filter((itemId) => !cancelledIds.has(itemId)) ?? [];
+        return job && keptIds.length > 0 ? { ...job, itemIds: keptIds } : null;
+      });
+    }
+  }
+
+  /** Resolves with the job's ID once it is durable. It replaces the Items' earlier jobs. */
+  async function exportItems(itemIds: readonly string[]): Promise<string> {
+    const job = await records.addJob('cloud', itemIds);
+    await cancelExport(itemIds, job.id);
+    resumeQueue();
+    return job.id;
+  }
+
+  async function ensureLink(itemId: string): Promise<ShareLink> {
+    const activeLink = getActiveLink(await records.copies.getDocument(itemId));
+    if (activeLink) return activeLink;
+    try {
+      const link = await sendRequest((signal) => exportStore.createLink(itemId, signal));
+      await records.updateCopy(itemId, () => ({ link }));
+      return link;
+    } catch (error) {
+      const cause = error instanceof UserError && error.cause;
+      if (!(cause instanceof ExportStoreError && cause.status === 404)) throw error;
+      // The server lost the files, or the app's data was restored onto a device with a new secret.
+      await records.updateCopy(itemId, () => ({ csv: null, uploadedPhotoIds: [] }));
+      throw new UserError('The cloud copy is missing. Export it again.', { cause });
+    }
+  }
+
+  /** Exports the Items, then returns their links by Item ID. */
+  async function exportWithLinks(itemIds: readonly string[]): Promise<Map<string, ShareLink>> {
+    const jobId = await exportItems(itemIds);
+    await queue.requestPass();
+    const job = await records.jobs.getDocument(jobId);
+    if (job && isQueuedCloudJob(job)) throw new OfflineError();
+    if (job?.state !== 'done') throw new UserError(job?.error ?? 'The export was cancelled.');
+    const links = new Map<string, ShareLink>();
+    for (const itemId of itemIds) links.set(itemId, await ensureLink(itemId));
+    return links;
+  }
+
+  /** Not queued, so that a link never looks revoked while it still works. */
+  async function revokeLink(itemId: string): Promise<void> {
+    await sendRequest((signal) => exportStore.revokeLink(itemId, signal));
+    await records.updateCopy(itemId, () => ({ link: null }));
+  }
+
+  network.watchConnectivity(resumeQueue);
+  device.watchForeground((isForeground) => isForeground && resumeQueue());
+  items.watchChanges((itemId, item) => {
+    const copy = records.state.getState().copies.get(itemId);
+    if (copy && (!item || getOrphanedPhotoIds(copy, item).length > 0)) resumeQueue();
+  });
+  resumeQueue();
+
+  return {
+    state,
+    records: records.state,
+    exportItems,
+    cancelExport,
+    exportWithLinks,
+    ensureLink,
+    revokeLink,
+    /** Resolves when all queued work has finished, failed, or been deferred until reconnection. */
+    drainQueue: () => queue.requestPass(),
+  };
+}
