@@ -1,5 +1,6 @@
 import { createInProcessLocks } from '../../src/adapters/native/locks';
 import type { Adapters } from '../../src/ports/adapters';
+import { createLocalExportStore } from './localExportStore';
 import { localGeocoder } from './localGeocoder';
 import { createLocalPurchases } from './localPurchases';
 import { createManualLocation } from './manualLocation';
@@ -31,6 +32,7 @@ export function createMemoryAdapters() {
       watchForeground: watchNothing,
       getSecret: () => Promise.resolve('5e'.repeat(32)),
     },
+    exportStore: createLocalExportStore(files),
     filePicker: { pickFiles: () => Promise.resolve([]), watchIncomingFiles: watchNothing },
     files,
     geocoder: localGeocoder,

@@ -1,6 +1,7 @@
 import type { Camera } from './camera';
 import type { Compass } from './compass';
 import type { Device } from './device';
+import type { ExportStore } from './exportStore';
 import type { FilePicker } from './filePicker';
 import type { Files } from './files';
 import type { Geocoder } from './geocoder';
@@ -18,6 +19,8 @@ export interface Adapters {
   camera: Camera;
   compass: Compass;
   device: Device;
+  /** Null in a build without the export server's address. */
+  exportStore: ExportStore | null;
   filePicker: FilePicker;
   files: Files;
   geocoder: Geocoder;

@@ -1,4 +1,5 @@
 import type { Adapters } from '../ports/adapters';
+import { createExportServices } from './createExportServices';
 import { createStorageServices } from './createStorageServices';
 import { createFileExportService } from './fileExport/createFileExportService';
 import { createLocationService } from './location/createLocationService';
@@ -9,12 +10,14 @@ import { createRecorderService } from './recorder/createRecorderService';
 export async function createServices(adapters: Adapters) {
   const storageServices = await createStorageServices(adapters);
   const { settings } = storageServices;
+  const fileExport = createFileExportService({ ...adapters, ...storageServices });
   const location = createLocationService(adapters);
 
   return {
     ...storageServices,
+    ...(await createExportServices(adapters, { ...storageServices, fileExport })),
     device: adapters.device,
-    fileExport: createFileExportService({ ...adapters, ...storageServices }),
+    fileExport,
     location,
     places: createPlacesService(adapters),
     premium: createPremiumService({ ...adapters, settings }),

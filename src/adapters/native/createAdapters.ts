@@ -1,4 +1,5 @@
 import type { Adapters } from '../../ports/adapters';
+import { createConfiguredExportStore } from '../http/httpExportStore';
 import { createPhotonGeocoder } from '../http/photonGeocoder';
 import { createNativeCamera } from './camera';
 import { createNativeCompass } from './compass';
@@ -15,10 +16,12 @@ import { createNativeSharing } from './sharing';
 import { createNativeStorage } from './storage';
 
 export function createNativeAdapters(): Adapters {
+  const device = createNativeDevice();
   return {
     camera: createNativeCamera(),
     compass: createNativeCompass(),
-    device: createNativeDevice(),
+    device,
+    exportStore: createConfiguredExportStore(device),
     filePicker: createNativeFilePicker(),
     files: createNativeFiles(),
     geocoder: createPhotonGeocoder(),

@@ -1,4 +1,5 @@
 import type { Adapters } from '../../ports/adapters';
+import { createConfiguredExportStore } from '../http/httpExportStore';
 import { createPhotonGeocoder } from '../http/photonGeocoder';
 import { createWebCamera } from './camera';
 import { createWebCompass } from './compass';
@@ -14,10 +15,12 @@ import { createWebSharing } from './sharing';
 import { createWebStorage } from './storage';
 
 export function createWebAdapters(): Adapters {
+  const device = createWebDevice();
   return {
     camera: createWebCamera(),
     compass: createWebCompass(),
-    device: createWebDevice(),
+    device,
+    exportStore: createConfiguredExportStore(device),
     filePicker: createWebFilePicker(),
     files: createWebFiles(),
     geocoder: createPhotonGeocoder(),
