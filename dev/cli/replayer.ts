@@ -24,5 +24,5 @@ export async function createReplayer() {
     }
   }
 
-  return { replayFixes, close: store.close };
+  return { replayFixes, close: () => store.close() };
 }
