@@ -7,46 +7,55 @@ import type { Unsubscribe } from '../../ports/unsubscribe';
 export interface LocationState {
   /** Null until the platform has answered; `unavailable` when the query itself fails. */
   access: LocationAccess | 'unavailable' | null;
+  canUseGps: boolean;
+  /** The latest fix of the running watch. */
   fix: Fix | null;
-  /** When `fix` was taken, on the device's clock and never in the future. */
-  fixTakenAtMs: number | null;
 }
 
 export type LocationService = ReturnType<typeof createLocationService>;
 
 interface Dependencies {
   location: Pick<Location, 'getAccess' | 'requestAccess' | 'watchFixes'>;
-  device: Pick<Device, 'watchForeground' | 'openSettings'>;
+  device: Pick<Device, 'watchForeground'>;
 }
 
 /** Shares one platform watch among all consumers, and runs it only while there is one. */
 export function createLocationService({ location, device }: Dependencies) {
-  const state = createStore<LocationState>(() => ({ access: null, fix: null, fixTakenAtMs: null }));
+  const state = createStore<LocationState>(() => ({ access: null, canUseGps: false, fix: null }));
   const subscriptions = new Set<{ onFix?: (fix: Fix) => void }>();
   let stopPlatformWatch: Unsubscribe | null = null;
+  let fixTakenAtMs = 0;
 
   function publishFix(fix: Fix): void {
-    state.setState({ fix, fixTakenAtMs: Math.min(fix.timestampMs, Date.now()) });
+    // GPS time can run ahead of the device's clock, and the fix must age all the same.
+    fixTakenAtMs = Math.min(fix.timestampMs, Date.now());
+    state.setState({ fix });
     for (const subscription of subscriptions) subscription.onFix?.(fix);
   }
 
+  function getReading(): { fix: Fix; ageS: number } | null {
+    const { fix } = state.getState();
+    return fix && { fix, ageS: (Date.now() - fixTakenAtMs) / 1000 };
+  }
+
   function syncPlatformWatch(): void {
-    const { access } = state.getState();
-    const shouldWatch =
-      subscriptions.size > 0 && (access === 'granted' || access === 'approximate');
-    if (shouldWatch) {
+    if (subscriptions.size > 0 && state.getState().canUseGps) {
       stopPlatformWatch ??= location.watchFixes({
         onFix: publishFix,
         onError: () => void refreshAccess(),
       });
-    } else {
-      stopPlatformWatch?.();
+    } else if (stopPlatformWatch) {
+      stopPlatformWatch();
       stopPlatformWatch = null;
+      state.setState({ fix: null });
     }
   }
 
   async function updateAccess(query: Promise<LocationAccess>): Promise<void> {
-    state.setState({ access: await query.catch(() => 'unavailable' as const) });
+    const access = await query.catch(() => 'unavailable' as const);
+    if (access !== state.getState().access) {
+      state.setState({ access, canUseGps: access === 'granted' || access === 'approximate' });
+    }
     syncPlatformWatch();
   }
 
@@ -81,5 +90,5 @@ export function createLocationService({ location, device }: Dependencies) {
     if (isForeground && subscriptions.size > 0) void refreshAccess();
   });
 
-  return { state, watchFixes, refreshAccess, requestAccess, openSettings: device.openSettings };
+  return { state, watchFixes, getReading, refreshAccess, requestAccess };
 }
