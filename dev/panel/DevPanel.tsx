@@ -1,7 +1,10 @@
 import { useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
+import { useAppNavigation } from '../../src/screens/routes';
+import { useServices } from '../../src/screens/servicesContext';
 import { KIND_ICONS } from '../../src/screens/widgets/kindIcons';
+import { useAction } from '../../src/screens/widgets/useAction';
 import { useSettings } from '../../src/screens/widgets/useSettings';
 import { Button } from '../../src/ui/Button';
 import { Card } from '../../src/ui/Card';
@@ -27,15 +30,22 @@ const GPS_OPTIONS = [
 export function DevPanel({ simulator }: { simulator: Simulator }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { recorder, settings } = useServices();
+  const navigation = useAppNavigation();
   const { disclaimerAccepted } = useSettings();
   const { gps, speedUp, hasPoorAccuracy, isOffline } = useStore(simulator.state);
   const [isOpen, setIsOpen] = useState(false);
   const { setState } = simulator.state;
 
-  function walkRoute(name: RouteName) {
-    simulator.walkRoute(name);
+  const walk = useAction(async (name: RouteName) => {
     setIsOpen(false);
-  }
+    simulator.returnToStart();
+    await settings.updateSettings({ autoTrack: true });
+    if (recorder.state.getState().recording) await recorder.resume();
+    else await recorder.start(name === 'field' ? 'area' : 'path');
+    navigation.navigate('Recorder', undefined, { pop: true });
+    simulator.walkRoute(name);
+  });
 
   if (!disclaimerAccepted) return null;
   return (
@@ -56,14 +66,14 @@ export function DevPanel({ simulator }: { simulator: Simulator }) {
             label="Walk a field"
             icon={KIND_ICONS.area}
             variant="primary"
-            onPress={() => walkRoute('field')}
+            onPress={() => walk.run('field')}
             style={layout.grow}
           />
           <Button
             label="Walk a trail"
             icon={KIND_ICONS.path}
             variant="tonal"
-            onPress={() => walkRoute('trail')}
+            onPress={() => walk.run('trail')}
             style={layout.grow}
           />
         </Row>

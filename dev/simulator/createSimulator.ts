@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import type { Position } from '../../src/core/geo/position';
 import type { Adapters } from '../../src/ports/adapters';
 import type { Location, LocationAccess } from '../../src/ports/location';
 import type { Network } from '../../src/ports/network';
@@ -84,10 +85,16 @@ export function createSimulator(real: Pick<Adapters, 'location' | 'network'>) {
     },
   };
 
-  function walkRoute(name: RouteName): void {
-    walker.startRoute(ROUTES[name]);
+  function startRoute(route: Position[]): void {
+    walker.startRoute(route);
     state.setState({ gps: 'granted' });
   }
 
-  return { state, location, network, walkRoute };
+  return {
+    state,
+    location,
+    network,
+    walkRoute: (name: RouteName) => startRoute(ROUTES[name]),
+    returnToStart: () => startRoute([]),
+  };
 }

@@ -15,7 +15,10 @@ export function listPathFacts({ timing, elevation }: PathStats): PathFact[] {
     facts.push({ label: 'Duration', formatValue: () => formatDuration(durationS) });
     facts.push({ label: 'Moving time', formatValue: () => formatDuration(movingTimeS) });
     if (averageSpeedMps !== null) {
-      facts.push({ label: 'Average speed', formatValue: (units) => formatSpeed(averageSpeedMps, units) });
+      facts.push({
+        label: 'Average speed',
+        formatValue: (units) => formatSpeed(averageSpeedMps, units),
+      });
     }
   }
   if (elevation) {

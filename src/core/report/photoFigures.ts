@@ -19,16 +19,24 @@ function locateVertex(vertex: Vertex | undefined, corners: Corner[], units: Unit
   if (!nearest) return { cornerNumber: 0, caption: 'General view' };
   const { number, distanceM } = nearest;
   const caption =
-    distanceM < 1 ? `Corner ${number}` : `${formatWholeLength(distanceM, units)} from corner ${number}`;
+    distanceM < 1
+      ? `Corner ${number}`
+      : `${formatWholeLength(distanceM, units)} from corner ${number}`;
   return { cornerNumber: number, caption };
 }
 
 /** Whole-item photos first, then the others in the order of their nearest corners. */
 export function createPhotoFigures(
   photos: ReportPhoto[],
-  { vertices, corners, units }: { vertices: readonly Vertex[]; corners: Corner[]; units: UnitSystem },
+  {
+    vertices,
+    corners,
+    units,
+  }: { vertices: readonly Vertex[]; corners: Corner[]; units: UnitSystem },
 ) {
-  const verticesById = new Map<string | null, Vertex>(vertices.map((vertex) => [vertex.id, vertex]));
+  const verticesById = new Map<string | null, Vertex>(
+    vertices.map((vertex) => [vertex.id, vertex]),
+  );
   return photos
     .map(({ photo, dataUri }) => ({
       ...locateVertex(verticesById.get(photo.vertexId), corners, units),

@@ -25,7 +25,8 @@ function getPartHeading(kind: ItemKind, partIndex: number): string {
 
 function createCornerRows(kind: ItemKind, corners: Corner[], preferences: ReportPreferences) {
   return corners.map(({ number, partIndex, vertex, side }, index) => ({
-    partHeading: partIndex > (corners[index - 1]?.partIndex ?? 0) && getPartHeading(kind, partIndex),
+    partHeading:
+      partIndex > (corners[index - 1]?.partIndex ?? 0) && getPartHeading(kind, partIndex),
     number,
     position: formatPosition(vertex, preferences.coordinateFormat),
     meters: side && formatLengthIn(side.lengthM, 'm'),
@@ -35,7 +36,11 @@ function createCornerRows(kind: ItemKind, corners: Corner[], preferences: Report
 }
 
 /** A self-contained HTML document, laid out for A4 and Letter pages. */
-export function renderReport(loadedItem: LoadedItem, photos: ReportPhoto[], preferences: ReportPreferences): string {
+export function renderReport(
+  loadedItem: LoadedItem,
+  photos: ReportPhoto[],
+  preferences: ReportPreferences,
+): string {
   const { item, vertices } = loadedItem;
   const { kind, bounds, areaM2, areaMarginM2 } = item;
   const { units } = preferences;

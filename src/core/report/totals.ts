@@ -5,7 +5,11 @@ import type { LoadedItem } from '../items/model';
 import { listPathFacts } from '../items/pathFacts';
 import type { UnitSystem } from '../settings';
 import { getPathStats } from '../tracking/pathStats';
-import { formatAreaMargin, formatAreaWithSecondUnit, formatLengthWithSecondUnit } from '../units/format';
+import {
+  formatAreaMargin,
+  formatAreaWithSecondUnit,
+  formatLengthWithSecondUnit,
+} from '../units/format';
 
 interface ReportTotals {
   rows: ({ label: string } & Record<UnitSystem, string>)[];
@@ -31,7 +35,11 @@ function getAreaTotals({ item, vertices }: LoadedItem, preferredUnits: UnitSyste
 
   const rows =
     holes.length > 0
-      ? [createAreaRow('Gross area', grossM2), createAreaRow('Excluded', excludedM2), createAreaRow('Net area', netM2)]
+      ? [
+          createAreaRow('Gross area', grossM2),
+          createAreaRow('Excluded', excludedM2),
+          createAreaRow('Net area', netM2),
+        ]
       : [createAreaRow('Area', netM2)];
   if (areaMarginM2 !== null) {
     rows.push(createRow('Margin (95%)', (units) => formatAreaMargin(areaMarginM2, netM2, units)));
@@ -46,11 +54,15 @@ function getAreaTotals({ item, vertices }: LoadedItem, preferredUnits: UnitSyste
 }
 
 function getPathTotals({ item, vertices }: LoadedItem): ReportTotals {
-  const factRows = listPathFacts(getPathStats(vertices)).map((fact) => createRow(fact.label, fact.formatValue));
+  const factRows = listPathFacts(getPathStats(vertices)).map((fact) =>
+    createRow(fact.label, fact.formatValue),
+  );
   return { rows: [createLengthRow('Length', item.lengthM), ...factRows], remarks: [] };
 }
 
 export function getReportTotals(loadedItem: LoadedItem, units: UnitSystem): ReportTotals | null {
   if (loadedItem.item.kind === 'point') return null;
-  return loadedItem.item.kind === 'area' ? getAreaTotals(loadedItem, units) : getPathTotals(loadedItem);
+  return loadedItem.item.kind === 'area'
+    ? getAreaTotals(loadedItem, units)
+    : getPathTotals(loadedItem);
 }

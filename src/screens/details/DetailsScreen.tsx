@@ -51,7 +51,7 @@ export function DetailsScreen({ route, navigation }: ScreenProps<'Details'>) {
       actions={
         <>
           <IconButton icon={Trash} label="Delete" onPress={() => deleteItem.run(item)} />
-          <ItemTools item={item} />
+          <ItemTools item={item} vertices={vertices} />
         </>
       }
       footer={<ItemActions itemId={itemId} />}

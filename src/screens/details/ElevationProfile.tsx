@@ -20,7 +20,8 @@ export function ElevationProfile({ elevation, width }: { elevation: Elevation; w
   const { profile, minAltitudeM, maxAltitudeM } = elevation;
   const lengthM = profile.at(-1)?.distanceM ?? 0;
   const scaleX = (width - 2 * PADDING.x) / Math.max(lengthM, 1);
-  const scaleY = (HEIGHT - 2 * PADDING.y) / Math.max(maxAltitudeM - minAltitudeM, MIN_ALTITUDE_RANGE_M);
+  const scaleY =
+    (HEIGHT - 2 * PADDING.y) / Math.max(maxAltitudeM - minAltitudeM, MIN_ALTITUDE_RANGE_M);
   const points = profile.map(({ distanceM, altitudeM }) => [
     PADDING.x + distanceM * scaleX,
     HEIGHT - PADDING.y - (altitudeM - minAltitudeM) * scaleY,
@@ -33,8 +34,18 @@ export function ElevationProfile({ elevation, width }: { elevation: Elevation; w
     <Section title="Elevation">
       <View accessible role="img" aria-label={`Elevation profile, from ${lowest} to ${highest}`}>
         <GraphPaper width={width} height={HEIGHT}>
-          <Path d={`${linePath}V${HEIGHT - PADDING.y}H${points[0]?.[0]}Z`} fill={colors.primary} fillOpacity={0.2} />
-          <Path d={linePath} fill="none" stroke={colors.primary} strokeWidth={3} strokeLinejoin="round" />
+          <Path
+            d={`${linePath}V${HEIGHT - PADDING.y}H${points[0]?.[0]}Z`}
+            fill={colors.primary}
+            fillOpacity={0.2}
+          />
+          <Path
+            d={linePath}
+            fill="none"
+            stroke={colors.primary}
+            strokeWidth={3}
+            strokeLinejoin="round"
+          />
         </GraphPaper>
         <View style={[StyleSheet.absoluteFill, styles.altitudeLabels]}>
           <Text variant="captionStrong">{`Highest ${highest}`}</Text>
@@ -47,5 +58,9 @@ export function ElevationProfile({ elevation, width }: { elevation: Elevation; w
 }
 
 const styles = StyleSheet.create({
-  altitudeLabels: { justifyContent: 'space-between', paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
+  altitudeLabels: {
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
 });

@@ -15,8 +15,11 @@ import { AreaMargin } from '../widgets/AreaMargin';
 import { ItemReadout } from '../widgets/ItemReadout';
 import { KIND_ICONS } from '../widgets/kindIcons';
 import { ShapeOutline } from '../widgets/ShapeOutline';
+import { CloudStatus } from '../widgets/share/CloudStatus';
 import { useSettings } from '../widgets/useSettings';
 import { AreaFacts } from './AreaFacts';
+import { ItemPhotos } from './ItemPhotos';
+import { PathFacts } from './PathFacts';
 
 /** Everything above the point table. `vertices` is empty until they have loaded. */
 export function ItemOverview({ item, vertices }: LoadedItem) {
@@ -62,11 +65,14 @@ export function ItemOverview({ item, vertices }: LoadedItem) {
         <AreaMargin areaM2={item.areaM2} areaMarginM2={item.areaMarginM2} />
       </Column>
       {item.kind === 'area' && <AreaFacts item={item} vertices={vertices} breakdown={breakdown} />}
+      {item.kind === 'path' && <PathFacts vertices={vertices} width={contentWidth} />}
+      <CloudStatus itemId={item.id} />
       {item.notes !== '' && (
         <Section title="Notes">
           <Text selectable>{item.notes}</Text>
         </Section>
       )}
+      {item.photos.length > 0 && <ItemPhotos item={item} vertices={vertices} />}
       <Section title="Points">
         <Text variant="caption" tone="muted">
           Tap a point to find it again. Bearings are from true north.

@@ -1,32 +1,55 @@
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import FileText from 'lucide-react-native/icons/file-text';
+import Footprints from 'lucide-react-native/icons/footprints';
+import Play from 'lucide-react-native/icons/play';
 import Scale from 'lucide-react-native/icons/scale';
 import Scissors from 'lucide-react-native/icons/scissors';
 import SquaresSubtract from 'lucide-react-native/icons/squares-subtract';
 import { useState } from 'react';
-import type { Item, ItemKind } from '../../core/items/model';
+import type { Item, ItemKind, LoadedItem, RecordingTarget } from '../../core/items/model';
+import { createAreaDraftFromPath } from '../../core/splitting/derivedDrafts';
 import { IconButton } from '../../ui/IconButton';
 import { MenuSheet, type MenuOption } from '../../ui/MenuSheet';
+import { Spinner } from '../../ui/Spinner';
 import { showToast } from '../../ui/toast';
 import { useAppNavigation } from '../routes';
 import { useServices } from '../servicesContext';
+import { KIND_ICONS } from '../widgets/kindIcons';
 import { useAction } from '../widgets/useAction';
 import { DeedSheet } from './DeedSheet';
+import { ReportSheet } from './ReportSheet';
 
 /** The menu that keeps advanced tools one step behind the main actions. */
-export function ItemTools({ item }: { item: Item }) {
-  const { items } = useServices();
+export function ItemTools({ item, vertices }: LoadedItem) {
+  const { items, recorder } = useServices();
   const navigation = useAppNavigation();
-  const [openSheet, setOpenSheet] = useState<'menu' | 'deed' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'menu' | 'deed' | 'report' | null>(null);
+  const closeSheet = () => setOpenSheet(null);
   const itemId = item.id;
 
-  const duplicate = useAction(async () => {
-    const copy = await items.duplicateItem(itemId);
-    navigation.push('Details', { itemId: copy.id });
-    showToast('Copy saved. The original is kept.', 'success');
+  const saveCopy = useAction(async (createCopy: () => Promise<Item>) => {
+    navigation.replace('Details', { itemId: (await createCopy()).id });
+    showToast('Saved as a new record. The original is kept.', 'success');
+  });
+  const record = useAction(async (mode: RecordingTarget['mode']) => {
+    await recorder.continueItem(itemId, mode);
+    navigation.navigate('Recorder');
   });
 
   const tools: (MenuOption & { kinds?: ItemKind[] })[] = [
+    {
+      label: 'PDF report',
+      description: 'A plan to scale, totals and photos',
+      icon: FileText,
+      onSelect: () => setOpenSheet('report'),
+    },
+    {
+      kinds: ['area'],
+      label: 'Compare with deed',
+      icon: Scale,
+      onSelect: () => setOpenSheet('deed'),
+    },
     {
       kinds: ['area'],
       label: 'Draw an exclusion',
@@ -36,30 +59,51 @@ export function ItemTools({ item }: { item: Item }) {
     },
     {
       kinds: ['area'],
+      label: 'Walk an exclusion',
+      icon: Footprints,
+      onSelect: () => record.run('exclusion'),
+    },
+    {
+      kinds: ['area'],
       label: 'Split',
       description: 'Divide the area along a line',
       icon: Scissors,
       onSelect: () => navigation.navigate('Split', { itemId }),
     },
     {
-      kinds: ['area'],
-      label: 'Compare with deed',
-      icon: Scale,
-      onSelect: () => setOpenSheet('deed'),
+      kinds: ['path'],
+      label: 'Turn into an area',
+      description: 'Join the end to the start',
+      icon: KIND_ICONS.area,
+      disabled: vertices.length === 0,
+      onSelect: () =>
+        saveCopy.run(() => items.createItem(createAreaDraftFromPath({ item, vertices }))),
     },
-    { label: 'Duplicate', icon: CopyPlus, onSelect: duplicate.run },
+    {
+      kinds: ['area', 'path'],
+      label: 'Continue recording',
+      icon: Play,
+      onSelect: () => record.run('extend'),
+    },
+    {
+      label: 'Duplicate',
+      icon: CopyPlus,
+      onSelect: () => saveCopy.run(() => items.duplicateItem(itemId)),
+    },
   ];
 
+  if (saveCopy.isBusy || record.isBusy) return <Spinner isCompact />;
   return (
     <>
       <IconButton icon={EllipsisVertical} label="More tools" onPress={() => setOpenSheet('menu')} />
       <MenuSheet
         title="Tools"
         isOpen={openSheet === 'menu'}
-        onClose={() => setOpenSheet(null)}
+        onClose={closeSheet}
         options={tools.filter(({ kinds }) => kinds?.includes(item.kind) ?? true)}
       />
-      {openSheet === 'deed' && <DeedSheet item={item} onClose={() => setOpenSheet(null)} />}
+      {openSheet === 'deed' && <DeedSheet item={item} onClose={closeSheet} />}
+      {openSheet === 'report' && <ReportSheet itemId={itemId} onClose={closeSheet} />}
     </>
   );
 }

@@ -15,7 +15,9 @@ import type { ScreenProps } from '../routes';
 import { FieldIllustration } from '../widgets/FieldIllustration';
 import { ItemRow } from './ItemRow';
 import { LibraryFilters } from './LibraryFilters';
+import { NearestNotice } from './NearestNotice';
 import { NewItemButtons } from './NewItemButtons';
+import { RecordingCard } from './RecordingCard';
 import { SelectionActions } from './SelectionActions';
 import { useLibraryQuery } from './useLibraryQuery';
 import { useSelection } from './useSelection';
@@ -54,6 +56,7 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
     return (
       <Screen {...browsingChrome}>
         <ScrollBody>
+          <RecordingCard />
           <EmptyState
             picture={<FieldIllustration />}
             title="No records yet"
@@ -87,7 +90,9 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
           <Column style={styles.listHeader}>
+            <RecordingCard />
             <LibraryFilters query={query} onChange={setQuery} />
+            {query.order === 'nearest' && !origin && <NearestNotice />}
           </Column>
         }
         ListEmptyComponent={

@@ -1,5 +1,7 @@
 import Layers from 'lucide-react-native/icons/layers';
+import Share2 from 'lucide-react-native/icons/share-2';
 import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
 import { formatCount } from '../../core/units/formatNumber';
 import { Button } from '../../ui/Button';
 import { askConfirmation } from '../../ui/dialog';
@@ -7,6 +9,7 @@ import { IconButton } from '../../ui/IconButton';
 import { layout, Row } from '../../ui/Stack';
 import { useAppNavigation } from '../routes';
 import { useServices } from '../servicesContext';
+import { ShareSheet } from '../widgets/share/ShareSheet';
 import { useAction } from '../widgets/useAction';
 
 interface SelectionActionsProps {
@@ -17,6 +20,7 @@ interface SelectionActionsProps {
 export function SelectionActions({ itemIds, onDeleted }: SelectionActionsProps) {
   const { items } = useServices();
   const navigation = useAppNavigation();
+  const [isSharing, setIsSharing] = useState(false);
 
   const deleteSelection = useAction(async () => {
     const isConfirmed = await askConfirmation({
@@ -40,6 +44,12 @@ export function SelectionActions({ itemIds, onDeleted }: SelectionActionsProps) 
         disabled={disabled}
         onPress={deleteSelection.run}
       />
+      <IconButton
+        icon={Share2}
+        label="Share"
+        disabled={disabled}
+        onPress={() => setIsSharing(true)}
+      />
       <Button
         label="Combined Map"
         icon={Layers}
@@ -48,6 +58,7 @@ export function SelectionActions({ itemIds, onDeleted }: SelectionActionsProps) 
         onPress={() => navigation.navigate('CombinedMap', { itemIds })}
         style={layout.fill}
       />
+      <ShareSheet itemIds={itemIds} isOpen={isSharing} onClose={() => setIsSharing(false)} />
     </Row>
   );
 }

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { formatPosition } from '../../core/coordinates/formatPosition';
+import { COORDINATE_FORMAT_LABELS, formatPosition } from '../../core/coordinates/formatPosition';
 import { DISCLAIMER_TEXT, DISCLAIMER_TITLE } from '../../core/disclaimer';
 import {
   TRACK_DISTANCE_RANGE_M,
@@ -16,7 +16,9 @@ import { Text } from '../../ui/Text';
 import { useServices } from '../servicesContext';
 import { showError } from '../widgets/showError';
 import { useSettings } from '../widgets/useSettings';
+import { BackupSection } from './BackupSection';
 import { IntegerSettingField } from './IntegerSettingField';
+import { PremiumSection } from './PremiumSection';
 
 const UNIT_OPTIONS = [
   { value: 'imperial', label: 'Imperial' },
@@ -30,8 +32,8 @@ const MAP_STYLE_OPTIONS = [
 ] as const;
 
 const COORDINATE_FORMAT_OPTIONS = [
-  { value: 'decimal', label: 'Decimal' },
-  { value: 'degreesMinutes', label: 'Minutes' },
+  { value: 'decimal', label: 'DD' },
+  { value: 'degreesMinutes', label: 'DM' },
   { value: 'dms', label: 'DMS' },
   { value: 'utm', label: 'UTM' },
   { value: 'mgrs', label: 'MGRS' },
@@ -68,6 +70,7 @@ export function SettingsScreen() {
             onChange={(coordinateFormat) => savePreferences({ coordinateFormat })}
           />
           <Text variant="caption" tone="muted">
+            {COORDINATE_FORMAT_LABELS[settings.coordinateFormat]}:{' '}
             {formatPosition(EXAMPLE_POSITION, settings.coordinateFormat)}
           </Text>
         </Section>
@@ -103,6 +106,8 @@ export function SettingsScreen() {
             onChange={(mapStyle) => savePreferences({ mapStyle })}
           />
         </Section>
+        <BackupSection />
+        <PremiumSection />
         <Section title="Disclaimer">
           <Text tone="muted">{`${DISCLAIMER_TITLE}. ${DISCLAIMER_TEXT}`}</Text>
         </Section>

@@ -15,7 +15,13 @@ interface Dependencies extends Pick<Adapters, 'files' | 'imageEncoder' | 'printe
   settings: SettingsService;
 }
 
-export function createReportService({ files, imageEncoder, printer, items, settings }: Dependencies) {
+export function createReportService({
+  files,
+  imageEncoder,
+  printer,
+  items,
+  settings,
+}: Dependencies) {
   async function exportReport(itemId: string, options?: TaskOptions): Promise<void> {
     const checkpoint = createCheckpoint(options);
     const { renderReport } = await import('../../core/report/renderReport');
@@ -24,7 +30,10 @@ export function createReportService({ files, imageEncoder, printer, items, setti
 
     const reportPhotos: ReportPhoto[] = [];
     for (const photo of photos) {
-      const { bytes } = await imageEncoder.encodeJpeg(await files.resolveUri(photo.localUri), PHOTO_SIDE_PX);
+      const { bytes } = await imageEncoder.encodeJpeg(
+        await files.resolveUri(photo.localUri),
+        PHOTO_SIDE_PX,
+      );
       reportPhotos.push({ photo, dataUri: `data:image/jpeg;base64,${base64.encode(bytes)}` });
       await checkpoint(reportPhotos.length / (photos.length + 1));
     }

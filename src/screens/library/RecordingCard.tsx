@@ -1,0 +1,61 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
+import { useStore } from 'zustand';
+import { formatMeasurement } from '../../core/items/describe';
+import { formatCount } from '../../core/units/formatNumber';
+import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { layout, Row } from '../../ui/Stack';
+import { useAppNavigation } from '../routes';
+import { useServices } from '../servicesContext';
+import { askDiscardRecording } from '../widgets/askDiscardRecording';
+import { useAction } from '../widgets/useAction';
+import { useSettings } from '../widgets/useSettings';
+
+/** The way back into an open recording, and the choice to resume or discard an interrupted one. */
+export function RecordingCard() {
+  const { recorder } = useServices();
+  const navigation = useAppNavigation();
+  const settings = useSettings();
+  const { recording, writeError } = useStore(recorder.state);
+
+  const openRecorder = () => navigation.navigate('Recorder');
+  const resume = useAction(async () => {
+    await recorder.resume();
+    openRecorder();
+  });
+  const discard = useAction(async () => {
+    if (recording && (await askDiscardRecording(recording))) await recorder.discard();
+  });
+
+  if (!recording) return null;
+  const message = [
+    recording.name,
+    formatCount(recording.vertexCount, 'point'),
+    formatMeasurement({ ...recording, preview: [] }, settings),
+  ].join(' · ');
+
+  if (recording.isInterrupted) {
+    return (
+      <Banner tone="warning" icon={CirclePause} title="Unfinished recording" message={message}>
+        <Row wraps>
+          <Button label="Discard" variant="plain" onPress={discard.run} />
+          <Button label="View" variant="plain" onPress={openRecorder} />
+          <Button label="Resume" variant="primary" onPress={resume.run} style={layout.grow} />
+        </Row>
+      </Banner>
+    );
+  }
+
+  const status =
+    recording.status === 'paused'
+      ? ({ tone: 'warning', icon: CirclePause, title: 'Recording paused' } as const)
+      : ({ tone: 'primary', icon: CircleDot, title: 'Recording in progress' } as const);
+  const failure = { tone: 'danger', title: 'The latest points are not saved yet' } as const;
+  return (
+    <Banner {...(writeError ? failure : status)} message={message}>
+      <Button label="Open recorder" icon={ChevronRight} variant="primary" onPress={openRecorder} />
+    </Banner>
+  );
+}
