@@ -6,6 +6,7 @@ import { createLocationService } from './location/createLocationService';
 import { createPlacesService } from './places/createPlacesService';
 import { createPremiumService } from './premium/createPremiumService';
 import { createRecorderService } from './recorder/createRecorderService';
+import { createReportService } from './report/createReportService';
 
 export async function createServices(adapters: Adapters) {
   const storageServices = await createStorageServices(adapters);
@@ -27,6 +28,7 @@ export async function createServices(adapters: Adapters) {
       location,
       backgroundLocation: adapters.location,
     }),
+    report: createReportService({ ...adapters, ...storageServices }),
   };
 }
 
