@@ -69,10 +69,6 @@ export function createRecorderService(dependencies: Dependencies) {
     );
   }
 
-  function requireNoSession(session: Session | null): void {
-    if (session) throw new UserError(`Finish or discard “${session.name}” first.`);
-  }
-
   async function deleteSession(session: Session): Promise<void> {
     await items.deleteItem(session.itemId);
     setSession(null);
@@ -103,16 +99,20 @@ export function createRecorderService(dependencies: Dependencies) {
   return {
     state,
 
+    /** Resolves with false, and changes nothing, while a recording with content is open. */
     start: (kind: RecordingKind) =>
       enqueue(async (session) => {
-        requireNoSession(session);
+        if (session && !(await sessions.isSessionEmpty(session))) return false;
+        if (session) await deleteSession(session);
         setSession(await sessions.startSession(kind));
+        return true;
       }),
 
     /** Records into an Item of its own, so the saved Item stays untouched until `finish`. */
     continueItem: (itemId: string, mode: RecordingTarget['mode']) =>
       enqueue(async (session) => {
-        requireNoSession(session);
+        if (session)
+          throw new UserError(`Finish or discard the recording “${session.name}” first.`);
         setSession(await sessions.startTargetSession({ itemId, mode }));
       }),
 
@@ -137,9 +137,8 @@ export function createRecorderService(dependencies: Dependencies) {
     /** Ends a recording that holds nothing and is not waiting for automatic points. */
     discardIfEmpty: () =>
       enqueue(async (session) => {
-        if (!session || session.recording.getSummary().addedCount > 0) return;
-        if (getTrackingMode(session, settings.state.getState()) !== 'off') return;
-        if (!(await items.getItem(session.itemId))?.photos.length) await deleteSession(session);
+        if (!session || getTrackingMode(session, settings.state.getState()) !== 'off') return;
+        if (await sessions.isSessionEmpty(session)) await deleteSession(session);
       }),
 
     undoLastPoint: () => commitEvent({ type: 'undo' }),

@@ -104,5 +104,9 @@ export function createSessions({ items, unfinishedItems, locks }: SessionDepende
     return unfinishedItems.finishItem(itemId, { vertices: recording.getFinalVertices(null) });
   }
 
-  return { startSession, startTargetSession, restoreSession, saveSession };
+  async function isSessionEmpty({ itemId, recording }: Session): Promise<boolean> {
+    return recording.getSummary().addedCount === 0 && !(await items.getItem(itemId))?.photos.length;
+  }
+
+  return { startSession, startTargetSession, restoreSession, saveSession, isSessionEmpty };
 }
