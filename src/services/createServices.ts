@@ -2,6 +2,7 @@ import type { Adapters } from '../ports/adapters';
 import { createExportServices } from './createExportServices';
 import { createStorageServices } from './createStorageServices';
 import { createFileExportService } from './fileExport/createFileExportService';
+import { createFileImportService } from './fileImport/createFileImportService';
 import { createLocationService } from './location/createLocationService';
 import { createPlacesService } from './places/createPlacesService';
 import { createPremiumService } from './premium/createPremiumService';
@@ -18,6 +19,7 @@ export async function createServices(adapters: Adapters) {
     ...storageServices,
     ...(await createExportServices(adapters, { ...storageServices, fileExport })),
     device: adapters.device,
+    fileImport: createFileImportService({ ...adapters, ...storageServices }),
     fileExport,
     location,
     places: createPlacesService(adapters),

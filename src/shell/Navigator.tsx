@@ -9,6 +9,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { DetailsScreen } from '../screens/details/DetailsScreen';
 import { DisclaimerScreen } from '../screens/disclaimer/DisclaimerScreen';
+import { ImportScreen } from '../screens/import/ImportScreen';
 import { LibraryScreen } from '../screens/library/LibraryScreen';
 import type { Routes } from '../screens/routes';
 import { useServices } from '../screens/servicesContext';
@@ -46,6 +47,7 @@ export function Navigator({ navigationRef, overlay }: NavigatorProps) {
             <>
               <Stack.Screen name="Library" component={LibraryScreen} />
               <Stack.Screen name="Details" component={DetailsScreen} />
+              <Stack.Screen name="Import" component={ImportScreen} />
               <Stack.Screen name="Settings" component={SettingsScreen} />
             </>
           ) : (
