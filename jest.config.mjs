@@ -1,6 +1,7 @@
 const ES_MODULE_PACKAGES = [
   '@exodus/bytes',
   'geodesy',
+  'saxen',
   '@noble/hashes',
   '@scure/base',
   'p-limit',
