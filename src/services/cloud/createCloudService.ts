@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { getActiveLink, getOrphanedPhotoIds, type ShareLink } from '../../core/sharing/cloudCopy';
-import { isQueuedCloudJob } from '../../core/sharing/exportJob';
+import { isQueuedCloudJob, type ExportJob } from '../../core/sharing/exportJob';
 import { OfflineError } from '../../core/sharing/offlineError';
 import { UserError } from '../../core/userError';
 import type { Adapters } from '../../ports/adapters';
@@ -34,22 +34,27 @@ export function createCloudService(dependencies: Dependencies) {
     queue.requestPass().catch((error: unknown) => console.warn('The export queue failed', error));
   }
 
-  /** Takes the Items out of their cloud jobs. A file that is being sent is finished first. */
-  async function cancelExport(itemIds: readonly string[], keptJobId?: string): Promise<void> {
-    const cancelledIds = new Set(itemIds);
-    for (const { id, channel } of await records.jobs.listDocuments()) {
-      if (channel !== 'cloud' || id === keptJobId) continue;
+  async function removeFromJobs(jobs: ExportJob[], itemIds: readonly string[]): Promise<void> {
+    const removedIds = new Set(itemIds);
+    for (const { id, channel } of jobs) {
+      if (channel !== 'cloud') continue;
       await records.jobs.updateDocument(id, (job) => {
-        const keptIds = job?.itemIds.filter((itemId) => !cancelledIds.has(itemId)) ?? [];
+        const keptIds = job?.itemIds.filter((itemId) => !removedIds.has(itemId)) ?? [];
         return job && keptIds.length > 0 ? { ...job, itemIds: keptIds } : null;
       });
     }
   }
 
+  /** A file that is being sent is finished first. */
+  async function cancelExport(itemIds: readonly string[]): Promise<void> {
+    await removeFromJobs(await records.jobs.listDocuments(), itemIds);
+  }
+
   /** Resolves with the job's ID once it is durable. It replaces the Items' earlier jobs. */
   async function exportItems(itemIds: readonly string[]): Promise<string> {
+    const earlierJobs = await records.jobs.listDocuments();
     const job = await records.addJob('cloud', itemIds);
-    await cancelExport(itemIds, job.id);
+    await removeFromJobs(earlierJobs, itemIds);
     resumeQueue();
     return job.id;
   }
