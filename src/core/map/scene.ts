@@ -38,6 +38,12 @@ export interface UserLocation extends Position {
   accuracyM: number | null;
 }
 
+export interface MapScene {
+  shapes: readonly MapShape[];
+  markers: readonly MapMarker[];
+  userLocation: UserLocation | null;
+}
+
 export interface MapHit {
   type: 'vertex' | 'midpoint';
   shapeId: string;

@@ -1,5 +1,6 @@
 import type { ReactNode, Ref } from 'react';
 import type { Bounds, Position } from '../../../core/geo/position';
+import type { MapFocus } from '../../../core/map/camera';
 import type {
   MapMarker,
   MapPointer,
@@ -7,12 +8,6 @@ import type {
   MapShape,
   UserLocation,
 } from '../../../core/map/scene';
-
-/**
- * What the camera shows until the user moves it, and again after Recentre: `shapes` fits the shapes
- * once, `user` follows `userLocation`, and `all` keeps the markers and `userLocation` in view.
- */
-export type MapFocus = 'shapes' | 'user' | 'all';
 
 export interface DragHandle {
   position: Position;

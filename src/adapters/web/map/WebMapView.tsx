@@ -1,0 +1,93 @@
+import type { GeoJSONSource, Map as LibreMap, StyleSpecification } from 'maplibre-gl';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { wrapLon } from '../../../core/geo/unwrap';
+import { toLonLat } from '../../../core/map/features';
+import { embedOverlays, type OverlayData } from '../../../core/map/mapStyle';
+import type { MapViewProps } from '../../../ports/mapView';
+import { createLibreMap, readCamera } from './mapLibre';
+import { WebAnnotation } from './WebAnnotation';
+
+export { setUpMapLibre } from './mapLibre';
+
+function useLibreMap(props: MapViewProps) {
+  const containerRef = useRef<HTMLDivElement>(null);
+  const [map, setMap] = useState<LibreMap | null>(null);
+  const getProps = useEffectEvent(() => props);
+
+  useEffect(() => {
+    if (!containerRef.current) return;
+    let newMap: LibreMap;
+    try {
+      newMap = createLibreMap(containerRef.current, getProps().initialCamera);
+    } catch (error) {
+      // Without WebGL the rest of the screen must keep working.
+      console.warn('Map creation failed', error);
+      getProps().onTileEvent('error');
+      return;
+    }
+    newMap.on('movestart', (event) => event.originalEvent && getProps().onGestureStart());
+    newMap.on('wheel', () => getProps().onGestureStart());
+    newMap.on('move', () => getProps().onCameraMove(readCamera(newMap)));
+    newMap.on('moveend', () => getProps().onCameraIdle(readCamera(newMap)));
+    newMap.on('click', ({ lngLat, originalEvent }) => {
+      if (originalEvent.target !== newMap.getCanvas()) return;
+      getProps().onPress({ lat: lngLat.lat, lon: wrapLon(lngLat.lng) });
+    });
+    newMap.on('render', () => getProps().onTileEvent(newMap.loaded() ? 'settle' : 'request'));
+    newMap.on('error', (event) => {
+      if ('sourceId' in event) getProps().onTileEvent('error');
+      else console.warn('Map error', event.error);
+    });
+    setMap(newMap);
+    return () => newMap.remove();
+  }, []);
+
+  return { containerRef, map };
+}
+
+export function WebMapView(props: MapViewProps) {
+  const { composedStyle, overlayData, annotations, cameraMove, retryCount } = props;
+  const { containerRef, map } = useLibreMap(props);
+  const drawnDataRef = useRef<Partial<OverlayData>>({});
+
+  const drawOverlays = useEffectEvent(() => {
+    for (const { id, sourceId } of composedStyle.overlays) {
+      const source = map?.getSource<GeoJSONSource>(sourceId);
+      if (!source || drawnDataRef.current[id] === overlayData[id]) continue;
+      drawnDataRef.current[id] = overlayData[id];
+      void source.setData(overlayData[id]);
+    }
+  });
+
+  const applyStyle = useEffectEvent(() => {
+    drawnDataRef.current = { ...overlayData };
+    const style = embedOverlays(composedStyle, overlayData) as StyleSpecification;
+    const hasStyle = Boolean(composedStyle.overlays.some((each) => map?.getSource(each.sourceId)));
+    map?.setStyle(style, { diff: hasStyle });
+  });
+
+  const reloadTiles = useEffectEvent(() => {
+    for (const sourceId of Object.keys(composedStyle.style.sources)) {
+      if (map?.getSource(sourceId)) map.refreshTiles(sourceId);
+    }
+  });
+
+  useEffect(() => map?.on('style.load', () => drawOverlays()).unsubscribe, [map]);
+  useEffect(() => applyStyle(), [map, composedStyle]);
+  useEffect(() => drawOverlays(), [overlayData]);
+  useEffect(() => reloadTiles(), [retryCount]);
+  useEffect(() => {
+    if (!cameraMove) return;
+    const { center, zoom, durationMs } = cameraMove;
+    map?.easeTo({ center: toLonLat(center), zoom, duration: durationMs });
+  }, [map, cameraMove]);
+
+  return (
+    <div ref={containerRef} style={{ position: 'absolute', inset: 0 }}>
+      {map &&
+        annotations.map((annotation) => (
+          <WebAnnotation key={annotation.id} map={map} annotation={annotation} />
+        ))}
+    </div>
+  );
+}

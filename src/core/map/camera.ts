@@ -1,0 +1,104 @@
+import { getBounds, getBoundsCenter } from '../geo/bounds';
+import { isSamePosition, type Bounds } from '../geo/position';
+import { splitIntoRuns } from './runs';
+import type { MapScene } from './scene';
+import {
+  clampZoom,
+  DETAIL_MARGIN_PX,
+  fromMercatorY,
+  getWorldSizePx,
+  isOnScreen,
+  toMercatorY,
+  toScreenPoint,
+  type MapCamera,
+  type ScreenSize,
+  type Viewport,
+} from './viewport';
+
+/**
+ * What the camera keeps in view until the user pans, zooms or edits, and again after Recentre:
+ * the `shapes`, the `user`, or `all` of the markers and the user.
+ */
+export type MapFocus = 'shapes' | 'user' | 'all';
+
+export interface CameraMove extends MapCamera {
+  durationMs: number;
+}
+
+/** About 150 m across a phone: a few minutes' walk. */
+export const WALKING_ZOOM = 17;
+
+const EASE_DURATION_MS = 300;
+const MAX_EASED_ZOOM_CHANGE = 3;
+const MIN_CLOSE_UP_ZOOM = 10;
+const MAX_FIT_ZOOM = 19.5;
+/** Keeps a fitted shape clear of the map's buttons. */
+const FIT_PADDING_PX = 72;
+const WORLD_CAMERA: MapCamera = { center: { lat: 25, lon: 0 }, zoom: 0.5 };
+
+function getFitZoom(worldFraction: number, screenPx: number): number {
+  const availablePx = Math.max(screenPx - 2 * FIT_PADDING_PX, screenPx / 2);
+  return Math.log2(availablePx / (worldFraction * getWorldSizePx(0)));
+}
+
+export function fitCamera(bounds: Bounds, size: ScreenSize): MapCamera {
+  const top = toMercatorY(bounds.north);
+  const bottom = toMercatorY(bounds.south);
+  const zoom = Math.min(
+    getFitZoom((bounds.east - bounds.west) / 360, size.widthPx),
+    getFitZoom(bottom - top, size.heightPx),
+  );
+  const isSinglePoint = zoom === Infinity;
+  return {
+    center: { lat: fromMercatorY((top + bottom) / 2), lon: getBoundsCenter(bounds).lon },
+    zoom: isSinglePoint ? WALKING_ZOOM : clampZoom(Math.min(zoom, MAX_FIT_ZOOM)),
+  };
+}
+
+/** Keeps `currentZoom`, unless it is too far out to tell one field from another. */
+export function getCloseUpCamera(center: Position, currentZoom: number): MapCamera {
+  return { center, zoom: currentZoom < MIN_CLOSE_UP_ZOOM ? WALKING_ZOOM : currentZoom };
+}
+
+function getShapesBounds({ shapes }: MapScene): Bounds | null {
+  const runs = shapes.flatMap((shape) => splitIntoRuns(shape.vertices));
+  // The centre keeps each step under 180 degrees, so that longitudes unwrap in the right direction.
+  const diagonals = runs.flatMap(({ bounds }) => [
+    { lat: bounds.south, lon: bounds.west },
+    getBoundsCenter(bounds),
+    { lat: bounds.north, lon: bounds.east },
+  ]);
+  return getBounds(diagonals);
+}
+
+function getMarkersAndUserBounds({ markers, userLocation }: MapScene): Bounds | null {
+  const positions = markers.map((marker) => marker.position);
+  return getBounds(userLocation ? [userLocation, ...positions] : positions);
+}
+
+/** Falls back to whatever else the scene holds, and to the whole world when it is empty. */
+export function getFocusCamera(
+  scene: MapScene,
+  { focus, followZoom, size }: { focus: MapFocus; followZoom: number; size: ScreenSize },
+): MapCamera {
+  if (focus === 'user' && scene.userLocation) {
+    return { center: scene.userLocation, zoom: followZoom };
+  }
+  const bounds =
+    focus === 'all'
+      ? (getMarkersAndUserBounds(scene) ?? getShapesBounds(scene))
+      : (getShapesBounds(scene) ?? getMarkersAndUserBounds(scene));
+  return bounds ? fitCamera(bounds, size) : WORLD_CAMERA;
+}
+
+/** A long move jumps, because animating it would download every tile on the way. */
+export function planCameraMove(viewport: Viewport, target: MapCamera): CameraMove {
+  const isNear =
+    Math.abs(target.zoom - viewport.zoom) <= MAX_EASED_ZOOM_CHANGE &&
+    isOnScreen(toScreenPoint(target.center, viewport), viewport, DETAIL_MARGIN_PX);
+  return { center: target.center, zoom: target.zoom, durationMs: isNear ? EASE_DURATION_MS : 0 };
+}
+
+export function isSameCamera(a: MapCamera, b: MapCamera): boolean {
+  return a.zoom === b.zoom && isSamePosition(a.center, b.center);
+}

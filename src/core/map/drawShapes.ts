@@ -1,0 +1,104 @@
+import type { Feature, FeatureCollection } from 'geojson';
+import type { Position } from '../geo/position';
+import { splitIntoParts } from '../items/parts';
+import { findLongEdges, type ScreenEdge } from './edges';
+import { collectFeatures, createFeature, toLineCoordinates, toLonLat } from './features';
+import { listHandles } from './handles';
+import { splitIntoRuns, type Run } from './runs';
+import type { MapHit, MapShape } from './scene';
+import { areBoundsOnScreen, DETAIL_MARGIN_PX, type Viewport } from './viewport';
+
+const MIN_LABELED_EDGE_PX = 72;
+
+export interface ShapeSide extends ScreenEdge {
+  shapeId: string;
+}
+
+export interface ShapeDrawing {
+  features: FeatureCollection;
+  handles: MapHit[];
+  /** The sides that are long enough on screen for a length label. */
+  sides: ShapeSide[];
+}
+
+function getRunLine(run: Run, viewport: Viewport): readonly Position[] {
+  const isNearScreen = areBoundsOnScreen(run.bounds, viewport, DETAIL_MARGIN_PX);
+  return isNearScreen ? run.getLine(viewport.zoom) : run.getCoarseLine();
+}
+
+/** Joins the runs of one part into stretches with a signal and the gaps between them. */
+function tracePart(runs: readonly Run[], isArea: boolean, viewport: Viewport) {
+  let stretch: Position[] = [];
+  const stretches = [stretch];
+  const gaps: Position[][] = [];
+  for (const run of runs) {
+    const previous = stretch.at(-1);
+    if (previous && run.first.followsGap) {
+      gaps.push([previous, run.first]);
+      stretch = [];
+      stretches.push(stretch);
+    }
+    stretch.push(...getRunLine(run, viewport));
+  }
+
+  const ring = isArea ? stretches.flat() : [];
+  const [start] = ring;
+  if (!start || ring.length < 3) return { stretches, gaps, ring: null };
+  stretch.push(start);
+  return { stretches, gaps, ring: [...ring, start] };
+}
+
+function drawOutline(shape: MapShape, runs: readonly Run[], viewport: Viewport): Feature[] {
+  const { kind, color, lineStyle = 'solid' } = shape;
+  const origin = runs[0]?.first;
+  if (!origin) return [];
+  if (kind === 'point') {
+    return [createFeature('point', { type: 'Point', coordinates: toLonLat(origin) }, color)];
+  }
+
+  const parts = splitIntoParts(runs).map((part) => tracePart(part, kind === 'area', viewport));
+  const toCoordinates = (lines: Position[][]) =>
+    lines.filter((line) => line.length >= 2).map((line) => toLineCoordinates(line, origin.lon));
+  const isFilled = Boolean(parts[0]?.ring) && lineStyle !== 'thin';
+  const rings = isFilled ? parts.map((part) => part.ring ?? []) : [];
+  const layers = [
+    { role: 'fill', type: 'Polygon', lines: rings },
+    { role: lineStyle, type: 'MultiLineString', lines: parts.flatMap((part) => part.stretches) },
+    { role: 'dashed', type: 'MultiLineString', lines: parts.flatMap((part) => part.gaps) },
+  ] as const;
+
+  return layers.flatMap(({ role, type, lines }) => {
+    const coordinates = toCoordinates(lines);
+    return coordinates.length > 0 ? [createFeature(role, { type, coordinates }, color)] : [];
+  });
+}
+
+function drawHandles(handles: readonly MapHit[], color: string): Feature[] {
+  return (['vertex', 'midpoint'] as const).flatMap((role) => {
+    const coordinates = handles
+      .filter((handle) => handle.type === role)
+      .map((handle) => toLonLat(handle.position));
+    if (coordinates.length === 0) return [];
+    return [createFeature(role, { type: 'MultiPoint', coordinates }, color)];
+  });
+}
+
+/** The result holds only the detail that `viewport` shows, so its size does not follow the input's. */
+export function drawShapes(shapes: readonly MapShape[], viewport: Viewport): ShapeDrawing {
+  const drawings = shapes.map((shape) => {
+    const runs = splitIntoRuns(shape.vertices);
+    const handles = listHandles(shape, runs, viewport);
+    const edgeOptions = { isRing: shape.kind === 'area', minLengthPx: MIN_LABELED_EDGE_PX };
+    const edges = shape.showsSideLengths ? findLongEdges(runs, viewport, edgeOptions) : [];
+    return {
+      features: [...drawOutline(shape, runs, viewport), ...drawHandles(handles, shape.color)],
+      handles,
+      sides: edges.map((edge) => ({ ...edge, shapeId: shape.id })),
+    };
+  });
+  return {
+    features: collectFeatures(drawings.flatMap((drawing) => drawing.features)),
+    handles: drawings.flatMap((drawing) => drawing.handles),
+    sides: drawings.flatMap((drawing) => drawing.sides),
+  };
+}

@@ -1,0 +1,66 @@
+import HardDrive from 'lucide-react-native/icons/hard-drive';
+import Locate from 'lucide-react-native/icons/locate';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import MapIcon from 'lucide-react-native/icons/map';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import Satellite from 'lucide-react-native/icons/satellite';
+import Scan from 'lucide-react-native/icons/scan';
+import { StyleSheet, View } from 'react-native';
+import type { BaseMap } from '../../../core/map/baseStyle';
+import type { MapFocus } from '../../../core/map/camera';
+import { IconButton } from '../../../ui/IconButton';
+import { Column } from '../../../ui/Stack';
+import { spacing } from '../../../ui/theme';
+
+const BASE_MAP_ICONS = { street: MapIcon, satellite: Satellite, offline: HardDrive };
+
+interface MapControlsProps {
+  nextBaseMap: BaseMap;
+  focus: MapFocus;
+  isFollowing: boolean;
+  onBaseMapChange: () => void;
+  onRecenter: () => void;
+  onZoom: (zoomDelta: number) => void;
+}
+
+export function MapControls(props: MapControlsProps) {
+  const { nextBaseMap, focus, isFollowing, onBaseMapChange, onRecenter, onZoom } = props;
+  const locateIcon = isFollowing ? LocateFixed : Locate;
+  return (
+    <View style={styles.controls}>
+      <Column gap="xs">
+        <IconButton
+          isFloating
+          icon={BASE_MAP_ICONS[nextBaseMap]}
+          label={`Show ${nextBaseMap} map`}
+          onPress={onBaseMapChange}
+        />
+        <IconButton
+          isFloating
+          icon={focus === 'user' ? locateIcon : Scan}
+          tone={isFollowing ? 'primary' : 'text'}
+          label="Recentre"
+          onPress={onRecenter}
+        />
+      </Column>
+      <Column gap="xs">
+        <IconButton isFloating icon={Plus} label="Zoom in" onPress={() => onZoom(1)} />
+        <IconButton isFloating icon={Minus} label="Zoom out" onPress={() => onZoom(-1)} />
+      </Column>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The two groups sit along the right edge, and side by side on a map too short for that.
+  controls: {
+    position: 'absolute',
+    inset: spacing.sm,
+    flexWrap: 'wrap-reverse',
+    alignContent: 'flex-start',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+    pointerEvents: 'box-none',
+  },
+});

@@ -1,0 +1,34 @@
+import { useState } from 'react';
+import { View, type LayoutChangeEvent } from 'react-native';
+import type { ScreenSize } from '../../../core/map/viewport';
+import { createStylesHook, spacing } from '../../../ui/theme';
+import type { MapPanelProps } from './mapPanelProps';
+import { SizedMap } from './SizedMap';
+
+/** The map of every screen, with its controls. It fills its parent. */
+export function MapPanel(props: MapPanelProps) {
+  const styles = useStyles();
+  const [size, setSize] = useState<ScreenSize>();
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    // In a browser, a screen that another one covers has no size.
+    if (layout.width > 0 && layout.height > 0) {
+      setSize({ widthPx: layout.width, heightPx: layout.height });
+    }
+  }
+
+  return (
+    <View testID="map-panel" style={styles.panel} onLayout={handleLayout}>
+      {size ? (
+        <SizedMap {...props} size={size} />
+      ) : (
+        <View style={styles.unsized}>{props.children}</View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  panel: { flex: 1, overflow: 'hidden', backgroundColor: colors.surface },
+  unsized: { alignItems: 'flex-start', padding: spacing.sm },
+}));

@@ -1,0 +1,46 @@
+import { useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
+import type { Position } from '../../../core/geo/position';
+import { drawGrid, getWorldOutline, WORLD_OUTLINE_MAX_ZOOM } from '../../../core/map/drawBackdrop';
+import { drawPointers } from '../../../core/map/drawPointers';
+import { drawShapes } from '../../../core/map/drawShapes';
+import { collectFeatures } from '../../../core/map/features';
+import { layOutLabels } from '../../../core/map/labels';
+import type { MapScene } from '../../../core/map/scene';
+import type { Viewport } from '../../../core/map/viewport';
+import { useSettings } from '../useSettings';
+
+const NO_FEATURES = collectFeatures([]);
+
+/** Each overlay keeps its identity until its own inputs change, so the renderer can skip it. */
+export function useMapDrawing(
+  { shapes, markers, userLocation }: MapScene,
+  viewport: Viewport,
+  { selection, showsBackdrop }: { selection: Position | null; showsBackdrop: boolean },
+) {
+  const { units } = useSettings();
+  const { fontScale } = useWindowDimensions();
+  const { features, handles, sides } = useMemo(
+    () => drawShapes(shapes, viewport),
+    [shapes, viewport],
+  );
+  const pointers = useMemo(() => drawPointers(userLocation, selection), [userLocation, selection]);
+  const grid = useMemo(
+    () => (showsBackdrop ? drawGrid(viewport) : NO_FEATURES),
+    [showsBackdrop, viewport],
+  );
+  const showsWorld = showsBackdrop && viewport.zoom < WORLD_OUTLINE_MAX_ZOOM;
+  const world = showsWorld ? getWorldOutline() : NO_FEATURES;
+
+  return {
+    handles,
+    overlayData: useMemo(
+      () => ({ world, grid, shapes: features, pointers }),
+      [world, grid, features, pointers],
+    ),
+    labels: useMemo(
+      () => layOutLabels({ markers, sides }, viewport, { units, fontScale }),
+      [markers, sides, viewport, units, fontScale],
+    ),
+  };
+}
