@@ -1,20 +1,4 @@
-import { useEffect } from 'react';
-import type { MapViewProps } from '../../src/ports/mapView';
+import type { MapView } from '../../src/ports/mapView';
 
-/** A MapView that draws nothing. Tests read its props, and call them to play the user's part. */
-export function createHeadlessMapView() {
-  let currentProps: MapViewProps | null = null;
-
-  function HeadlessMapView(props: MapViewProps) {
-    useEffect(() => {
-      currentProps = props;
-      return () => {
-        if (currentProps === props) currentProps = null;
-      };
-    });
-    return null;
-  }
-
-  /** `getProps` returns null while no map is mounted. */
-  return Object.assign(HeadlessMapView, { getProps: () => currentProps });
-}
+/** Draws nothing. Tests find it by type, read its props, and call them to act as the user. */
+export const HeadlessMapView: MapView = () => null;

@@ -32,5 +32,5 @@ export interface MapViewProps {
   onTileEvent: (event: 'request' | 'settle' | 'error') => void;
 }
 
-/** A renderer that fills its parent. It may suspend while its code loads. */
+/** A renderer that fills its parent. */
 export type MapView = ComponentType<MapViewProps>;

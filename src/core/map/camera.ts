@@ -1,5 +1,5 @@
 import { getBounds, getBoundsCenter } from '../geo/bounds';
-import { isSamePosition, type Bounds } from '../geo/position';
+import { isSamePosition, type Bounds, type Position } from '../geo/position';
 import { splitIntoRuns } from './runs';
 import type { MapScene } from './scene';
 import {

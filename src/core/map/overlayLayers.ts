@@ -5,7 +5,6 @@ import type {
   LineLayerSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
 import type { ColorScheme } from './baseStyle';
-import { WORLD_OUTLINE_MAX_ZOOM } from './drawBackdrop';
 import type { FeatureRole } from './features';
 
 /** The app's own GeoJSON sources, from the bottom up. Tiles draw between `grid` and `shapes`. */
@@ -15,6 +14,9 @@ type WithoutSource<T> = T extends unknown ? Omit<T, 'source'> : never;
 export type OverlayLayer = WithoutSource<
   FillLayerSpecification | LineLayerSpecification | CircleLayerSpecification
 >;
+
+/** Past this zoom the 1:110 million coastline is off by more than a screen, so it is not drawn. */
+export const WORLD_OUTLINE_MAX_ZOOM = 10;
 
 export const BACKDROP_COLORS = {
   light: { land: '#ECEEEA', sea: '#CDD3D4', border: '#A9B1AA', grid: 'rgba(60, 74, 63, 0.14)' },

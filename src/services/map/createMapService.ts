@@ -3,15 +3,18 @@ import type { BaseMap, BaseStyle, ColorScheme } from '../../core/map/baseStyle';
 import { createCustomStyle } from '../../core/map/customTiles';
 import type { TaskOptions } from '../../core/longTask';
 import type { Adapters } from '../../ports/adapters';
+import type { MapView } from '../../ports/mapView';
 import type { SettingsService } from '../settings/createSettingsService';
 import { createArchiveStore, type OfflineArchive } from './archiveStore';
 
 type Dependencies = { settings: SettingsService } & Pick<
   Adapters,
-  'filePicker' | 'files' | 'locks' | 'MapView' | 'network' | 'tileCache' | 'tileSource'
+  'filePicker' | 'files' | 'loadMapView' | 'locks' | 'network' | 'tileCache' | 'tileSource'
 >;
 
 interface MapState {
+  /** Null until `loadRenderer` has resolved. */
+  MapView: MapView | null;
   archive: OfflineArchive | null;
   /** False until `loadArchive` has settled. */
   isArchiveKnown: boolean;
@@ -20,10 +23,14 @@ interface MapState {
 const ARCHIVE_LOCK = 'map-archive';
 
 export function createMapService(dependencies: Dependencies) {
-  const { filePicker, files, locks, MapView, network, settings, tileCache, tileSource } =
+  const { filePicker, files, loadMapView, locks, network, settings, tileCache, tileSource } =
     dependencies;
   const archiveStore = createArchiveStore(files);
-  const state = createStore<MapState>(() => ({ archive: null, isArchiveKnown: false }));
+  const state = createStore<MapState>(() => ({
+    MapView: null,
+    archive: null,
+    isArchiveKnown: false,
+  }));
 
   async function changeArchive(task: () => Promise<OfflineArchive | null>): Promise<void> {
     state.setState({ archive: await locks.runExclusive(ARCHIVE_LOCK, task) });
@@ -38,9 +45,12 @@ export function createMapService(dependencies: Dependencies) {
 
   return {
     state,
-    MapView,
     network,
     tileCache,
+
+    async loadRenderer(): Promise<void> {
+      if (!state.getState().MapView) state.setState({ MapView: await loadMapView() });
+    },
 
     async loadArchive(): Promise<void> {
       if (state.getState().isArchiveKnown) return;

@@ -1,13 +1,14 @@
-import { lazy } from 'react';
 import type { Adapters } from '../../../ports/adapters';
 import { createWebTileCache } from './tileCache';
 
-export function createWebMap(): Pick<Adapters, 'MapView' | 'tileCache'> {
+export function createWebMap(): Pick<Adapters, 'loadMapView' | 'tileCache'> {
   const tileCache = createWebTileCache();
-  const MapView = lazy(async () => {
-    const { setUpMapLibre, WebMapView } = await import('./WebMapView');
-    setUpMapLibre(tileCache);
-    return { default: WebMapView };
-  });
-  return { MapView, tileCache };
+  return {
+    tileCache,
+    async loadMapView() {
+      const { setUpMapLibre, WebMapView } = await import('./WebMapView');
+      setUpMapLibre(tileCache);
+      return WebMapView;
+    },
+  };
 }

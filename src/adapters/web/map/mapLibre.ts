@@ -6,16 +6,6 @@ import { toLonLat } from '../../../core/map/features';
 import { MAX_ZOOM, MIN_ZOOM, type MapCamera } from '../../../core/map/viewport';
 import type { WebTileCache } from './tileCache';
 
-declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace -- augments @types/node
-  namespace NodeJS {
-    interface Require {
-      /** Makes Expo's bundler emit the module as a worker bundle, and returns its URL. */
-      unstable_resolveWorker(path: string): string;
-    }
-  }
-}
-
 const CACHE_PROTOCOL = 'cached';
 
 export function setUpMapLibre(tileCache: WebTileCache): void {

@@ -1,7 +1,9 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
 import type { ScreenSize } from '../../../core/map/viewport';
 import { createStylesHook, spacing } from '../../../ui/theme';
+import { useServices } from '../../servicesContext';
+import { showError } from '../showError';
 import type { MapPanelProps } from './mapPanelProps';
 import { SizedMap } from './SizedMap';
 
@@ -9,6 +11,10 @@ import { SizedMap } from './SizedMap';
 export function MapPanel(props: MapPanelProps) {
   const styles = useStyles();
   const [size, setSize] = useState<ScreenSize>();
+  const { map } = useServices();
+  useEffect(() => {
+    Promise.all([map.loadRenderer(), map.loadArchive()]).catch(showError);
+  }, [map]);
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
     // In a browser, a screen that another one covers has no size.

@@ -1,5 +1,6 @@
-import { Suspense, useImperativeHandle, useMemo } from 'react';
+import { useEffect, useImperativeHandle, useMemo } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 import type { Position } from '../../../core/geo/position';
 import { fitCamera, getCloseUpCamera } from '../../../core/map/camera';
 import { resolvePress } from '../../../core/map/handles';
@@ -41,7 +42,7 @@ function toAnnotation(
 
 export function SizedMap({ ref, size, ...props }: MapPanelProps & { size: ScreenSize }) {
   const { shapes, markers = NO_MARKERS, userLocation = null, focus = 'shapes', dragHandle } = props;
-  const { MapView } = useServices().map;
+  const MapView = useStore(useServices().map.state, (state) => state.MapView);
   const scheme = useIsDark() ? 'dark' : 'light';
   const scene = useMemo(() => ({ shapes, markers, userLocation }), [shapes, markers, userLocation]);
   const { viewport, ...camera } = useMapCamera(scene, focus, size);
@@ -54,6 +55,9 @@ export function SizedMap({ ref, size, ...props }: MapPanelProps & { size: Screen
     selection: dragHandle?.position ?? null,
     showsBackdrop: isUnavailable || !baseStyle || !hasOwnBackground(baseStyle.style),
   });
+
+  const { onViewportChange } = props;
+  useEffect(() => onViewportChange?.(viewport), [onViewportChange, viewport]);
 
   useImperativeHandle(ref, () => ({
     fitBounds: (bounds) => camera.moveCamera(fitCamera(bounds, size)),
@@ -78,7 +82,7 @@ export function SizedMap({ ref, size, ...props }: MapPanelProps & { size: Screen
 
   return (
     <View testID="map" aria-busy={baseMap.isLoading} style={layout.fill}>
-      <Suspense>
+      {MapView && (
         <MapView
           composedStyle={composedStyle}
           overlayData={overlayData}
@@ -95,7 +99,7 @@ export function SizedMap({ ref, size, ...props }: MapPanelProps & { size: Screen
           onPress={handlePress}
           onTileEvent={baseMap.reportTileEvent}
         />
-      </Suspense>
+      )}
       {props.hasCrosshair && <Crosshair />}
       {dragHandle && (
         <DragTarget handle={dragHandle} viewport={viewport} onTouch={camera.stopTracking} />

@@ -8,6 +8,7 @@ import type {
   MapShape,
   UserLocation,
 } from '../../../core/map/scene';
+import type { Viewport } from '../../../core/map/viewport';
 
 export interface DragHandle {
   position: Position;
@@ -34,6 +35,7 @@ export interface MapPanelProps {
   hasCrosshair?: boolean;
   onPress?: (press: MapPress) => void;
   onMarkerPress?: (marker: MapMarker) => void;
+  onViewportChange?: (viewport: Viewport) => void;
   /** Drawn over the map's top left corner, such as an accuracy pill. */
   children?: ReactNode;
 }

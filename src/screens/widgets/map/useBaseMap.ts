@@ -12,7 +12,6 @@ function useBaseMapChoice() {
   const { mapStyle } = useSettings();
   const { archive, isArchiveKnown } = useStore(map.state);
   const [chosenMap, setChosenMap] = useState<BaseMap>();
-  useEffect(() => void map.loadArchive().catch(showError), [map]);
 
   const options: BaseMap[] = archive ? ['street', 'satellite', 'offline'] : ['street', 'satellite'];
   const baseMap = chosenMap ?? (archive?.isDefault ? 'offline' : mapStyle);

@@ -1,16 +1,30 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import type { Position } from '../../../core/geo/position';
-import { drawGrid, getWorldOutline, WORLD_OUTLINE_MAX_ZOOM } from '../../../core/map/drawBackdrop';
+import { drawGrid } from '../../../core/map/drawGrid';
 import { drawPointers } from '../../../core/map/drawPointers';
 import { drawShapes } from '../../../core/map/drawShapes';
 import { collectFeatures } from '../../../core/map/features';
 import { layOutLabels } from '../../../core/map/labels';
+import { WORLD_OUTLINE_MAX_ZOOM } from '../../../core/map/overlayLayers';
 import type { MapScene } from '../../../core/map/scene';
 import type { Viewport } from '../../../core/map/viewport';
+import { showError } from '../showError';
 import { useSettings } from '../useSettings';
 
 const NO_FEATURES = collectFeatures([]);
+
+function useWorldOutline(isShown: boolean) {
+  const [outline, setOutline] = useState(NO_FEATURES);
+  useEffect(() => {
+    if (!isShown) return;
+    import('../../../core/map/worldOutline').then(
+      (module) => setOutline(module.WORLD_OUTLINE),
+      showError,
+    );
+  }, [isShown]);
+  return isShown ? outline : NO_FEATURES;
+}
 
 /** Each overlay keeps its identity until its own inputs change, so the renderer can skip it. */
 export function useMapDrawing(
@@ -29,8 +43,7 @@ export function useMapDrawing(
     () => (showsBackdrop ? drawGrid(viewport) : NO_FEATURES),
     [showsBackdrop, viewport],
   );
-  const showsWorld = showsBackdrop && viewport.zoom < WORLD_OUTLINE_MAX_ZOOM;
-  const world = showsWorld ? getWorldOutline() : NO_FEATURES;
+  const world = useWorldOutline(showsBackdrop && viewport.zoom < WORLD_OUTLINE_MAX_ZOOM);
 
   return {
     handles,

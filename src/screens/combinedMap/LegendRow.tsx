@@ -1,0 +1,92 @@
+import { View } from 'react-native';
+import { formatPosition } from '../../core/coordinates/formatPosition';
+import { CROSSING_WARNING } from '../../core/geo/crossings';
+import type { Item } from '../../core/items/model';
+import type { LegendEntry } from '../../core/map/legend';
+import type { Settings } from '../../core/settings';
+import { formatArea, formatAreaMargin, formatLength } from '../../core/units/format';
+import { Column, layout, Row } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { createStylesHook, radius, size, spacing } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+import { KIND_ICONS } from '../widgets/kindIcons';
+import { useSettings } from '../widgets/useSettings';
+
+function formatFigure({ kind, areaM2, lengthM }: Item, { units }: Settings): string | null {
+  if (kind === 'point') return null;
+  return areaM2 === null ? formatLength(lengthM, units) : formatArea(areaM2, units);
+}
+
+function formatCaption(item: Item, { units, coordinateFormat }: Settings): string | null {
+  const { kind, areaM2, areaMarginM2, hasCrossing, preview } = item;
+  const position = preview[0]?.[0];
+  if (kind === 'point' && position) return formatPosition(position, coordinateFormat);
+  if (hasCrossing) return CROSSING_WARNING;
+  return areaM2 && areaMarginM2 !== null ? formatAreaMargin(areaMarginM2, areaM2, units) : null;
+}
+
+interface LegendRowProps extends LegendEntry {
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function LegendRow({ item, relativeSize, isSelected, onPress }: LegendRowProps) {
+  const styles = useStyles();
+  const settings = useSettings();
+  const figure = formatFigure(item, settings);
+  const caption = formatCaption(item, settings);
+  const KindIcon = KIND_ICONS[item.kind];
+  const itemColor = { backgroundColor: item.color };
+  return (
+    <Touchable
+      accessibilityHint="Zooms to it on the map"
+      onPress={onPress}
+      style={[styles.row, isSelected && styles.selectedRow]}
+    >
+      <View aria-hidden style={[styles.swatch, itemColor]}>
+        <KindIcon color="white" size={18} />
+      </View>
+      <Column gap="none" fills>
+        <Row gap="none" wraps style={styles.heading}>
+          <Text variant="bodyStrong" numberOfLines={1} style={layout.grow}>
+            {item.name}
+          </Text>
+          {figure !== null && <Text variant="figure">{figure}</Text>}
+        </Row>
+        {figure !== null && (
+          <View style={styles.track}>
+            <View style={[styles.bar, itemColor, { width: `${relativeSize * 100}%` }]} />
+          </View>
+        )}
+        {caption !== null && (
+          <Text
+            variant="caption"
+            tone={item.hasCrossing ? 'warning' : 'muted'}
+            style={figure !== null && styles.trailingCaption}
+          >
+            {caption}
+          </Text>
+        )}
+      </Column>
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: size.target,
+    marginHorizontal: -spacing.sm,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.regular,
+  },
+  selectedRow: { backgroundColor: colors.primarySurface },
+  swatch: { padding: 7, borderRadius: radius.round },
+  heading: { columnGap: spacing.sm },
+  track: { marginVertical: 2, borderRadius: radius.round, backgroundColor: colors.divider },
+  bar: { height: 6, minWidth: 6, borderRadius: radius.round },
+  trailingCaption: { alignSelf: 'flex-end' },
+}));

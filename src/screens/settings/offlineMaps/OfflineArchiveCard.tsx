@@ -1,0 +1,95 @@
+import FileDown from 'lucide-react-native/icons/file-down';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
+import MapIcon from 'lucide-react-native/icons/map';
+import Trash from 'lucide-react-native/icons/trash';
+import { useEffect, useRef, useState } from 'react';
+import { useStore } from 'zustand';
+import { formatFileSize } from '../../../core/units/formatFileSize';
+import { Button } from '../../../ui/Button';
+import { Card } from '../../../ui/Card';
+import { askConfirmation } from '../../../ui/dialog';
+import { IconButton } from '../../../ui/IconButton';
+import { ListRow } from '../../../ui/ListRow';
+import { ProgressBar } from '../../../ui/ProgressBar';
+import { SwitchRow } from '../../../ui/SwitchRow';
+import { useServices } from '../../servicesContext';
+import { showError } from '../../widgets/showError';
+import { useAction } from '../../widgets/useAction';
+
+export function OfflineArchiveCard() {
+  const { map } = useServices();
+  const archive = useStore(map.state, (state) => state.archive);
+  const [progress, setProgress] = useState<number | null>(null);
+  const abortControllerRef = useRef<AbortController>(null);
+  useEffect(() => void map.loadArchive().catch(showError), [map]);
+
+  const importArchive = useAction(async () => {
+    abortControllerRef.current = new AbortController();
+    const { signal } = abortControllerRef.current;
+    try {
+      await map.importArchive({ signal, onProgress: setProgress });
+    } catch (error) {
+      if (!signal.aborted) throw error;
+    } finally {
+      setProgress(null);
+    }
+  });
+
+  const removeArchive = useAction(async () => {
+    const isConfirmed = await askConfirmation({
+      title: 'Remove the offline map?',
+      message: 'Only the copy in this app is removed. You can import the file again.',
+      confirmLabel: 'Remove',
+      isDestructive: true,
+    });
+    if (isConfirmed) await map.removeArchive();
+  });
+
+  if (progress !== null) {
+    return (
+      <Card>
+        <ProgressBar label="Copying the map" fraction={progress} />
+        <Button
+          label="Cancel"
+          variant="tonal"
+          onPress={() => abortControllerRef.current?.abort()}
+        />
+      </Card>
+    );
+  }
+
+  return (
+    <Card isList>
+      {archive && (
+        <>
+          <ListRow
+            icon={HardDrive}
+            label={archive.name}
+            description={formatFileSize(archive.sizeBytes)}
+            trailing={
+              <IconButton
+                icon={Trash}
+                tone="danger"
+                label="Remove offline map"
+                onPress={removeArchive.run}
+              />
+            }
+          />
+          <SwitchRow
+            icon={MapIcon}
+            label="Open maps with it"
+            description="The button on each map switches between street, satellite and this one."
+            value={archive.isDefault}
+            onChange={(isDefault) => void map.setArchiveDefault(isDefault).catch(showError)}
+          />
+        </>
+      )}
+      <ListRow
+        icon={FileDown}
+        label={archive ? 'Replace offline map' : 'Import offline map'}
+        description="A PMTiles file of your region works with no signal at all."
+        onPress={importArchive.run}
+      />
+    </Card>
+  );
+}
