@@ -1,4 +1,4 @@
-import { addProtocol, Map as LibreMap, prewarm, setWorkerUrl } from 'maplibre-gl';
+import { addProtocol, getVersion, Map as LibreMap, prewarm, setWorkerUrl } from 'maplibre-gl';
 import 'maplibre-gl/dist/maplibre-gl.css';
 import { Protocol } from 'pmtiles';
 import { wrapLon } from '../../../core/geo/unwrap';
@@ -9,7 +9,8 @@ import type { WebTileCache } from './tileCache';
 const CACHE_PROTOCOL = 'cached';
 
 export function setUpMapLibre(tileCache: WebTileCache): void {
-  setWorkerUrl(require.unstable_resolveWorker('maplibre-gl/dist/maplibre-gl-worker.mjs'));
+  // scripts/copyMapWorker.mjs puts the file there on install.
+  setWorkerUrl(`/maplibre/worker-${getVersion()}.js`);
   // Keeps the worker alive between screens.
   prewarm();
   addProtocol('pmtiles', new Protocol().tile);
