@@ -1,6 +1,7 @@
 import { createHttpExportStore } from '../src/adapters/http/httpExportStore';
 import type { Adapters } from '../src/ports/adapters';
 import type { Simulator } from './simulator/createSimulator';
+import { blankTileSource } from './standIns/blankTileSource';
 import { createLocalExportStore } from './standIns/localExportStore';
 import { localGeocoder } from './standIns/localGeocoder';
 import { createLocalPurchases } from './standIns/localPurchases';
@@ -22,6 +23,6 @@ export function createDevAdapters(realAdapters: Adapters, simulator: Simulator):
     location: simulator.location,
     network: simulator.network,
     purchases: createLocalPurchases(realAdapters.files),
-    ...(usesOfflineStandIns && { geocoder: localGeocoder }),
+    ...(usesOfflineStandIns && { geocoder: localGeocoder, tileSource: blankTileSource }),
   };
 }

@@ -1,5 +1,7 @@
 import { createInProcessLocks } from '../../src/adapters/native/locks';
 import type { Adapters } from '../../src/ports/adapters';
+import { blankTileSource } from './blankTileSource';
+import { HeadlessMapView } from './headlessMapView';
 import { createLocalExportStore } from './localExportStore';
 import { localGeocoder } from './localGeocoder';
 import { createLocalPurchases } from './localPurchases';
@@ -44,6 +46,7 @@ export function createMemoryAdapters() {
           height: maxSidePx,
         }),
     },
+    loadMapView: () => Promise.resolve(HeadlessMapView),
     location: createManualLocation(),
     locks: createInProcessLocks(),
     network: createManualNetwork(),
@@ -55,5 +58,7 @@ export function createMemoryAdapters() {
       shareFile: () => Promise.resolve('handedOff'),
     },
     storage: createMemoryStorage(),
+    tileCache: { getSizeBytes: () => Promise.resolve(0), clearTiles: resolveEmpty },
+    tileSource: blankTileSource,
   } satisfies Adapters;
 }

@@ -8,11 +8,14 @@ import type { Geocoder } from './geocoder';
 import type { ImageEncoder } from './imageEncoder';
 import type { Location } from './location';
 import type { Locks } from './locks';
+import type { MapView } from './mapView';
 import type { Network } from './network';
 import type { Printer } from './printer';
 import type { Purchases } from './purchases';
 import type { Sharing } from './sharing';
 import type { Storage } from './storage';
+import type { TileCache } from './tileCache';
+import type { TileSource } from './tileSource';
 
 /** Everything platform-specific. Each entry point passes one set to `createApp`. */
 export interface Adapters {
@@ -25,6 +28,7 @@ export interface Adapters {
   files: Files;
   geocoder: Geocoder;
   imageEncoder: ImageEncoder;
+  loadMapView: () => Promise<MapView>;
   location: Location;
   locks: Locks;
   network: Network;
@@ -33,4 +37,6 @@ export interface Adapters {
   purchases: Purchases | null;
   sharing: Sharing;
   storage: Storage;
+  tileCache: TileCache;
+  tileSource: TileSource;
 }

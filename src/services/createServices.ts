@@ -4,6 +4,7 @@ import { createStorageServices } from './createStorageServices';
 import { createFileExportService } from './fileExport/createFileExportService';
 import { createFileImportService } from './fileImport/createFileImportService';
 import { createLocationService } from './location/createLocationService';
+import { createMapService } from './map/createMapService';
 import { createPlacesService } from './places/createPlacesService';
 import { createPremiumService } from './premium/createPremiumService';
 import { createRecorderService } from './recorder/createRecorderService';
@@ -22,6 +23,7 @@ export async function createServices(adapters: Adapters) {
     fileImport: createFileImportService({ ...adapters, ...storageServices }),
     fileExport,
     location,
+    map: createMapService({ ...adapters, settings }),
     places: createPlacesService(adapters),
     premium: createPremiumService({ ...adapters, settings }),
     recorder: createRecorderService({

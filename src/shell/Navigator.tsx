@@ -7,9 +7,11 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
+import { CombinedMapScreen } from '../screens/combinedMap/CombinedMapScreen';
 import { DetailsScreen } from '../screens/details/DetailsScreen';
 import { DisclaimerScreen } from '../screens/disclaimer/DisclaimerScreen';
 import { ImportScreen } from '../screens/import/ImportScreen';
+import { ItemMapScreen } from '../screens/itemMap/ItemMapScreen';
 import { LibraryScreen } from '../screens/library/LibraryScreen';
 import type { Routes } from '../screens/routes';
 import { useServices } from '../screens/servicesContext';
@@ -48,6 +50,8 @@ export function Navigator({ navigationRef, overlay }: NavigatorProps) {
               <Stack.Screen name="Library" component={LibraryScreen} />
               <Stack.Screen name="Details" component={DetailsScreen} />
               <Stack.Screen name="Import" component={ImportScreen} />
+              <Stack.Screen name="ItemMap" component={ItemMapScreen} />
+              <Stack.Screen name="CombinedMap" component={CombinedMapScreen} />
               <Stack.Screen name="Settings" component={SettingsScreen} />
             </>
           ) : (

@@ -1,6 +1,8 @@
 import type { Adapters } from '../../ports/adapters';
 import { createConfiguredExportStore } from '../http/httpExportStore';
+import { createHttpTileSource } from '../http/httpTileSource';
 import { createPhotonGeocoder } from '../http/photonGeocoder';
+import { readTileSourceConfig } from '../http/tileSourceConfig';
 import { createNativeCamera } from './camera';
 import { createNativeCompass } from './compass';
 import { createNativeDevice } from './device';
@@ -9,6 +11,7 @@ import { createNativeFiles } from './files';
 import { createNativeImageEncoder } from './imageEncoder';
 import { createNativeLocation } from './location';
 import { createInProcessLocks } from './locks';
+import { createNativeMap } from './map/createNativeMap';
 import { createNativeNetwork } from './network';
 import { createNativePrinter } from './printer';
 import { createNativePurchases } from './purchases';
@@ -16,14 +19,16 @@ import { createNativeSharing } from './sharing';
 import { createNativeStorage } from './storage';
 
 export function createNativeAdapters(): Adapters {
+  const files = createNativeFiles();
   const device = createNativeDevice();
   return {
+    ...createNativeMap(),
     camera: createNativeCamera(),
     compass: createNativeCompass(),
     device,
     exportStore: createConfiguredExportStore(device),
     filePicker: createNativeFilePicker(),
-    files: createNativeFiles(),
+    files,
     geocoder: createPhotonGeocoder(),
     imageEncoder: createNativeImageEncoder(),
     location: createNativeLocation(),
@@ -33,5 +38,6 @@ export function createNativeAdapters(): Adapters {
     purchases: createNativePurchases(),
     sharing: createNativeSharing(),
     storage: createNativeStorage(),
+    tileSource: createHttpTileSource(files, readTileSourceConfig()),
   };
 }
