@@ -4,6 +4,7 @@ import { getMissingPointCount, MINIMUM_POINTS_MESSAGES } from '../items/minimumP
 import type { Item, ItemKind, LoadedItem, Vertex } from '../items/model';
 import { splitIntoParts } from '../items/parts';
 import { detachPhotos } from '../items/photos';
+import { DUPLICATE_POINT_MESSAGE } from '../recording/placedPoint';
 import { UserError } from '../userError';
 
 /** An Item's unsaved state. Each function here returns a new draft that shares unchanged data. */
@@ -27,6 +28,17 @@ export function moveVertex(draft: EditDraft, vertexId: string, placement: Placem
   const vertices = draft.vertices.slice();
   vertices[index] = { ...vertex, lat, lon, source, accuracyM: null, altitudeM: null };
   return { ...draft, vertices };
+}
+
+export function assertDistinctFromNeighbors(
+  { vertices }: EditDraft,
+  index: number,
+  position: Position,
+): void {
+  const isAtPosition = (vertex?: Vertex) => !!vertex && isSamePosition(vertex, position);
+  if (isAtPosition(vertices[index - 1])) throw new UserError(DUPLICATE_POINT_MESSAGE);
+  if (isAtPosition(vertices[index + 1]))
+    throw new UserError('This point is the same as the next one.');
 }
 
 export function insertVertex(draft: EditDraft, index: number, vertex: Vertex): EditDraft {
