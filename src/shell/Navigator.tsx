@@ -10,12 +10,14 @@ import type { ReactNode } from 'react';
 import { CombinedMapScreen } from '../screens/combinedMap/CombinedMapScreen';
 import { DetailsScreen } from '../screens/details/DetailsScreen';
 import { DisclaimerScreen } from '../screens/disclaimer/DisclaimerScreen';
+import { EditScreen } from '../screens/edit/EditScreen';
 import { ImportScreen } from '../screens/import/ImportScreen';
 import { ItemMapScreen } from '../screens/itemMap/ItemMapScreen';
 import { LibraryScreen } from '../screens/library/LibraryScreen';
 import type { Routes } from '../screens/routes';
 import { useServices } from '../screens/servicesContext';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { SplitScreen } from '../screens/split/SplitScreen';
 import { showError } from '../screens/widgets/showError';
 import { useSettings } from '../screens/widgets/useSettings';
 import { useIsDark } from '../ui/theme';
@@ -49,6 +51,8 @@ export function Navigator({ navigationRef, overlay }: NavigatorProps) {
             <>
               <Stack.Screen name="Library" component={LibraryScreen} />
               <Stack.Screen name="Details" component={DetailsScreen} />
+              <Stack.Screen name="Edit" component={EditScreen} />
+              <Stack.Screen name="Split" component={SplitScreen} />
               <Stack.Screen name="Import" component={ImportScreen} />
               <Stack.Screen name="ItemMap" component={ItemMapScreen} />
               <Stack.Screen name="CombinedMap" component={CombinedMapScreen} />
