@@ -33,6 +33,12 @@ export function getSortKey(item: Item): string {
   return `${MAX_TIME_MS - Date.parse(item.createdAt)}:${item.id}`;
 }
 
+/** The order of `getSortKey`, without the cost of building the keys. */
+export function compareNewestFirst(a: Item, b: Item): number {
+  if (a.createdAt !== b.createdAt) return a.createdAt > b.createdAt ? -1 : 1;
+  return a.id < b.id ? -1 : 1;
+}
+
 export function createItemDocument(item: Item, layout: VertexLayout): ItemDocument {
   return { id: item.id, status: item.status, sortKey: getSortKey(item), item, layout };
 }

@@ -1,6 +1,6 @@
 import type { Item, LoadedItem } from '../core/items/model';
 import { createCollection, type RunExclusive } from './collection';
-import { getSortKey, type ItemDocument } from './itemDocument';
+import { compareNewestFirst, getSortKey, type ItemDocument } from './itemDocument';
 import { runItemTransaction, type ItemTransaction } from './itemTransaction';
 import type { Table } from './table';
 import { CHUNK_BATCH_SIZE, createVertexChunks, getChunkIds, getChunkOwnerId } from './vertexChunks';
@@ -45,7 +45,7 @@ export function createItemStore(
       ...(await itemTable.readRange('status', { $eq: 'recording' })),
       ...(await itemTable.readRange('status', { $eq: 'paused' })),
     ]);
-    return unfinished.sort((a, b) => (a.sortKey < b.sortKey ? -1 : 1)).map(({ item }) => item);
+    return unfinished.map(({ item }) => item).sort(compareNewestFirst);
   }
 
   function watchChanges(listener: (itemId: string, item: Item | null) => void) {

@@ -1,7 +1,7 @@
 import type { Item, LoadedItem, Vertex } from '../core/items/model';
 import { createItemDocument, type ItemDocument } from './itemDocument';
 import type { Stored, Table, Write } from './table';
-import { EMPTY_LAYOUT, getChunkIds, type StagedVertices, type VertexChunks } from './vertexChunks';
+import { EMPTY_LAYOUT, planLayout, type LayoutPlan, type VertexChunks } from './vertexChunks';
 
 /** Reads see the state before the transaction. Each Item can be written once. */
 export interface ItemTransaction {
@@ -15,6 +15,8 @@ export interface ItemTransaction {
   /** Keeps the first `keepCount` vertices and appends; the cost is independent of `keepCount`. */
   putTail(item: Item, keepCount: number, appended: readonly Vertex[]): Promise<void>;
   removeItem(itemId: string): Promise<void>;
+  /** Lets input events run, by a database call: a timer would freeze in the background. */
+  yieldToEventLoop: () => Promise<void>;
 }
 
 /** Runs `task`, then commits all its Item writes at once. The caller holds the database lock. */
@@ -25,7 +27,7 @@ export async function runItemTransaction<Result>(
 ): Promise<Result> {
   const documents = new Map<string, Stored<ItemDocument> | undefined>();
   const writes: Write<ItemDocument>[] = [];
-  const obsoleteChunkIds: string[] = [];
+  const plans: LayoutPlan[] = [];
 
   async function getDocument(itemId: string) {
     if (!documents.has(itemId)) documents.set(itemId, await table.readOne(itemId));
@@ -36,13 +38,16 @@ export async function runItemTransaction<Result>(
     return (await getDocument(itemId))?.layout ?? EMPTY_LAYOUT;
   }
 
-  function addWrite(item: Item, staged: StagedVertices) {
-    const next = createItemDocument(item, staged.layout);
-    writes.push({ previous: documents.get(item.id), next });
-    obsoleteChunkIds.push(...staged.obsoleteChunkIds);
+  function addWrite(item: Item, plan: LayoutPlan) {
+    writes.push({ previous: documents.get(item.id), next: createItemDocument(item, plan.layout) });
+    plans.push(plan);
   }
 
   const result = await task({
+    async yieldToEventLoop() {
+      await table.readOne('');
+    },
+
     async getItem(itemId) {
       return (await getDocument(itemId))?.item ?? null;
     },
@@ -52,27 +57,29 @@ export async function runItemTransaction<Result>(
     },
 
     async putItem(item) {
-      addWrite(item, { layout: await getLayout(item.id), obsoleteChunkIds: [] });
+      addWrite(item, { layout: await getLayout(item.id) });
     },
 
     async putLoadedItem({ item, vertices }) {
-      addWrite(item, await chunks.stageVertices(item.id, await getLayout(item.id), vertices));
+      addWrite(item, planLayout(item.id, await getLayout(item.id), vertices));
     },
 
     async putTail(item, keepCount, appended) {
       const layout = await getLayout(item.id);
-      addWrite(item, await chunks.stageTail(item.id, layout, keepCount, appended));
+      addWrite(item, await chunks.planTail(item.id, layout, keepCount, appended));
     },
 
     async removeItem(itemId) {
       const previous = await getDocument(itemId);
       if (!previous) return;
       writes.push({ previous, next: null });
-      obsoleteChunkIds.push(...getChunkIds(itemId, previous.layout.chunkNumbers));
+      plans.push(planLayout(itemId, previous.layout, []));
     },
   });
 
+  await chunks.writeChunks(plans.flatMap((plan) => plan.newChunks ?? []));
   await table.commitWrites(writes);
+  const obsoleteChunkIds = plans.flatMap((plan) => plan.obsoleteChunkIds ?? []);
   // The commit has succeeded whatever happens here; the next sweep removes what is left.
   await chunks.removeChunks(obsoleteChunkIds).catch((error: unknown) => {
     console.warn('Failed to remove obsolete vertex chunks', error);

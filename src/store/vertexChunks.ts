@@ -40,10 +40,41 @@ export function getChunkOwnerId(chunkId: string): string {
   return chunkId.slice(0, chunkId.lastIndexOf(':'));
 }
 
-/** New chunks are unreferenced, and old ones intact, until an Item commits `layout`. */
-export interface StagedVertices {
+interface NewChunk {
+  id: string;
+  vertices: Vertex[];
+}
+
+/** `newChunks` are written before the Item commits `layout`; obsolete ones are removed after. */
+export interface LayoutPlan {
   layout: VertexLayout;
-  obsoleteChunkIds: string[];
+  newChunks?: NewChunk[];
+  obsoleteChunkIds?: string[];
+}
+
+/** Plans the first `keptChunkCount` chunks of `layout`, all full, followed by `vertices`. */
+export function planLayout(
+  itemId: string,
+  layout: VertexLayout,
+  vertices: readonly Vertex[],
+  keptChunkCount = 0,
+): LayoutPlan {
+  const tailStart = vertices.length > MAX_TAIL_SIZE ? vertices.length - MIN_TAIL_SIZE : 0;
+  const batches = splitIntoBatches(vertices.slice(0, tailStart), CHUNK_SIZE);
+  const firstNumber = (layout.chunkNumbers.at(-1) ?? -1) + 1;
+  const newNumbers = batches.map((_, index) => firstNumber + index);
+  return {
+    layout: {
+      chunkNumbers: layout.chunkNumbers.slice(0, keptChunkCount).concat(newNumbers),
+      chunkedCount: keptChunkCount * CHUNK_SIZE + tailStart,
+      tail: encodeVertices(vertices.slice(tailStart)),
+    },
+    newChunks: batches.map((batch, index) => ({
+      id: getChunkId(itemId, firstNumber + index),
+      vertices: batch,
+    })),
+    obsoleteChunkIds: getChunkIds(itemId, layout.chunkNumbers.slice(keptChunkCount)),
+  };
 }
 
 /** Callers hold the database lock. */
@@ -66,51 +97,26 @@ export function createVertexChunks(table: Table<ChunkDocument>) {
     return vertices.slice(startIndex % CHUNK_SIZE).concat(tail);
   }
 
-  async function writeChunks(itemId: string, firstNumber: number, vertices: Vertex[]) {
-    const chunks = splitIntoBatches(vertices, CHUNK_SIZE).map((content, index) => ({
-      id: getChunkId(itemId, firstNumber + index),
-      content,
-    }));
+  async function writeChunks(chunks: NewChunk[]) {
     for (const batch of splitIntoBatches(chunks, CHUNK_BATCH_SIZE)) {
       // An interrupted write can have left unreferenced chunks with these ids.
       const leftovers = await table.readMany(batch.map((chunk) => chunk.id));
       await table.commitWrites(
-        batch.map(({ id, content }) => ({
+        batch.map(({ id, vertices }) => ({
           previous: leftovers.get(id),
-          next: { id, vertices: encodeVertices(content) },
+          next: { id, vertices: encodeVertices(vertices) },
         })),
       );
     }
-    return chunks.map((_, index) => firstNumber + index);
   }
 
-  /** Stages the first `keptChunkCount` chunks of `layout`, all full, followed by `vertices`. */
-  async function stageVertices(
-    itemId: string,
-    layout: VertexLayout,
-    vertices: readonly Vertex[],
-    keptChunkCount = 0,
-  ): Promise<StagedVertices> {
-    const tailStart = vertices.length > MAX_TAIL_SIZE ? vertices.length - MIN_TAIL_SIZE : 0;
-    const firstNumber = (layout.chunkNumbers.at(-1) ?? -1) + 1;
-    const newNumbers = await writeChunks(itemId, firstNumber, vertices.slice(0, tailStart));
-    return {
-      layout: {
-        chunkNumbers: layout.chunkNumbers.slice(0, keptChunkCount).concat(newNumbers),
-        chunkedCount: keptChunkCount * CHUNK_SIZE + tailStart,
-        tail: encodeVertices(vertices.slice(tailStart)),
-      },
-      obsoleteChunkIds: getChunkIds(itemId, layout.chunkNumbers.slice(keptChunkCount)),
-    };
-  }
-
-  /** Stages the first `keepCount` vertices followed by `appended`; usually only the tail changes. */
-  async function stageTail(
+  /** Plans the first `keepCount` vertices followed by `appended`; usually only the tail changes. */
+  async function planTail(
     itemId: string,
     layout: VertexLayout,
     keepCount: number,
     appended: readonly Vertex[],
-  ): Promise<StagedVertices> {
+  ): Promise<LayoutPlan> {
     async function spliceFrom(startIndex: number) {
       const stored = await readVertices(itemId, layout, startIndex);
       return stored.slice(0, keepCount - startIndex).concat(appended);
@@ -119,11 +125,11 @@ export function createVertexChunks(table: Table<ChunkDocument>) {
     const { chunkedCount } = layout;
     if (keepCount >= chunkedCount && keepCount + appended.length <= chunkedCount + MAX_TAIL_SIZE) {
       const tail = encodeVertices(await spliceFrom(chunkedCount));
-      return { layout: { ...layout, tail }, obsoleteChunkIds: [] };
+      return { layout: { ...layout, tail } };
     }
     const keptChunkCount = Math.floor(Math.min(keepCount, chunkedCount) / CHUNK_SIZE);
     const vertices = await spliceFrom(keptChunkCount * CHUNK_SIZE);
-    return stageVertices(itemId, layout, vertices, keptChunkCount);
+    return planLayout(itemId, layout, vertices, keptChunkCount);
   }
 
   async function removeChunks(chunkIds: string[]) {
@@ -133,7 +139,7 @@ export function createVertexChunks(table: Table<ChunkDocument>) {
     }
   }
 
-  return { readVertices, stageVertices, stageTail, removeChunks };
+  return { readVertices, planTail, writeChunks, removeChunks };
 }
 
 export type VertexChunks = ReturnType<typeof createVertexChunks>;

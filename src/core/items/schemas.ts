@@ -30,6 +30,9 @@ function isTimestamp(value: unknown): boolean {
   );
 }
 
+/** With a fixed precision, times compare correctly as strings. */
+const sortableTimeSchema = z.iso.datetime({ precision: 3 });
+
 export const photoSchema = z.object({
   id: z.string(),
   vertexId: z.nullable(z.string()),
@@ -53,8 +56,8 @@ export const itemSchema = z.object({
   photos: z.array(photoSchema).check(z.maxLength(MAX_PHOTO_COUNT)),
   target: z.optional(z.object({ itemId: z.string(), mode: z.enum(['extend', 'exclusion']) })),
   cursor: z.optional(z.object({ nextPart: z.int(), pinnedCount: z.int() })),
-  createdAt: z.iso.datetime(),
-  updatedAt: z.iso.datetime(),
+  createdAt: sortableTimeSchema,
+  updatedAt: sortableTimeSchema,
   areaM2: z.nullable(z.number()),
   lengthM: z.number(),
   perimeterM: z.nullable(z.number()),

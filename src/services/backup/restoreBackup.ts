@@ -41,7 +41,7 @@ async function createItemRestorer(backup: BackupReader, dependencies: BackupDepe
   return async function restoreItem(id: string, checkpoint: Checkpoint): Promise<ItemOutcome> {
     const fields = await backup.readItem(id);
     const existing = await itemStore.getItem(id);
-    if (existing && Date.parse(existing.updatedAt) >= Date.parse(fields.updatedAt)) return 'kept';
+    if (existing && existing.updatedAt >= fields.updatedAt) return 'kept';
 
     const stepCount = 1 + fields.photos.length;
     const vertices = await backup.readVertices(id, scaleCheckpoint(checkpoint, 0, 1 / stepCount));

@@ -17,6 +17,8 @@ import type { Attachment } from '../../ports/sharing';
 import type { BackupDependencies } from './backupDependencies';
 
 const BACKUP_DIRECTORY = `${OUTBOX_DIRECTORY}/backup`;
+/** Photos make up most of a backup and do not shrink, and deflate is slow without a JIT compiler. */
+const UNCOMPRESSED = { compress: false };
 
 export interface BackupResult {
   attachment: Attachment;
@@ -37,10 +39,11 @@ async function addItem(zip: ZipWriter, files: Files, loaded: LoadedItem, checkpo
   const { item, vertices } = loaded;
   const paths = getEntryPaths(item.id);
   const addJpeg = async (entryPath: string, filePath: string) =>
-    zip.addFile(entryPath, await files.readFile(filePath), { compress: false });
+    zip.addFile(entryPath, await files.readFile(filePath), UNCOMPRESSED);
+  const vertexLines = interleaveCheckpoints(encodeVertexLines(vertices), checkpoint);
 
-  await zip.addFile(paths.item, encodeBackupItem(item));
-  await zip.addFile(paths.vertices, interleaveCheckpoints(encodeVertexLines(vertices), checkpoint));
+  await zip.addFile(paths.item, encodeBackupItem(item), UNCOMPRESSED);
+  await zip.addFile(paths.vertices, vertexLines, UNCOMPRESSED);
   for (const [index, photo] of item.photos.entries()) {
     await checkpoint(index / item.photos.length);
     await addJpeg(paths.getImage(photo.id), photo.localUri);

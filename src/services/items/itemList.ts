@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import { ITEM_COLORS, pickItemColor } from '../../core/items/colors';
 import type { Item } from '../../core/items/model';
-import { getSortKey } from '../../store/itemDocument';
+import { compareNewestFirst } from '../../store/itemDocument';
 import { ITEM_BATCH_SIZE, type ItemStore } from '../../store/itemStore';
 
 /** More rows than a screen shows. */
@@ -17,49 +17,47 @@ export interface ItemsState {
 
 const isSaved = (item: Item) => item.status === 'saved';
 
-function insertSorted(items: Item[], item: Item): void {
-  const sortKey = getSortKey(item);
-  const index = items.findIndex((other) => getSortKey(other) > sortKey);
-  items.splice(index === -1 ? items.length : index, 0, item);
-}
-
 /** The in-memory list of saved Items. It resolves after one page, whatever the library's size. */
 export async function createItemList(itemStore: ItemStore) {
   const state = createStore<ItemsState>(() => ({ items: [], isComplete: false }));
   const loadQueue = pLimit(1);
-  /** Items that a change event has reported, which a page read earlier must not overwrite. */
-  const changedIds = new Set<string>();
-  let lastReadItem: Item | undefined;
+  /** Null marks a deleted Item, which a page that was read earlier must not bring back. */
+  const itemsById = new Map<string, Item | null>();
+  let isPublishScheduled = false;
+
+  function publishItems(isComplete = state.getState().isComplete) {
+    isPublishScheduled = false;
+    const items = [...itemsById.values()].filter((item) => item !== null).sort(compareNewestFirst);
+    state.setState({ items, isComplete });
+  }
 
   itemStore.watchChanges((itemId, item) => {
     if (item && !isSaved(item)) return;
-    changedIds.add(itemId);
-    const items = state.getState().items.filter(({ id }) => id !== itemId);
-    if (item) insertSorted(items, item);
-    state.setState({ items });
+    itemsById.set(itemId, item);
+    // One update for all the Items of a commit, still before the commit's promise resolves.
+    if (!isPublishScheduled) void Promise.resolve().then(() => publishItems());
+    isPublishScheduled = true;
   });
 
-  function appendItems(readItems: Item[], isComplete: boolean) {
-    const listedItems = state.getState().items;
-    const items = [...listedItems, ...readItems.filter(isSaved)].filter(
-      ({ id }) => !changedIds.has(id),
-    );
-    for (const item of listedItems) {
-      if (changedIds.has(item.id)) insertSorted(items, item);
+  function addReadItems(readItems: Item[], isComplete: boolean) {
+    for (const item of readItems) {
+      if (isSaved(item) && !itemsById.has(item.id)) itemsById.set(item.id, item);
     }
-    lastReadItem = readItems.at(-1);
-    state.setState({ items, isComplete });
+    publishItems(isComplete);
   }
+
+  const firstPage = await itemStore.listItems(FIRST_PAGE_SIZE);
+  addReadItems(firstPage, firstPage.length < FIRST_PAGE_SIZE);
 
   /** Reads in batches, and updates `state` once so that screens render once. */
   async function loadRemainingItems() {
     const readItems: Item[] = [];
     let batch: Item[];
     do {
-      batch = await itemStore.listItems(ITEM_BATCH_SIZE, readItems.at(-1) ?? lastReadItem);
+      batch = await itemStore.listItems(ITEM_BATCH_SIZE, readItems.at(-1) ?? firstPage.at(-1));
       readItems.push(...batch);
     } while (batch.length === ITEM_BATCH_SIZE);
-    appendItems(readItems, true);
+    addReadItems(readItems, true);
   }
 
   /** Completes `state` if necessary, and resolves with every saved Item, newest first. */
@@ -81,8 +79,6 @@ export async function createItemList(itemStore: ItemStore) {
     };
   }
 
-  const firstPage = await itemStore.listItems(FIRST_PAGE_SIZE);
-  appendItems(firstPage, firstPage.length < FIRST_PAGE_SIZE);
   return { state, listAllItems, createColorPicker };
 }
 

@@ -19,13 +19,18 @@ interface Dependencies {
   itemStore: Pick<ItemStore, 'listPhotoIds'>;
 }
 
+interface UnsavedPhoto {
+  releaseLock: () => void;
+  /** The attempts so far to attach the photo to an Item. */
+  saves: Promise<void>[];
+}
+
 /**
  * The life cycle of photo files. They are written before an Item refers to them and removed after
  * it has stopped. Until its Item is saved, a photo holds a lock that keeps every tab's sweep away.
  */
 export function createPhotoFiles({ files, locks, itemStore }: Dependencies) {
-  const unsavedPhotos = new Map<string, { releaseLock: () => void }>();
-  const activeSaves = new Set<Promise<unknown>>();
+  const unsavedPhotos = new Map<string, UnsavedPhoto>();
 
   const tryLockPhoto = (photoId: string) => locks.tryAcquire(`photo:${photoId}`);
   const isUnsaved = (photo: Photo) => unsavedPhotos.has(photo.id);
@@ -53,7 +58,7 @@ export function createPhotoFiles({ files, locks, itemStore }: Dependencies) {
 
   /** Removes those of `photos` that no save, finished or in progress, has attached to an Item. */
   async function discardUnsaved(photos: readonly Photo[]) {
-    await Promise.allSettled([...activeSaves]);
+    await Promise.allSettled(photos.flatMap(({ id }) => unsavedPhotos.get(id)?.saves ?? []));
     const discardedPhotos = photos.filter(isUnsaved);
     untrackPhotos(discardedPhotos);
     await removeFiles(discardedPhotos);
@@ -64,7 +69,7 @@ export function createPhotoFiles({ files, locks, itemStore }: Dependencies) {
     const releaseLock = await tryLockPhoto(fields.id);
     if (!releaseLock) return writeUnsaved({ ...fields, id: crypto.randomUUID() }, content);
     const photo = createPhoto(fields);
-    unsavedPhotos.set(photo.id, { releaseLock });
+    unsavedPhotos.set(photo.id, { releaseLock, saves: [] });
     try {
       await files.writeFile(photo.localUri, content.image);
       await files.writeFile(getThumbnailPath(photo.id), content.thumbnail);
@@ -88,8 +93,8 @@ export function createPhotoFiles({ files, locks, itemStore }: Dependencies) {
   /** Marks `photos` as saved when `save`, which attaches them to an Item, succeeds. */
   async function trackSave<Result>(photos: readonly Photo[], save: Promise<Result>) {
     const trackedSave = save.then(() => untrackPhotos(photos));
-    activeSaves.add(trackedSave);
-    await trackedSave.finally(() => activeSaves.delete(trackedSave));
+    for (const { id } of photos) unsavedPhotos.get(id)?.saves.push(trackedSave);
+    await trackedSave;
     return save;
   }
 
