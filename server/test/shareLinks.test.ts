@@ -52,7 +52,7 @@ describe('a link', () => {
     for (const text of [
       'North field',
       '48,192.29 sq m',
-      '11.91 acres',
+      '4.82 ha · 11.91 acres',
       '917.60 m',
       PHOTO_ID,
       'Point 3',

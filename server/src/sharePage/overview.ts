@@ -2,7 +2,8 @@ import { LRUCache } from 'lru-cache';
 import { text } from 'node:stream/consumers';
 import type { FileRepository, StoredFile } from '../database/fileRepository';
 import { createOutline, type Outline } from './outline';
-import { parseItemCsv, type Total } from './parseItemCsv';
+import { parseItemCsv } from './parseItemCsv';
+import type { Total } from './parseTotal';
 
 const MAX_CACHE_BYTES = 16_000_000;
 const OVERVIEW_BASE_BYTES = 16_000;

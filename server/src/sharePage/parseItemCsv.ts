@@ -1,14 +1,9 @@
 import Papa from 'papaparse';
+import { parseTotal, type Total } from './parseTotal';
 
 export interface Position {
   lat: number;
   lon: number;
-}
-
-export interface Total {
-  label: string;
-  metric: string;
-  imperial: string;
 }
 
 export interface ParsedItem {
@@ -27,24 +22,8 @@ const MAX_ROW_COUNT = 100_000;
 const MAX_PHOTO_COUNT = 200;
 const MAX_CELL_LENGTH = 120;
 
-/** Matches a summary cell such as `area: 52573.43 sq m (12.9912 acres)`. */
-const TOTAL_PATTERN = /^(\w{1,20}): ([\d.]{1,24}) ([a-z ]{1,8}) \(([\d.]{1,24}) ([a-z ]{1,8})\)$/;
 /** The apostrophe that keeps a spreadsheet from running a name as a formula. */
 const FORMULA_ESCAPE_PATTERN = /^'(?='*[=+\-@\t\r])/;
-
-const numberFormat = new Intl.NumberFormat('en-US', {
-  minimumFractionDigits: 2,
-  maximumFractionDigits: 2,
-});
-
-function parseTotal(cell: string): Total[] {
-  const [, label, metricValue, metricUnit, imperialValue, imperialUnit] =
-    TOTAL_PATTERN.exec(cell) ?? [];
-  if (!label) return [];
-  const metric = `${numberFormat.format(Number(metricValue))} ${metricUnit}`;
-  const imperial = `${numberFormat.format(Number(imperialValue))} ${imperialUnit}`;
-  return [{ label, metric, imperial }];
-}
 
 function addRow(item: ParsedItem, cells: string[]): void {
   const [name = '', kind = '', seq, latCell = '', lonCell = '', , , , photoFiles] = cells;

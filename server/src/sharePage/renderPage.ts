@@ -49,7 +49,7 @@ const ITEM_TEMPLATE = `<main>
   {{/outline}}
   <dl>
     {{#totals}}
-    <div><dt>{{label}}</dt><dd class="figure">{{metric}}</dd><dd>{{imperial}}</dd></div>
+    <div><dt>{{label}}</dt><dd class="figure">{{figure}}</dd><dd>{{equivalents}}</dd></div>
     {{/totals}}
     {{#firstPoint}}
     <div>
