@@ -19,13 +19,22 @@ export const cloudCopySchema = z.object({
     z.object({ checksum: z.number(), itemUpdatedAt: z.string(), exportedAt: z.string() }),
   ),
   link: z.nullable(shareLinkSchema),
+  /** True when the user removed the copy but kept the Item. */
+  isDiscarded: z.boolean(),
 });
 
 export type ShareLink = z.infer<typeof shareLinkSchema>;
 export type CloudCopy = z.infer<typeof cloudCopySchema>;
 
 export function createCloudCopy(itemId: string): CloudCopy {
-  return { id: itemId, attemptedPhotoIds: [], uploadedPhotoIds: [], csv: null, link: null };
+  return {
+    id: itemId,
+    attemptedPhotoIds: [],
+    uploadedPhotoIds: [],
+    csv: null,
+    link: null,
+    isDiscarded: false,
+  };
 }
 
 export function getMissingPhotos(copy: CloudCopy | null, item: Item) {

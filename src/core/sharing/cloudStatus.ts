@@ -16,7 +16,10 @@ export type CloudStatus =
 
 /** The status of one Item, or the combined status of several. */
 export function getCloudStatus(items: readonly Item[], records: ExportRecords): CloudStatus {
-  const getCopy = (item: Item) => records.copies.get(item.id) ?? null;
+  const getCopy = (item: Item) => {
+    const copy = records.copies.get(item.id);
+    return copy && !copy.isDiscarded ? copy : null;
+  };
   const findJobs = (jobItems: readonly Item[]) => {
     const itemIds = new Set(jobItems.map((item) => item.id));
     return [...records.jobs.values()].filter(

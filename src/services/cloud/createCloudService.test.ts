@@ -148,6 +148,24 @@ describe('the cloud copy is removed', () => {
     expect(remoteFiles.size).toBe(0);
   });
 
+  test('on request, while the Item stays', async () => {
+    await app.runExport(item);
+    await app.cloud.removeCopies([item.id]);
+    await app.cloud.drainQueue();
+    expect(remoteFiles.size).toBe(0);
+    expect((await getStatus()).kind).toBe('notExported');
+  });
+
+  test('unless the Item is exported again before the removal runs', async () => {
+    await app.runExport(item);
+    adapters.network.setOnline(false);
+    await app.cloud.removeCopies([item.id]);
+    await app.runExport(item);
+    await relaunchApp();
+    await app.cloud.drainQueue();
+    expect([...remoteFiles.values()]).toEqual(ALL_CONTENTS);
+  });
+
   test('for a deleted photo', async () => {
     await app.runExport(item);
     await app.items.removePhoto(item.id, item.photos[0].id);

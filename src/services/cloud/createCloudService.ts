@@ -50,8 +50,23 @@ export function createCloudService(dependencies: Dependencies) {
     await removeFromJobs(await records.jobs.listDocuments(), itemIds);
   }
 
+  async function setDiscarded(itemIds: readonly string[], isDiscarded: boolean): Promise<void> {
+    for (const copy of await records.copies.listDocuments()) {
+      if (copy.isDiscarded === isDiscarded || !itemIds.includes(copy.id)) continue;
+      if (isDiscarded && getActiveLink(copy)) await revokeLink(copy.id);
+      await records.updateCopy(copy.id, () => ({ isDiscarded }));
+    }
+  }
+
+  /** Revokes the Items' links and queues the removal of their remote files. The Items stay. */
+  async function removeCopies(itemIds: readonly string[]): Promise<void> {
+    await cancelExport(itemIds);
+    await setDiscarded(itemIds, true).finally(resumeQueue);
+  }
+
   /** Resolves with the job's ID once it is durable. It replaces the Items' earlier jobs. */
   async function exportItems(itemIds: readonly string[]): Promise<string> {
+    await setDiscarded(itemIds, false);
     const earlierJobs = await records.jobs.listDocuments();
     const job = await records.addJob('cloud', itemIds);
     await removeFromJobs(earlierJobs, itemIds);
@@ -106,6 +121,7 @@ export function createCloudService(dependencies: Dependencies) {
     records: records.state,
     exportItems,
     cancelExport,
+    removeCopies,
     exportWithLinks,
     ensureLink,
     revokeLink,

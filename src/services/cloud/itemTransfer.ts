@@ -115,9 +115,9 @@ export function createItemTransfer(dependencies: Dependencies) {
     await sendRequest((signal) => exportStore.remove(key, signal));
   }
 
-  /** Removes the remote files whose Item or photo has been deleted. */
+  /** Removes the remote files of a discarded copy, a deleted Item or deleted photos. */
   async function removeOrphans(copy: CloudCopy): Promise<void> {
-    const item = await items.getItem(copy.id);
+    const item = copy.isDiscarded ? null : await items.getItem(copy.id);
     const photoIds = getOrphanedPhotoIds(copy, item);
     if (item && photoIds.length === 0) return;
     await records.updateCopy(copy.id, ({ uploadedPhotoIds }) => ({

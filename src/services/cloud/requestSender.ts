@@ -31,7 +31,7 @@ function describeFailure(status: number | null, retryAfterMs: number): string {
   if (status === null) return 'The cloud server did not answer. Check your connection.';
   if (isAuthFailure(status)) return 'The cloud server did not accept this device.';
   if (status === 413) {
-    return 'Your cloud space is full, or a file is too large. Delete exported records or photos that you no longer need.';
+    return 'Your cloud space is full, or a file is too large. Remove cloud copies that you no longer need.';
   }
   if (retryAfterMs > 0) {
     const delay = formatDistanceStrict(retryAfterMs, 0, { roundingMethod: 'ceil' });

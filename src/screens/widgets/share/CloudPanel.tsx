@@ -14,6 +14,7 @@ import { useServices } from '../../servicesContext';
 import { useAction } from '../useAction';
 import { CloudJobStatus } from './CloudJobStatus';
 import { LinkControls } from './LinkControls';
+import { RemoveCopyButton } from './RemoveCopyButton';
 
 /** A larger selection's links are managed in each Item's Details. */
 const MAX_LISTED_LINK_COUNT = 5;
@@ -21,10 +22,11 @@ const MAX_LISTED_LINK_COUNT = 5;
 interface CloudPanelProps {
   cloud: CloudService;
   itemIds: readonly string[];
+  offersRemoval?: boolean;
 }
 
 /** The state of the Items' cloud copies, and their links. Empty until they are first exported. */
-export function CloudPanel({ cloud, itemIds }: CloudPanelProps) {
+export function CloudPanel({ cloud, itemIds, offersRemoval }: CloudPanelProps) {
   const savedItems = useStore(useServices().items.state, (state) => state.items);
   const records = useStore(cloud.records);
   const exportAgain = useAction(() => cloud.exportItems(itemIds));
@@ -58,7 +60,7 @@ export function CloudPanel({ cloud, itemIds }: CloudPanelProps) {
           tone="primary"
           icon={CloudCheck}
           title="Cloud copy is up to date"
-          message={`Export done ${format(status.exportedAt, 'd MMM yyyy, HH:mm')}`}
+          message={`Exported ${format(status.exportedAt, 'd MMM yyyy, HH:mm')}`}
         />
       )}
       {linkRows.length <= MAX_LISTED_LINK_COUNT &&
@@ -68,6 +70,9 @@ export function CloudPanel({ cloud, itemIds }: CloudPanelProps) {
             <LinkControls cloud={cloud} itemId={item.id} link={link} />
           </Card>
         ))}
+      {offersRemoval && status.kind !== 'queued' && (
+        <RemoveCopyButton cloud={cloud} itemIds={itemIds} />
+      )}
     </Column>
   );
 }

@@ -76,7 +76,7 @@ function ShareOptions({ itemIds }: Pick<ShareSheetProps, 'itemIds'>) {
           disabled={!cloud}
           onPress={exportToCloud.run}
         />
-        {cloud && <CloudPanel cloud={cloud} itemIds={itemIds} />}
+        {cloud && <CloudPanel cloud={cloud} itemIds={itemIds} offersRemoval />}
       </Column>
       <Section title="Export a file">
         {renderStatus('file')}
