@@ -9,7 +9,7 @@ import { formatLength } from '../units/format';
 import { getSmallLengthUnit, LENGTH_UNITS_M, selectLengthUnit } from '../units/units';
 import type { Corner } from './corners';
 
-const FRAME = { width: 700, height: 420, padding: 48 };
+const FRAME = { width: 700, height: 400, padding: 44 };
 const MAX_SCALE_BAR_WIDTH = 150;
 const BADGE_DIAMETER = 19;
 const LABEL_OFFSET = 13;

@@ -14,21 +14,21 @@ p { margin: 6px 0 0; }
 svg { display: block; width: 100%; border: 1px solid #B9C2B7; border-radius: 6px; }
 svg text { font-size: 11px; text-anchor: middle; dominant-baseline: central; }
 table { width: 100%; border-collapse: collapse; font-variant-numeric: tabular-nums; }
-th, td { padding: 3px 8px; border-bottom: 1px solid #DCE1D7; text-align: right; }
+th, td { padding: 2px 8px; border-bottom: 1px solid #DCE1D7; text-align: right; }
 thead th { background: #F2F4EF; color: #3F4A41; font-size: 11px; }
 .left { text-align: left; }
-tr, .photos, footer { break-inside: avoid; }
+tr, .photos, aside, section { break-inside: avoid; }
 .part { break-after: avoid; color: #0A5A32; }
 .notes { white-space: pre-wrap; overflow-wrap: anywhere; }
 .photos { display: flex; gap: 2%; margin-bottom: 10px; }
 figure { width: 32%; margin: 0; font-size: 11px; }
 img { display: block; width: 100%; height: 165px; margin-bottom: 3px; border-radius: 4px;
   background: #F2F4EF; object-fit: contain; }
-footer { margin-top: 14px; padding: 8px 10px; border-radius: 6px; background: #F2F4EF; font-size: 10.5px; }
+aside { margin-top: 10px; padding: 6px 8px; border-radius: 6px; background: #F2F4EF; font-size: 10.5px; }
 `;
 
 const PLAN = `
-<svg viewBox="0 0 700 440" role="img" aria-label="Plan">
+<svg viewBox="0 0 700 410" role="img" aria-label="Plan">
   <path d="{{pathData}}" fill="#0A5A32" fill-opacity="{{fillOpacity}}" fill-rule="{{fillRule}}"
     stroke="#0A5A32" stroke-width="2" stroke-linejoin="round"/>
   {{#sideLabels}}<text transform="translate({{x}} {{y}}) rotate({{rotationDeg}})">{{text}}</text>{{/sideLabels}}
@@ -42,7 +42,7 @@ const PLAN = `
     <path d="M0 -20L-8 10L0 3Z" fill="#101510"/><path d="M0 -20L8 10L0 3Z" fill="white"/>
   </g>
   {{#scaleBar}}
-  <g id="scale-bar" transform="translate(20 422)">
+  <g id="scale-bar" transform="translate(20 392)">
     <rect width="{{width}}" height="5" fill="white" stroke="#101510"/>
     <rect width="{{halfWidth}}" height="5" fill="#101510"/>
     <text y="-9">0</text><text x="{{width}}" y="-9">{{label}}</text>
@@ -80,7 +80,9 @@ export const REPORT_TEMPLATE = `<!doctype html>
 </table>
 {{#remarks}}<p>{{.}}</p>{{/remarks}}
 {{/totals}}
+<aside><b>{{disclaimer.title}}.</b> {{disclaimer.text}}</aside>
 {{#notes}}<h2>Notes</h2><p class="notes" dir="auto">{{notes}}</p>{{/notes}}
+<section>
 <h2>{{#isSimplified}}Main corners{{/isSimplified}}{{^isSimplified}}Corners{{/isSimplified}}</h2>
 <table>
   <thead><tr>
@@ -98,6 +100,7 @@ export const REPORT_TEMPLATE = `<!doctype html>
 {{#isSimplified}}
 <p class="muted">The totals use all {{pointCount}}. Lengths follow the recorded line; bearings point straight at the next corner.</p>
 {{/isSimplified}}
+</section>
 {{#hasPhotos}}<h2>Photos</h2>{{/hasPhotos}}
 {{#photoRows}}
 <div class="photos">
@@ -109,6 +112,5 @@ export const REPORT_TEMPLATE = `<!doctype html>
   {{/figures}}
 </div>
 {{/photoRows}}
-<footer><b>{{disclaimer.title}}.</b> {{disclaimer.text}}</footer>
 </body>
 </html>`;

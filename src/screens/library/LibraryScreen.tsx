@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import FileUp from 'lucide-react-native/icons/file-up';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Settings from 'lucide-react-native/icons/settings';
 import X from 'lucide-react-native/icons/x';
@@ -13,6 +14,7 @@ import { Column } from '../../ui/Stack';
 import { readableColumn, spacing } from '../../ui/theme';
 import type { ScreenProps } from '../routes';
 import { FieldIllustration } from '../widgets/FieldIllustration';
+import { useFileImport } from '../widgets/useFileImport';
 import { ItemRow } from './ItemRow';
 import { LibraryFilters } from './LibraryFilters';
 import { NearestNotice } from './NearestNotice';
@@ -25,6 +27,7 @@ import { useSelection } from './useSelection';
 export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
   const { query, setQuery, matches, origin, isComplete, hasItems } = useLibraryQuery();
   const { selectedIds, setSelectedIds, toggleItem } = useSelection();
+  const fileImport = useFileImport();
   const openItem = useCallback(
     (itemId: string) => navigation.navigate('Details', { itemId }),
     [navigation],
@@ -42,6 +45,7 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
             onPress={() => setSelectedIds(new Set())}
           />
         )}
+        <IconButton icon={FileUp} label="Import a file" onPress={fileImport.run} />
         <IconButton
           icon={Settings}
           label="Settings"

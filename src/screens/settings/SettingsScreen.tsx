@@ -18,6 +18,7 @@ import { showError } from '../widgets/showError';
 import { useSettings } from '../widgets/useSettings';
 import { BackupSection } from './BackupSection';
 import { IntegerSettingField } from './IntegerSettingField';
+import { OfflineMapsSection } from './OfflineMapsSection';
 import { PremiumSection } from './PremiumSection';
 
 const UNIT_OPTIONS = [
@@ -106,6 +107,7 @@ export function SettingsScreen() {
             onChange={(mapStyle) => savePreferences({ mapStyle })}
           />
         </Section>
+        <OfflineMapsSection />
         <BackupSection />
         <PremiumSection />
         <Section title="Disclaimer">
