@@ -39,7 +39,7 @@ export function useLibraryQuery() {
     order: 'newest',
   });
   const { searchText, kind, order } = useDeferredValue(query);
-  const origin = useSortOrigin(order === 'nearest');
+  const origin = useSortOrigin(query.order === 'nearest');
 
   const sortedItems = useMemo(() => sortItems(items, order, origin), [items, order, origin]);
   const matches = useMemo(
