@@ -19,6 +19,7 @@ const UNCOMPILED_NATIVE_PACKAGES = [
   '@maplibre',
   '@shopify/flash-list',
   'lucide-react-native',
+  'mingo',
   'sonner-native',
 ];
 
