@@ -1,0 +1,52 @@
+import Flag from 'lucide-react-native/icons/flag';
+import { useStore } from 'zustand';
+import { VERTEX_LIMIT_MESSAGE } from '../../core/recording/step';
+import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { useServices } from '../servicesContext';
+import { LocationBanner } from '../widgets/location/LocationBanner';
+import { describeError } from '../widgets/showError';
+import { useAction } from '../widgets/useAction';
+import { isLoopClosed, type RecorderStatus } from './recorderStatus';
+
+/** Shows only the most urgent banner, so that the map keeps its room on a small phone. */
+export function RecorderBanners({ recording, liveFix }: RecorderStatus) {
+  const { recorder } = useServices();
+  const writeError = useStore(recorder.state, (state) => state.writeError);
+  const isForegroundOnly = useStore(recorder.state, (state) => state.isForegroundOnly);
+  const retryWrite = useAction(recorder.retryWrite);
+
+  if (writeError) {
+    const message = `They are kept while the app stays open. ${describeError(writeError.cause)}`;
+    return (
+      <Banner tone="danger" title="Latest changes not saved yet" message={message}>
+        <Button label="Try again" isBusy={retryWrite.isBusy} onPress={() => retryWrite.run()} />
+      </Banner>
+    );
+  }
+  if (recording.isAtVertexLimit) {
+    return (
+      <Banner tone="warning" title="Paused: point limit reached" message={VERTEX_LIMIT_MESSAGE} />
+    );
+  }
+  if (liveFix.access !== 'granted') return <LocationBanner access={liveFix.access} />;
+  if (isLoopClosed(recording)) {
+    const hasOvershoot = recording.closure?.vertexCount !== recording.vertexCount;
+    return (
+      <Banner
+        tone="primary"
+        icon={Flag}
+        title={recording.closure?.isNearStart ? 'Back at the start' : 'The loop is closed'}
+        message={hasOvershoot ? 'Tap Finish. Overlap is left out.' : 'Tap Finish to save it.'}
+      />
+    );
+  }
+  if (!isForegroundOnly) return null;
+  return (
+    <Banner
+      tone="warning"
+      title="Keep the screen on"
+      message="Tracking with the screen off could not start."
+    />
+  );
+}

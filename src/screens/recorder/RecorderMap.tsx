@@ -1,0 +1,95 @@
+import CirclePause from 'lucide-react-native/icons/circle-pause';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useMemo, type Ref } from 'react';
+import { CROSSING_WARNING } from '../../core/geo/crossings';
+import { HOLE_PROBLEM_MESSAGES, type AreaBreakdown } from '../../core/items/areaBreakdown';
+import { listCrossingMarkers } from '../../core/map/itemMarkers';
+import type { MapShape } from '../../core/map/scene';
+import { rateAccuracy } from '../../core/recording/fixStatus';
+import { getLeadingVertices } from '../../core/recording/target';
+import type { RecordingSnapshot } from '../../services/recorder/recorderState';
+import { AccuracyPill } from '../widgets/location/AccuracyPill';
+import { MapPill } from '../widgets/location/MapPill';
+import { MapPanel } from '../widgets/map/MapPanel';
+import type { MapPanelHandle } from '../widgets/map/mapPanelProps';
+import { useSettings } from '../widgets/useSettings';
+import { isLoopClosed, type RecorderStatus } from './recorderStatus';
+import type { Drawing } from './useDrawing';
+
+function createShapes(recording: RecordingSnapshot, showsCorners: boolean): MapShape[] {
+  const { itemId, kind, color, vertices, closure, target } = recording;
+  const shapes: MapShape[] = [];
+  if (target) {
+    const otherVertices = target.vertices.slice(getLeadingVertices(target).length);
+    shapes.push({ id: 'target', kind, color, vertices: otherVertices });
+  }
+  if (closure) {
+    const overshoot = vertices.slice(closure.vertexCount - 1);
+    shapes.push({ id: 'overshoot', kind: 'path', color, vertices: overshoot, lineStyle: 'thin' });
+  }
+  shapes.push({
+    id: itemId,
+    kind,
+    color,
+    vertices: closure ? vertices.slice(0, closure.vertexCount) : vertices,
+    showsVertices: showsCorners,
+    showsSideLengths: showsCorners,
+  });
+  return shapes;
+}
+
+interface RecorderMapProps extends RecorderStatus {
+  mapRef: Ref<MapPanelHandle>;
+  drawing: Drawing;
+  breakdown: AreaBreakdown | null;
+}
+
+export function RecorderMap({ mapRef, drawing, breakdown, ...status }: RecorderMapProps) {
+  const { recording, liveFix } = status;
+  const { autoTrack } = useSettings();
+  const { isActive: isDrawing, referenceShapes } = drawing;
+  const isLastPointManual = (recording.vertices.at(-1)?.source ?? 'gps') !== 'gps';
+  const showsCorners = !autoTrack || isDrawing || isLastPointManual;
+  const followsUser = liveFix.fix !== null && !isLastPointManual && !isLoopClosed(recording);
+
+  const shapes = useMemo(
+    () => [...(isDrawing ? referenceShapes : []), ...createShapes(recording, showsCorners)],
+    [recording, showsCorners, isDrawing, referenceShapes],
+  );
+  const markers = useMemo(() => listCrossingMarkers(breakdown?.crossings ?? []), [breakdown]);
+  const warnings = [
+    ...(markers.length > 0 ? [CROSSING_WARNING] : []),
+    ...(breakdown?.holeProblems.map((problem) => HOLE_PROBLEM_MESSAGES[problem]) ?? []),
+  ];
+
+  return (
+    <MapPanel
+      ref={mapRef}
+      shapes={shapes}
+      markers={markers}
+      userLocation={liveFix.fix}
+      focus={followsUser ? 'user' : 'shapes'}
+      hasCrosshair={isDrawing}
+      onPress={isDrawing ? drawing.addPress : undefined}
+    >
+      <AccuracyPill {...liveFix} />
+      {autoTrack && <AutoTrackNotice {...status} />}
+      {warnings.map((warning) => (
+        <MapPill key={warning} role="alert" icon={TriangleAlert} tone="warning" label={warning} />
+      ))}
+    </MapPanel>
+  );
+}
+
+/** Says why fixes are arriving and points are not. */
+function AutoTrackNotice({ recording, liveFix, isPaused }: RecorderStatus) {
+  if (isPaused || !liveFix.fix || liveFix.staleAgeS !== null) return null;
+  if (rateAccuracy(liveFix.fix) === 'Poor') {
+    const label = 'Auto-track waits for better GPS';
+    return <MapPill role="status" icon={CirclePause} tone="warning" label={label} />;
+  }
+  if (!recording.isAtRest) return null;
+  return (
+    <MapPill role="status" icon={CirclePause} tone="muted" label="Standing still: refining point" />
+  );
+}

@@ -1,0 +1,65 @@
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import { useMemo, useRef, useState } from 'react';
+import type { RecordingSnapshot } from '../../services/recorder/recorderState';
+import { IconButton } from '../../ui/IconButton';
+import { Screen } from '../../ui/Screen';
+import { SplitLayout } from '../../ui/SplitLayout';
+import { useLiveFix } from '../widgets/location/useLiveFix';
+import type { MapPanelHandle } from '../widgets/map/mapPanelProps';
+import { MainButtons } from './MainButtons';
+import { RecorderBanners } from './RecorderBanners';
+import { RecorderMap } from './RecorderMap';
+import { RecorderSheets, type SheetName } from './RecorderSheets';
+import { RecorderTitle } from './RecorderTitle';
+import { RecordingFigures } from './RecordingFigures';
+import { ToolRow } from './ToolRow';
+import { useDrawing } from './useDrawing';
+
+export function RecorderView({ recording }: { recording: RecordingSnapshot }) {
+  const liveFix = useLiveFix();
+  const mapRef = useRef<MapPanelHandle>(null);
+  const isPaused = recording.status === 'paused' || recording.isInterrupted;
+  const drawing = useDrawing(recording, isPaused);
+  const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
+  const breakdown = useMemo(() => recording.checkArea(), [recording]);
+  const status = { recording, liveFix, isPaused };
+
+  function addAtCrosshair() {
+    const press = mapRef.current?.getCenterPress();
+    if (press) drawing.addPress(press);
+  }
+
+  return (
+    <Screen
+      isFullWidth
+      title={<RecorderTitle {...status} onRename={() => setOpenSheet('rename')} />}
+      actions={
+        <IconButton icon={EllipsisVertical} label="More" onPress={() => setOpenSheet('menu')} />
+      }
+    >
+      <SplitLayout
+        maxPanelHeight="70%"
+        map={<RecorderMap {...status} mapRef={mapRef} drawing={drawing} breakdown={breakdown} />}
+        footer={
+          <>
+            <ToolRow {...status} drawing={drawing} onOpenSheet={setOpenSheet} />
+            <MainButtons
+              {...status}
+              onAddAtCrosshair={drawing.isActive ? addAtCrosshair : null}
+              onAverage={() => setOpenSheet('average')}
+            />
+          </>
+        }
+      >
+        <RecorderBanners {...status} />
+        <RecordingFigures {...status} breakdown={breakdown} isDrawing={drawing.isActive} />
+      </SplitLayout>
+      <RecorderSheets
+        {...status}
+        openSheet={openSheet}
+        setOpenSheet={setOpenSheet}
+        onDraw={() => drawing.setIsOn(true)}
+      />
+    </Screen>
+  );
+}
