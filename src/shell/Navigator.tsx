@@ -14,6 +14,8 @@ import { EditScreen } from '../screens/edit/EditScreen';
 import { ImportScreen } from '../screens/import/ImportScreen';
 import { ItemMapScreen } from '../screens/itemMap/ItemMapScreen';
 import { LibraryScreen } from '../screens/library/LibraryScreen';
+import { NewPointScreen } from '../screens/newPoint/NewPointScreen';
+import { RecorderScreen } from '../screens/recorder/RecorderScreen';
 import type { Routes } from '../screens/routes';
 import { useServices } from '../screens/servicesContext';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
@@ -50,6 +52,8 @@ export function Navigator({ navigationRef, overlay }: NavigatorProps) {
           {disclaimerAccepted ? (
             <>
               <Stack.Screen name="Library" component={LibraryScreen} />
+              <Stack.Screen name="Recorder" component={RecorderScreen} />
+              <Stack.Screen name="NewPoint" component={NewPointScreen} />
               <Stack.Screen name="Details" component={DetailsScreen} />
               <Stack.Screen name="Edit" component={EditScreen} />
               <Stack.Screen name="Split" component={SplitScreen} />
