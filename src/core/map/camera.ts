@@ -1,6 +1,6 @@
 import { getBounds, getBoundsCenter } from '../geo/bounds';
 import { isSamePosition, type Bounds, type Position } from '../geo/position';
-import { splitIntoRuns } from './runs';
+import { getRunsBounds, splitIntoRuns } from './runs';
 import type { MapScene } from './scene';
 import {
   clampZoom,
@@ -60,15 +60,13 @@ export function getCloseUpCamera(center: Position, currentZoom: number): MapCame
   return { center, zoom: currentZoom < MIN_CLOSE_UP_ZOOM ? WALKING_ZOOM : currentZoom };
 }
 
+/** Thin shapes are there for reference, so they count only when there is nothing else. */
 function getShapesBounds({ shapes }: MapScene): Bounds | null {
-  const runs = shapes.flatMap((shape) => splitIntoRuns(shape.vertices));
-  // The centre keeps each step under 180 degrees, so that longitudes unwrap in the right direction.
-  const diagonals = runs.flatMap(({ bounds }) => [
-    { lat: bounds.south, lon: bounds.west },
-    getBoundsCenter(bounds),
-    { lat: bounds.north, lon: bounds.east },
-  ]);
-  return getBounds(diagonals);
+  const mainShapes = shapes.filter(
+    (shape) => shape.lineStyle !== 'thin' && shape.vertices.length > 0,
+  );
+  const fittedShapes = mainShapes.length > 0 ? mainShapes : shapes;
+  return getRunsBounds(fittedShapes.flatMap((shape) => splitIntoRuns(shape.vertices)));
 }
 
 function getMarkersAndUserBounds({ markers, userLocation }: MapScene): Bounds | null {

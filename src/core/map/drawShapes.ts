@@ -4,11 +4,13 @@ import { splitIntoParts } from '../items/parts';
 import { findLongEdges, type ScreenEdge } from './edges';
 import { collectFeatures, createFeature, toLineCoordinates, toLonLat } from './features';
 import { listHandles } from './handles';
-import { splitIntoRuns, type Run } from './runs';
+import { getRunsBounds, splitIntoRuns, type Run } from './runs';
 import type { MapHit, MapShape } from './scene';
-import { areBoundsOnScreen, DETAIL_MARGIN_PX, type Viewport } from './viewport';
+import { areBoundsOnScreen, DETAIL_MARGIN_PX, getBoundsSizePx, type Viewport } from './viewport';
 
 const MIN_LABELED_EDGE_PX = 72;
+/** A smaller shape would vanish, so it is drawn as a point. */
+const MIN_OUTLINE_SIZE_PX = 4;
 
 export interface ShapeSide extends ScreenEdge {
   shapeId: string;
@@ -51,8 +53,10 @@ function tracePart(runs: readonly Run[], isArea: boolean, viewport: Viewport) {
 function drawOutline(shape: MapShape, runs: readonly Run[], viewport: Viewport): Feature[] {
   const { kind, color, lineStyle = 'solid' } = shape;
   const origin = runs[0]?.first;
-  if (!origin) return [];
-  if (kind === 'point') {
+  const bounds = getRunsBounds(runs);
+  if (!origin || !bounds) return [];
+  const isTiny = getBoundsSizePx(bounds, viewport.zoom) < MIN_OUTLINE_SIZE_PX;
+  if (kind === 'point' || (isTiny && lineStyle === 'solid' && !shape.showsVertices)) {
     return [createFeature('point', { type: 'Point', coordinates: toLonLat(origin) }, color)];
   }
 

@@ -1,6 +1,6 @@
 import type { Item } from '../items/model';
 import type { ShapeVertex } from './scene';
-import { areBoundsOnScreen, getWorldSizePx, toMercatorY, type Viewport } from './viewport';
+import { areBoundsOnScreen, getBoundsSizePx, type Viewport } from './viewport';
 
 /** Up to this size on screen, an Item's stored preview looks the same as its vertices. */
 const MAX_PREVIEW_SIZE_PX = 128;
@@ -15,11 +15,7 @@ export function getPreviewVertices({ preview }: Item): ShapeVertex[] {
 
 function needsDetail({ bounds }: Item, viewport: Viewport): boolean {
   if (!bounds || !areBoundsOnScreen(bounds, viewport)) return false;
-  const worldFraction = Math.max(
-    (bounds.east - bounds.west) / 360,
-    toMercatorY(bounds.south) - toMercatorY(bounds.north),
-  );
-  return worldFraction * getWorldSizePx(viewport.zoom) > MAX_PREVIEW_SIZE_PX;
+  return getBoundsSizePx(bounds, viewport.zoom) > MAX_PREVIEW_SIZE_PX;
 }
 
 /** The Items whose vertices are worth loading to draw `viewport`. */

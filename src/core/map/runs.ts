@@ -1,4 +1,4 @@
-import { getBounds } from '../geo/bounds';
+import { getBounds, getBoundsCenter } from '../geo/bounds';
 import { createLocalPlane } from '../geo/localPlane';
 import type { Bounds } from '../geo/position';
 import { simplifyPositions } from '../geo/simplify';
@@ -133,4 +133,14 @@ export function splitIntoRuns(vertices: readonly ShapeVertex[]): Run[] {
     startIndex += geometry.vertices.length;
   }
   return runs;
+}
+
+export function getRunsBounds(runs: readonly Run[]): Bounds | null {
+  // The centre keeps each step under 180 degrees, so that longitudes unwrap in the right direction.
+  const diagonals = runs.flatMap(({ bounds }) => [
+    { lat: bounds.south, lon: bounds.west },
+    getBoundsCenter(bounds),
+    { lat: bounds.north, lon: bounds.east },
+  ]);
+  return getBounds(diagonals);
 }

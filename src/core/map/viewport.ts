@@ -85,6 +85,12 @@ export function isOnScreen({ x, y }: ScreenPoint, size: ScreenSize, marginPx = 0
   );
 }
 
+/** The longer side of `bounds` on screen. */
+export function getBoundsSizePx({ west, south, east, north }: Bounds, zoom: number): number {
+  const worldFraction = Math.max((east - west) / 360, toMercatorY(south) - toMercatorY(north));
+  return worldFraction * getWorldSizePx(zoom);
+}
+
 export function areBoundsOnScreen(bounds: Bounds, viewport: Viewport, marginPx = 0): boolean {
   const lon = (bounds.west + bounds.east) / 2;
   const top = toScreenPoint({ lat: bounds.north, lon }, viewport);

@@ -18,6 +18,7 @@ import { AreaMargin } from '../widgets/AreaMargin';
 import { ItemFallback } from '../widgets/ItemFallback';
 import { ItemReadout } from '../widgets/ItemReadout';
 import { MapPanel } from '../widgets/map/MapPanel';
+import { createPhotoCaptioner } from '../widgets/photoCaptions';
 import { PhotoStrip } from '../widgets/photos/PhotoStrip';
 import { PhotoViewer } from '../widgets/photos/PhotoViewer';
 import { PremiumGate } from '../widgets/premium/PremiumGate';
@@ -56,6 +57,10 @@ function ItemMap({ item, vertices }: { item: Item; vertices: readonly Vertex[] |
     () => (vertices ? listItemMarkers({ item, vertices }) : []),
     [item, vertices],
   );
+  const getCaption = useMemo(
+    () => (vertices ? createPhotoCaptioner(item.photos, vertices) : undefined),
+    [item, vertices],
+  );
 
   const map = (
     <MapPanel shapes={shapes} markers={markers} onMarkerPress={({ id }) => setOpenPhotoId(id)} />
@@ -64,10 +69,11 @@ function ItemMap({ item, vertices }: { item: Item; vertices: readonly Vertex[] |
     <>
       <SplitLayout map={map} maxPanelHeight="40%">
         <ItemSummary item={item} />
-        {item.photos.length > 0 && <PhotoStrip photos={item.photos} />}
+        {item.photos.length > 0 && <PhotoStrip photos={item.photos} getCaption={getCaption} />}
       </SplitLayout>
       <PhotoViewer
         photos={item.photos}
+        getCaption={getCaption}
         photoId={openPhotoId}
         onClose={() => setOpenPhotoId(null)}
       />

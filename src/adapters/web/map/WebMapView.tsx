@@ -1,10 +1,10 @@
 import type { GeoJSONSource, Map as LibreMap, StyleSpecification } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { wrapLon } from '../../../core/geo/unwrap';
 import { toLonLat } from '../../../core/map/features';
 import { embedOverlays, type OverlayData } from '../../../core/map/mapStyle';
 import type { MapViewProps } from '../../../ports/mapView';
 import { createLibreMap, readCamera } from './mapLibre';
+import { watchSingleClicks } from './singleClicks';
 import { WebAnnotation } from './WebAnnotation';
 
 export { setUpMapLibre } from './mapLibre';
@@ -29,10 +29,7 @@ function useLibreMap(props: MapViewProps) {
     newMap.on('wheel', () => getProps().onGestureStart());
     newMap.on('move', () => getProps().onCameraMove(readCamera(newMap)));
     newMap.on('moveend', () => getProps().onCameraIdle(readCamera(newMap)));
-    newMap.on('click', ({ lngLat, originalEvent }) => {
-      if (originalEvent.target !== newMap.getCanvas()) return;
-      getProps().onPress({ lat: lngLat.lat, lon: wrapLon(lngLat.lng) });
-    });
+    watchSingleClicks(newMap, (position) => getProps().onPress(position));
     newMap.on('render', () => getProps().onTileEvent(newMap.loaded() ? 'settle' : 'request'));
     newMap.on('error', (event) => {
       if ('sourceId' in event) getProps().onTileEvent('error');
@@ -62,7 +59,8 @@ export function WebMapView(props: MapViewProps) {
   const applyStyle = useEffectEvent(() => {
     drawnDataRef.current = { ...overlayData };
     const style = embedOverlays(composedStyle, overlayData) as StyleSpecification;
-    const hasStyle = Boolean(composedStyle.overlays.some((each) => map?.getSource(each.sourceId)));
+    // MapLibre can only diff against a style that has finished parsing.
+    const hasStyle = composedStyle.overlays.some(({ sourceId }) => map?.getSource(sourceId));
     map?.setStyle(style, { diff: hasStyle });
   });
 
@@ -72,7 +70,11 @@ export function WebMapView(props: MapViewProps) {
     }
   });
 
-  useEffect(() => map?.on('style.load', () => drawOverlays()).unsubscribe, [map]);
+  useEffect(() => {
+    // Data that changed while the style was loading had no source to go to.
+    const subscription = map?.on('style.load', () => drawOverlays());
+    return () => subscription?.unsubscribe();
+  }, [map]);
   useEffect(() => applyStyle(), [map, composedStyle]);
   useEffect(() => drawOverlays(), [overlayData]);
   useEffect(() => reloadTiles(), [retryCount]);

@@ -1,17 +1,15 @@
 import { useEffect, useImperativeHandle, useMemo } from 'react';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 import type { Position } from '../../../core/geo/position';
 import { fitCamera, getCloseUpCamera } from '../../../core/map/camera';
 import { resolvePress } from '../../../core/map/handles';
 import type { MapLabel } from '../../../core/map/labels';
 import { composeStyle, hasOwnBackground } from '../../../core/map/mapStyle';
-import type { MapMarker } from '../../../core/map/scene';
+import type { MapScene } from '../../../core/map/scene';
 import { areBoundsOnScreen, getMetersPerPixel, type ScreenSize } from '../../../core/map/viewport';
-import type { MapAnnotation } from '../../../ports/mapView';
+import type { MapAnnotation, MapView } from '../../../ports/mapView';
 import { layout } from '../../../ui/Stack';
 import { useIsDark } from '../../../ui/theme';
-import { useServices } from '../../servicesContext';
 import { Crosshair } from './Crosshair';
 import { DragTarget } from './DragTarget';
 import { MapCaptions } from './MapCaptions';
@@ -21,8 +19,6 @@ import type { MapPanelProps } from './mapPanelProps';
 import { useBaseMap } from './useBaseMap';
 import { useMapCamera } from './useMapCamera';
 import { useMapDrawing } from './useMapDrawing';
-
-const NO_MARKERS: MapMarker[] = [];
 
 function toAnnotation(
   { content, offset }: MapLabel,
@@ -40,11 +36,16 @@ function toAnnotation(
   };
 }
 
-export function SizedMap({ ref, size, ...props }: MapPanelProps & { size: ScreenSize }) {
-  const { shapes, markers = NO_MARKERS, userLocation = null, focus = 'shapes', dragHandle } = props;
-  const MapView = useStore(useServices().map.state, (state) => state.MapView);
+interface SizedMapProps extends Omit<MapPanelProps, keyof MapScene> {
+  scene: MapScene;
+  size: ScreenSize;
+  /** Null while the renderer's code loads. */
+  MapView: MapView | null;
+}
+
+export function SizedMap({ ref, scene, size, MapView, ...props }: SizedMapProps) {
+  const { focus = 'shapes', dragHandle, onViewportChange } = props;
   const scheme = useIsDark() ? 'dark' : 'light';
-  const scene = useMemo(() => ({ shapes, markers, userLocation }), [shapes, markers, userLocation]);
   const { viewport, ...camera } = useMapCamera(scene, focus, size);
   const { baseStyle, isUnavailable, coverage, ...baseMap } = useBaseMap(scheme);
   const composedStyle = useMemo(
@@ -56,24 +57,19 @@ export function SizedMap({ ref, size, ...props }: MapPanelProps & { size: Screen
     showsBackdrop: isUnavailable || !baseStyle || !hasOwnBackground(baseStyle.style),
   });
 
-  const { onViewportChange } = props;
   useEffect(() => onViewportChange?.(viewport), [onViewportChange, viewport]);
+
+  function pressAt(position: Position) {
+    // The camera must not move while the user is placing points.
+    camera.stopTracking();
+    return resolvePress(position, handles, camera.getLiveViewport());
+  }
 
   useImperativeHandle(ref, () => ({
     fitBounds: (bounds) => camera.moveCamera(fitCamera(bounds, size)),
     centerOn: (position) => camera.moveCamera(getCloseUpCamera(position, viewport.zoom)),
-    getCenterPress() {
-      const liveViewport = camera.getLiveViewport();
-      return resolvePress(liveViewport.center, handles, liveViewport);
-    },
+    getCenterPress: () => pressAt(camera.getLiveViewport().center),
   }));
-
-  function handlePress(position: Position) {
-    if (!props.onPress) return;
-    // The camera must not move under a finger that is placing points.
-    camera.stopTracking();
-    props.onPress(resolvePress(position, handles, camera.getLiveViewport()));
-  }
 
   function getNotice(): string | null {
     if (isUnavailable) return 'Map unavailable';
@@ -96,7 +92,7 @@ export function SizedMap({ ref, size, ...props }: MapPanelProps & { size: Screen
           }}
           onCameraMove={camera.handleCameraMove}
           onCameraIdle={camera.handleCameraIdle}
-          onPress={handlePress}
+          onPress={(position) => props.onPress?.(pressAt(position))}
           onTileEvent={baseMap.reportTileEvent}
         />
       )}

@@ -19,7 +19,7 @@ export interface DragHandle {
 export interface MapPanelHandle {
   fitBounds(bounds: Bounds): void;
   centerOn(position: Position): void;
-  /** What a press under the crosshair would report; null before the first layout. */
+  /** Resolves a press under the crosshair. Like any press, it stops the camera's tracking. */
   getCenterPress(): MapPress | null;
 }
 
