@@ -1,3 +1,4 @@
+import { runSteps } from '../steps';
 import { overlayRings } from './overlay/overlayRings';
 import type { Position } from './position';
 
@@ -5,5 +6,5 @@ export const CROSSING_WARNING = 'area may be inaccurate: edges cross';
 
 /** Where the closed `ring` crosses itself, in O(n log n). Edges that only touch do not cross. */
 export function findCrossings(ring: readonly Position[]): Position[] {
-  return overlayRings([ring]).crossings;
+  return runSteps(overlayRings([ring])).crossings;
 }

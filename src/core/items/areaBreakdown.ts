@@ -1,6 +1,9 @@
 import { MAX_MARKED_CROSSING_COUNT, overlayRings } from '../geo/overlay/overlayRings';
 import type { Position } from '../geo/position';
+import { runSteps, type Steps } from '../steps';
 import { splitIntoParts } from './parts';
+
+type AreaVertices = readonly (Position & { part: number })[];
 
 export type HoleProblem = 'outside' | 'overlapping';
 
@@ -27,21 +30,21 @@ const MIN_PROBLEM_FRACTION = 0.001;
 const MIN_PROBLEM_AREA_M2 = 0.01;
 
 /** Measures an area's vertices in O(n log n), whatever their crossings and holes. */
-export function getAreaBreakdown(
-  vertices: readonly (Position & { part: number })[],
-): AreaBreakdown {
+export function* getAreaBreakdownInSteps(vertices: AreaVertices): Steps<AreaBreakdown> {
   const rings = splitIntoParts(vertices);
   const [outline = [], ...holeRings] = rings;
-  const overlay = overlayRings(rings);
+  const overlay = yield* overlayRings(rings);
   const grossM2 = overlay.enclosedM2;
   const excludedM2 = Math.max(0, Math.min(grossM2, overlay.holesInsideM2));
 
   const crossings = [...overlay.crossings];
-  const holes = holeRings.map((ring) => {
-    const holeOverlay = overlayRings([ring], ring.length / (vertices.length - outline.length));
+  const holes: AreaBreakdown['holes'] = [];
+  for (const ring of holeRings) {
+    const budgetFraction = ring.length / (vertices.length - outline.length);
+    const holeOverlay = yield* overlayRings([ring], budgetFraction);
     crossings.push(...holeOverlay.crossings);
-    return { part: ring[0]?.part ?? 0, areaM2: holeOverlay.enclosedM2 };
-  });
+    holes.push({ part: ring[0]?.part ?? 0, areaM2: holeOverlay.enclosedM2 });
+  }
 
   const holeSumM2 = holes.reduce((sumM2, hole) => sumM2 + hole.areaM2, 0);
   const overlapM2 = holeSumM2 - overlay.holesInsideM2 - overlay.holesOutsideM2;
@@ -58,4 +61,8 @@ export function getAreaBreakdown(
     holeProblems,
     crossings: crossings.slice(0, MAX_MARKED_CROSSING_COUNT),
   };
+}
+
+export function getAreaBreakdown(vertices: AreaVertices): AreaBreakdown {
+  return runSteps(getAreaBreakdownInSteps(vertices));
 }

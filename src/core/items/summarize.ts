@@ -2,7 +2,8 @@ import { getBounds } from '../geo/bounds';
 import { getDistanceM } from '../geo/distance';
 import { sumEdges } from '../geo/edgeSums';
 import { getAreaMarginM2 } from '../tracking/areaMargin';
-import { getAreaBreakdown, type AreaBreakdown } from './areaBreakdown';
+import { runSteps, type Steps } from '../steps';
+import { getAreaBreakdownInSteps, type AreaBreakdown } from './areaBreakdown';
 import type { GeometrySummary, ItemKind, Totals, Vertex } from './model';
 import { splitIntoParts } from './parts';
 import { createPreview } from './preview';
@@ -13,7 +14,10 @@ export interface Measurement {
   breakdown: AreaBreakdown | null;
 }
 
-export function measureGeometry(kind: ItemKind, vertices: readonly Vertex[]): Measurement {
+export function* measureGeometryInSteps(
+  kind: ItemKind,
+  vertices: readonly Vertex[],
+): Steps<Measurement> {
   const parts = splitIntoParts(vertices);
   if (kind !== 'area') {
     const lengthM = parts.reduce((sumM, part) => sumM + sumEdges(part).lengthM, 0);
@@ -24,18 +28,33 @@ export function measureGeometry(kind: ItemKind, vertices: readonly Vertex[]): Me
   const [first, last] = [outline[0], outline.at(-1)];
   const { lengthM } = sumEdges(outline);
   const perimeterM = lengthM + (first && last ? getDistanceM(last, first) : 0);
-  const breakdown = getAreaBreakdown(vertices);
+  yield;
+  const breakdown = yield* getAreaBreakdownInSteps(vertices);
   return { totals: { areaM2: breakdown.netM2, lengthM, perimeterM }, breakdown };
 }
 
-export function summarizeGeometry(kind: ItemKind, vertices: readonly Vertex[]): GeometrySummary {
-  const { totals, breakdown } = measureGeometry(kind, vertices);
+export function* summarizeGeometryInSteps(
+  kind: ItemKind,
+  vertices: readonly Vertex[],
+): Steps<GeometrySummary> {
+  const { totals, breakdown } = yield* measureGeometryInSteps(kind, vertices);
+  yield;
+  const areaMarginM2 = kind === 'area' ? getAreaMarginM2(vertices) : null;
+  yield;
   return {
     ...totals,
     vertexCount: vertices.length,
-    areaMarginM2: kind === 'area' ? getAreaMarginM2(vertices) : null,
+    areaMarginM2,
     hasCrossing: breakdown !== null && breakdown.crossings.length > 0,
     bounds: getBounds(vertices),
     preview: createPreview(splitIntoParts(vertices)),
   };
+}
+
+export function measureGeometry(kind: ItemKind, vertices: readonly Vertex[]): Measurement {
+  return runSteps(measureGeometryInSteps(kind, vertices));
+}
+
+export function summarizeGeometry(kind: ItemKind, vertices: readonly Vertex[]): GeometrySummary {
+  return runSteps(summarizeGeometryInSteps(kind, vertices));
 }

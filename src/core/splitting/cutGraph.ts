@@ -2,6 +2,7 @@ import { interpolatePosition } from '../geo/distance';
 import type { PlanePoint } from '../geo/localPlane';
 import type { Position } from '../geo/position';
 import { forEachEdge } from '../geo/ring';
+import type { Steps } from '../steps';
 import {
   findIntersection,
   getPlaneDistanceM,
@@ -16,6 +17,13 @@ import {
 export interface GraphNode extends PlanePoint {
   position: Position;
   successors: GraphNode[];
+}
+
+/** The rings and the line (`route`), each with the nodes that they share (`contacts`) inserted. */
+interface Cut {
+  rings: readonly GraphNode[][];
+  route: GraphNode[];
+  contacts: Set<GraphNode>;
 }
 
 export function createNode(position: Position, { x, y }: PlanePoint): GraphNode {
@@ -43,8 +51,10 @@ function insertContacts(ring: GraphNode[], segment: Segment, contacts: GraphNode
   return nodes;
 }
 
-/** Intersects `line` with `rings`. Returns both with their shared nodes, the contacts, inserted. */
-export function intersectLine(line: readonly GraphNode[], rings: readonly GraphNode[][]) {
+export function* intersectLine(
+  line: readonly GraphNode[],
+  rings: readonly GraphNode[][],
+): Steps<Cut> {
   const route: GraphNode[] = [];
   const contacts = new Set<GraphNode>();
   let cutRings = rings;
@@ -58,12 +68,13 @@ export function intersectLine(line: readonly GraphNode[], rings: readonly GraphN
       contacts.add(contact);
     }
     if (locatePoint(end, cutRings) !== 'boundary') route.push(end);
+    yield;
   }
   return { rings: cutRings, route, contacts };
 }
 
 /** Links the rings' edges, and in both directions each stretch of the route over the ground. */
-export function linkGraph({ rings, route, contacts }: ReturnType<typeof intersectLine>): void {
+export function* linkGraph({ rings, route, contacts }: Cut): Steps<void> {
   for (const ring of rings) forEachEdge(ring, (start, end) => start.successors.push(end));
 
   let isOverGround = false;
@@ -71,6 +82,7 @@ export function linkGraph({ rings, route, contacts }: ReturnType<typeof intersec
     const [start, end] = segment;
     if (contacts.has(start)) {
       isOverGround = locatePoint(getPointAlong(segment, 0.5), rings) === 'inside';
+      yield;
     }
     if (!isOverGround) continue;
     start.successors.push(end);
@@ -92,11 +104,12 @@ function findLeftmostSuccessor(previous: GraphNode, node: GraphNode): GraphNode 
 }
 
 /** The boundaries of the graph's faces: outlines run counterclockwise and holes clockwise. */
-export function traceLoops(nodes: readonly GraphNode[]): GraphNode[][] {
+export function* traceLoops(nodes: readonly GraphNode[]): Steps<GraphNode[][]> {
   const untracedEdges = new Map(nodes.map((node) => [node, new Set(node.successors)]));
   const loops: GraphNode[][] = [];
-  untracedEdges.forEach((successors, first) => {
+  for (const [first, successors] of untracedEdges) {
     for (const second of successors) {
+      yield;
       const loop: GraphNode[] = [];
       let [start, end] = [first, second];
       while (untracedEdges.get(start)?.delete(end)) {
@@ -105,6 +118,6 @@ export function traceLoops(nodes: readonly GraphNode[]): GraphNode[][] {
       }
       loops.push(loop);
     }
-  });
+  }
   return loops;
 }

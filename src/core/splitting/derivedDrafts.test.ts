@@ -2,8 +2,9 @@ import fc from 'fast-check';
 import { createStarRing, ORIGIN, parseMeters, toVertices } from '../../../test/shapes';
 import { getDestination } from '../geo/distance';
 import { getAreaBreakdown } from '../items/areaBreakdown';
+import { runSteps } from '../steps';
 import { createAreaDraftFromPath, createPieceDrafts } from './derivedDrafts';
-import { splitArea } from './splitArea';
+import { splitAreaInSteps } from './splitArea';
 
 /** An Item with one photo at each vertex and one for the whole Item. */
 function createItem(vertices, name = 'Field') {
@@ -12,7 +13,9 @@ function createItem(vertices, name = 'Field') {
 }
 
 function splitItem(item, vertices, line) {
-  const { pieces } = splitArea({ vertices, areaM2: getAreaBreakdown(vertices).netM2 }, line);
+  const { pieces } = runSteps(
+    splitAreaInSteps({ vertices, areaM2: getAreaBreakdown(vertices).netM2 }, line),
+  );
   return createPieceDrafts(item, pieces);
 }
 

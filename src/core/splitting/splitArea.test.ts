@@ -9,7 +9,8 @@ import {
   toVertices,
 } from '../../../test/shapes';
 import { getAreaBreakdown } from '../items/areaBreakdown';
-import { splitArea } from './splitArea';
+import { runSteps } from '../steps';
+import { splitAreaInSteps } from './splitArea';
 
 fc.configureGlobal({ seed: 1, numRuns: 200 });
 
@@ -20,7 +21,7 @@ const U_SHAPE = parseMeters('0,0 30,0 30,20 20,20 20,5 10,5 10,20 0,20');
 function splitRings(rings, line) {
   const vertices = toVertices(...rings);
   const areaM2 = getAreaBreakdown(vertices).netM2;
-  return { vertices, areaM2, ...splitArea({ vertices, areaM2 }, line) };
+  return { vertices, areaM2, ...runSteps(splitAreaInSteps({ vertices, areaM2 }, line)) };
 }
 
 function expectValidPieces({ areaM2, pieces, problem }) {

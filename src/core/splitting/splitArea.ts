@@ -2,10 +2,11 @@ import { getSignedAreaM2, sumRingEdges } from '../geo/edgeSums';
 import { createEqualAreaProjection } from '../geo/equalAreaPlane';
 import { isSamePosition, type Position } from '../geo/position';
 import { forEachEdge, removeRepeats } from '../geo/ring';
-import { getAreaBreakdown } from '../items/areaBreakdown';
+import { getAreaBreakdownInSteps } from '../items/areaBreakdown';
 import { createVertex } from '../items/createVertex';
 import { MAX_VERTEX_COUNT, type Vertex } from '../items/model';
 import { splitIntoParts } from '../items/parts';
+import type { Steps } from '../steps';
 import { createNode, intersectLine, linkGraph, traceLoops, type GraphNode } from './cutGraph';
 import {
   findIntersection,
@@ -66,7 +67,7 @@ function getLoopAreaM2(loop: readonly GraphNode[]): number {
 }
 
 /** Groups loops into polygons: an outline followed by the holes inside it. */
-function groupLoops(loops: readonly GraphNode[][]): GraphNode[][][] {
+function* groupLoops(loops: readonly GraphNode[][]): Steps<GraphNode[][][]> {
   const measuredLoops = loops.map((nodes) => ({ nodes, areaM2: getLoopAreaM2(nodes) }));
   const holes = measuredLoops.filter(({ areaM2 }) => areaM2 < -MIN_LOOP_AREA_M2);
   const outlines = measuredLoops.filter(({ areaM2 }) => areaM2 > MIN_LOOP_AREA_M2);
@@ -79,10 +80,16 @@ function groupLoops(loops: readonly GraphNode[][]): GraphNode[][][] {
     return true;
   }
 
-  return outlines.map(({ nodes: outline }) => [
-    outline,
-    ...holes.map(({ nodes }) => nodes).filter((hole) => containsHole(outline, hole)),
-  ]);
+  const polygons: GraphNode[][][] = [];
+  for (const { nodes: outline } of outlines) {
+    const polygon = [outline];
+    for (const { nodes: hole } of holes) {
+      if (containsHole(outline, hole)) polygon.push(hole);
+      yield;
+    }
+    polygons.push(polygon);
+  }
+  return polygons;
 }
 
 function isVertex(position: Position): position is Vertex {
@@ -90,7 +97,7 @@ function isVertex(position: Position): position is Vertex {
 }
 
 /** An original vertex keeps its id, and with it its photos, the first time that it occurs. */
-function createPiece(polygon: readonly GraphNode[][]): Piece {
+function* createPiece(polygon: readonly GraphNode[][]): Steps<Piece> {
   const recordedAt = new Date().toISOString();
   const usedIds = new Set<string>();
   const vertices = polygon.flatMap((loop, part) =>
@@ -102,7 +109,8 @@ function createPiece(polygon: readonly GraphNode[][]): Piece {
       return position.part === part ? position : { ...position, part };
     }),
   );
-  return { vertices, areaM2: getAreaBreakdown(vertices).netM2 };
+  const { netM2 } = yield* getAreaBreakdownInSteps(vertices);
+  return { vertices, areaM2: netM2 };
 }
 
 function refuseSplit(problem: SplitProblem): Split {
@@ -113,13 +121,14 @@ function refuseSplit(problem: SplitProblem): Split {
  * Divides an area of `areaM2` along `linePositions`. An end of the line that stops inside the
  * outline is extended to it. The pieces sum to `areaM2`, or else the split is refused.
  */
-export function splitArea(
+export function* splitAreaInSteps(
   { vertices, areaM2 }: { vertices: readonly Vertex[]; areaM2: number },
   linePositions: readonly Position[],
-): Split {
+): Steps<Split> {
   const project = createEqualAreaProjection(vertices);
   const toNode = (position: Position) => createNode(position, project(position));
   const rings = splitIntoParts(vertices).map((ring) => removeRepeats(ring).map(toNode));
+  yield;
   const [outline = [], ...holes] = rings;
   const isClockwise = getLoopAreaM2(outline) < 0;
   if (isClockwise) outline.reverse();
@@ -134,14 +143,18 @@ export function splitArea(
   const cutLine = [firstSegment[0], ...segments.map(([, end]) => end)];
   if (crossesItself(cutLine)) return refuseSplit('lineCrossesItself');
 
-  const cut = intersectLine(cutLine, rings);
+  yield;
+  const cut = yield* intersectLine(cutLine, rings);
   if (cut.contacts.size > MAX_CONTACT_COUNT) return refuseSplit('tooComplex');
-  linkGraph(cut);
-  const polygons = groupLoops(traceLoops([...cut.rings.flat(), ...cut.route]));
+  yield* linkGraph(cut);
+  const loops = yield* traceLoops([...cut.rings.flat(), ...cut.route]);
+  const polygons = yield* groupLoops(loops);
 
   // The pieces are numbered in the direction in which the area was walked.
   if (isClockwise) for (const loop of polygons.flat()) loop.reverse();
-  const pieces = polygons.map(createPiece).sort((a, b) => b.areaM2 - a.areaM2);
+  const pieces: Piece[] = [];
+  for (const polygon of polygons) pieces.push(yield* createPiece(polygon));
+  pieces.sort((a, b) => b.areaM2 - a.areaM2);
   const errorM2 = pieces.reduce((sumM2, piece) => sumM2 + piece.areaM2, -areaM2);
   if (Math.abs(errorM2) > areaM2 * MAX_RELATIVE_AREA_ERROR) return refuseSplit('invalidArea');
   if (pieces.length < 2) return refuseSplit('missesArea');

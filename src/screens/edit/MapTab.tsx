@@ -1,5 +1,6 @@
 import { useMemo, useRef } from 'react';
-import type { MapMarker, MapPress, MapShape } from '../../core/map/scene';
+import { listCrossingMarkers } from '../../core/map/itemMarkers';
+import type { MapPress, MapShape } from '../../core/map/scene';
 import { SplitLayout } from '../../ui/SplitLayout';
 import { MapPanel } from '../widgets/map/MapPanel';
 import type { MapPanelHandle } from '../widgets/map/mapPanelProps';
@@ -39,15 +40,7 @@ export function MapTab({ session, measurement, onTypeCoordinates }: MapTabProps)
     return [...referenceShapes, shape];
   }, [referenceShapes, kind, color, vertices, dragStep, tool]);
 
-  const markers = useMemo(
-    () =>
-      breakdown?.crossings.map((position, index): MapMarker => ({
-        id: String(index),
-        kind: 'crossing',
-        position,
-      })),
-    [breakdown],
-  );
+  const markers = useMemo(() => listCrossingMarkers(breakdown?.crossings ?? []), [breakdown]);
 
   function selectOrInsert({ hit }: MapPress) {
     const anchor = hit?.type === 'midpoint' ? vertices[hit.vertexIndex] : undefined;

@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import type { LoadedItem, Vertex } from '../../core/items/model';
-import { measureGeometry, type Measurement } from '../../core/items/summarize';
+import { measureGeometryInSteps, type Measurement } from '../../core/items/summarize';
 import { useDeferredResult } from '../widgets/useDeferredResult';
 
 export interface DraftMeasurement extends Measurement {
@@ -13,7 +13,10 @@ export function useMeasurement(
   vertices: readonly Vertex[],
 ): DraftMeasurement {
   const { item } = original;
-  const measure = useCallback(() => measureGeometry(item.kind, vertices), [item.kind, vertices]);
+  const measure = useCallback(
+    () => measureGeometryInSteps(item.kind, vertices),
+    [item.kind, vertices],
+  );
   // The stored totals say all there is about an unchanged shape without holes or crossings.
   const isStored = vertices === original.vertices && !item.hasCrossing && item.preview.length === 1;
   const { result, isPending } = useDeferredResult(isStored ? null : measure, vertices.length);

@@ -1,56 +1,35 @@
-import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useRef } from 'react';
 import { assertSavable } from '../../core/editing/editDraft';
 import type { Item } from '../../core/items/model';
 import { askConfirmation } from '../../ui/dialog';
 import { useAppNavigation } from '../routes';
 import { useServices } from '../servicesContext';
 import { useAction } from '../widgets/useAction';
+import { useLeaveGuard } from '../widgets/useLeaveGuard';
 import type { EditSession } from './useEditSession';
+
+const OVERWRITE_QUESTION = {
+  title: 'Replace newer changes?',
+  message:
+    'This record was changed elsewhere after you began editing. Saving replaces those changes.',
+  confirmLabel: 'Replace',
+  isDestructive: true,
+};
 
 /** The Save action, which then leaves the screen. Leaving with unsaved changes asks first. */
 export function useSave(original: Item, { draft, hasChanges }: EditSession) {
   const { items } = useServices();
   const navigation = useAppNavigation();
-  const isSavedRef = useRef(false);
+  const allowLeaving = useLeaveGuard(hasChanges);
 
-  const save = useAction(async () => {
+  return useAction(async () => {
     if (hasChanges) {
       assertSavable(draft);
-      if (!(await confirmOverwrite())) return;
+      const stored = await items.getItem(original.id);
+      const hasConflict = stored && stored.updatedAt !== original.updatedAt;
+      if (hasConflict && !(await askConfirmation(OVERWRITE_QUESTION))) return;
       await items.saveEdit(original.id, draft);
     }
-    isSavedRef.current = true;
-    navigation.goBack();
+    allowLeaving();
+    if (navigation.isFocused()) navigation.goBack();
   });
-
-  async function confirmOverwrite(): Promise<boolean> {
-    const stored = await items.getItem(original.id);
-    if (!stored || stored.updatedAt === original.updatedAt) return true;
-    return askConfirmation({
-      title: 'Replace newer changes?',
-      message:
-        'This record was changed elsewhere after you began editing. Saving replaces those changes.',
-      confirmLabel: 'Replace',
-      isDestructive: true,
-    });
-  }
-
-  const confirmLeaving = useAction(async (leaveAction: NavigationAction) => {
-    const isConfirmed = await askConfirmation({
-      title: 'Discard changes?',
-      message: 'Your changes to this record have not been saved.',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      isDestructive: true,
-    });
-    if (isConfirmed) navigation.dispatch(leaveAction);
-  });
-
-  usePreventRemove(hasChanges, ({ data }) => {
-    if (isSavedRef.current) navigation.dispatch(data.action);
-    else if (!save.isBusy) confirmLeaving.run(data.action);
-  });
-
-  return save;
 }

@@ -4,7 +4,7 @@ import { useCallback, useMemo, useRef } from 'react';
 import type { LoadedItem } from '../../core/items/model';
 import type { MapShape } from '../../core/map/scene';
 import { createPieceDrafts, getPieceColor } from '../../core/splitting/derivedDrafts';
-import { splitArea } from '../../core/splitting/splitArea';
+import { splitAreaInSteps } from '../../core/splitting/splitArea';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
@@ -33,7 +33,7 @@ export function SplitEditor({ item, vertices }: LoadedItem) {
   const line = sketch.positions;
 
   const computeSplit = useCallback(
-    () => splitArea({ vertices, areaM2: item.areaM2 ?? 0 }, line),
+    () => splitAreaInSteps({ vertices, areaM2: item.areaM2 ?? 0 }, line),
     [vertices, item.areaM2, line],
   );
   const { result: split, isPending } = useDeferredResult(

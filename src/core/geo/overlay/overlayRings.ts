@@ -1,3 +1,4 @@
+import type { Steps } from '../../steps';
 import { interpolatePosition } from '../distance';
 import { measureSimpleRing } from '../edgeSums';
 import type { Position } from '../position';
@@ -40,11 +41,15 @@ function getOutlineCrossings(swaps: readonly Swap[], maxCount: number): Position
  * Overlays an outline (`rings[0]`) and its holes, which may cross themselves and each other. A
  * caller that makes many calls divides the work limits among them with `budgetFraction`.
  */
-export function overlayRings(rings: readonly Ring[], budgetFraction = 1): Overlay {
-  const corners = createCorners(rings);
-  const { coverage, swaps } = sweepCorners(corners, MAX_EXACT_CROSSING_COUNT * budgetFraction);
+export function* overlayRings(rings: readonly Ring[], budgetFraction = 1): Steps<Overlay> {
+  const corners = yield* createCorners(rings);
+  yield;
+  const { coverage, swaps } = yield* sweepCorners(
+    corners,
+    MAX_EXACT_CROSSING_COUNT * budgetFraction,
+  );
   const { counterclockwiseM2, clockwiseM2, repeatedM2, holesInsideM2, holesOutsideM2 } =
-    coverage ?? rasterizeCorners(corners, GRID_SAMPLE_COUNT * budgetFraction);
+    coverage ?? (yield* rasterizeCorners(corners, GRID_SAMPLE_COUNT * budgetFraction));
 
   // A ring that does not cross itself winds once, in one direction, around all that it encloses.
   const crossedAreaM2 = Math.min(counterclockwiseM2, clockwiseM2) + repeatedM2;

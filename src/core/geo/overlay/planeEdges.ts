@@ -1,3 +1,4 @@
+import type { Steps } from '../../steps';
 import { getDistanceM, interpolatePosition } from '../distance';
 import { createEqualAreaProjection } from '../equalAreaPlane';
 import type { PlanePoint } from '../localPlane';
@@ -78,7 +79,7 @@ function linkCorners(corners: Corner[], outlineWeight: number, holeWeight: numbe
 }
 
 /** Projects an outline (`rings[0]`) and its holes, and joins each ring's corners with edges. */
-export function createCorners(rings: readonly Ring[]): Corner[] {
+export function* createCorners(rings: readonly Ring[]): Steps<Corner[]> {
   const project = createEqualAreaProjection(rings[0] ?? []);
 
   function createCorner(position: Position): Corner {
@@ -102,6 +103,7 @@ export function createCorners(rings: readonly Ring[]): Corner[] {
   }
 
   const projectedRings = rings.map((ring) => removeRepeats(ring).map(createCorner));
+  yield;
   let curvedLengthM = 0;
   for (const corners of projectedRings) {
     forEachEdge(corners, (start, end) => {

@@ -1,3 +1,4 @@
+import type { Steps } from '../../steps';
 import { addCoverage, createCoverage, type Coverage } from './coverage';
 import { getEdgeX, type Corner } from './planeEdges';
 
@@ -20,7 +21,10 @@ function getExtent(corners: readonly Corner[]) {
  * Estimates the coverage from winding numbers on a grid of about `sampleCount` points. The cost
  * does not depend on the number of crossings, which can be quadratic in the number of corners.
  */
-export function rasterizeCorners(corners: readonly Corner[], sampleCount: number): Coverage {
+export function* rasterizeCorners(
+  corners: readonly Corner[],
+  sampleCount: number,
+): Steps<Coverage> {
   const { minX, minY, width, height, totalEdgeHeight } = getExtent(corners);
   const columnCount = Math.ceil(Math.sqrt(sampleCount));
   const edgesPerRow = totalEdgeHeight / height;
@@ -45,6 +49,7 @@ export function rasterizeCorners(corners: readonly Corner[], sampleCount: number
       outlineSteps[column] = (outlineSteps[column] ?? 0) + edge.outlineStep;
       holeSteps[column] = (holeSteps[column] ?? 0) + edge.holeStep;
     }
+    yield;
   }
 
   const coverage = createCoverage();
@@ -56,6 +61,7 @@ export function rasterizeCorners(corners: readonly Corner[], sampleCount: number
       holeWinding += holeSteps[column] ?? 0;
       addCoverage(coverage, outlineWinding, holeWinding, cellWidth * cellHeight);
     }
+    yield;
   }
   return coverage;
 }

@@ -1,4 +1,5 @@
 import TinyQueue from 'tinyqueue';
+import type { Steps } from '../../steps';
 import { addCoverage, createCoverage, type Coverage } from './coverage';
 import { getEdgeX, type Corner, type Edge } from './planeEdges';
 import { createSkipList, type ListNode } from './skipList';
@@ -9,6 +10,8 @@ export interface Swap {
   left: Edge;
   right: Edge;
 }
+
+const EVENTS_PER_STEP = 2000;
 
 function getLeftNeighbor(edge: Edge | undefined): Edge | undefined {
   return edge?.node?.previous[0]?.value;
@@ -33,10 +36,10 @@ function attachEdge(edge: Edge, node: ListNode<Edge>): void {
  * Two edges swap only if they are out of order where the first of them ends, so each pair swaps at
  * most once. Rounding can therefore misplace a sliver of negligible area, but cannot cause a loop.
  */
-export function sweepCorners(
+export function* sweepCorners(
   corners: Corner[],
   maxSwapCount: number,
-): { coverage: Coverage | null; swaps: Swap[] } {
+): Steps<{ coverage: Coverage | null; swaps: Swap[] }> {
   const coverage = createCoverage();
   const activeEdges = createSkipList<Edge>();
   const pendingSwaps = new TinyQueue<Swap>([], (a, b) => a.y - b.y);
@@ -134,14 +137,17 @@ export function sweepCorners(
     else insertEdgePair(outgoing, incoming, corner);
   }
 
+  let eventCount = 0;
   for (const corner of corners.sort((a, b) => a.y - b.y)) {
     for (let swap = pendingSwaps.peek(); swap && swap.y <= corner.y; swap = pendingSwaps.peek()) {
       pendingSwaps.pop();
       applySwap(swap);
       if (swaps.length > maxSwapCount) break;
+      if (++eventCount % EVENTS_PER_STEP === 0) yield;
     }
     if (swaps.length > maxSwapCount) return { coverage: null, swaps };
     visitCorner(corner);
+    if (++eventCount % EVENTS_PER_STEP === 0) yield;
   }
   return { coverage, swaps };
 }
