@@ -1,11 +1,15 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { toast } from 'sonner-native';
 import { createSampleDraft } from '../dev/sampleItems';
 import { createMemoryAdapters } from '../dev/standIns/createMemoryAdapters';
 import { createApp } from '../src/shell/createApp';
 
 const openStores = [];
 
-afterEach(() => Promise.all(openStores.splice(0).map((store) => store.close())));
+afterEach(async () => {
+  act(() => void toast.dismiss());
+  await Promise.all(openStores.splice(0).map((store) => store.close()));
+});
 
 /** Renders the whole app on memory adapters, with `samples` (dev/sampleItems.ts) saved. */
 export async function renderApp({ adapters: overrides = {}, settings = {}, samples = [] } = {}) {
