@@ -4,6 +4,7 @@ import { getRunsBounds, splitIntoRuns } from './runs';
 import type { MapScene } from './scene';
 import {
   clampZoom,
+  CONTROLS_WIDTH_PX,
   DETAIL_MARGIN_PX,
   fromMercatorY,
   getWorldSizePx,
@@ -32,8 +33,7 @@ const EASE_DURATION_MS = 300;
 const MAX_EASED_ZOOM_CHANGE = 3;
 const MIN_CLOSE_UP_ZOOM = 10;
 const MAX_FIT_ZOOM = 19.5;
-/** Keeps a fitted shape clear of the map's buttons. */
-const FIT_PADDING_PX = 72;
+const FIT_PADDING_PX = CONTROLS_WIDTH_PX + 12;
 const WORLD_CAMERA: MapCamera = { center: { lat: 25, lon: 0 }, zoom: 0.5 };
 
 function getFitZoom(worldFraction: number, screenPx: number): number {
@@ -58,6 +58,10 @@ export function fitCamera(bounds: Bounds, size: ScreenSize): MapCamera {
 /** Keeps `currentZoom`, unless it is too far out to tell one field from another. */
 export function getCloseUpCamera(center: Position, currentZoom: number): MapCamera {
   return { center, zoom: currentZoom < MIN_CLOSE_UP_ZOOM ? WALKING_ZOOM : currentZoom };
+}
+
+export function isInClearView(position: Position, viewport: Viewport): boolean {
+  return isOnScreen(toScreenPoint(position, viewport), viewport, -CONTROLS_WIDTH_PX);
 }
 
 /** Thin shapes are there for reference, so they count only when there is nothing else. */

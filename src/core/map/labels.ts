@@ -5,6 +5,7 @@ import { formatLength } from '../units/format';
 import type { ShapeSide } from './drawShapes';
 import type { MapMarker } from './scene';
 import {
+  CONTROLS_WIDTH_PX,
   isOnScreen,
   toScreenPoint,
   type ScreenPoint,
@@ -18,7 +19,6 @@ export const PIN_SIZE_PX = 48;
 /** Each label is a platform view, which costs far more than a feature in a layer. */
 const MAX_LABEL_COUNT = 40;
 const LABEL_MARGIN_PX = 48;
-const CONTROLS_WIDTH_PX = 60;
 const CHARACTER_WIDTH_PX = 7.5;
 const LINE_HEIGHT_PX = 19;
 /** Keeps a side's label off its line and its midpoint handle. */

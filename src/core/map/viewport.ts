@@ -6,6 +6,8 @@ export const MIN_ZOOM = 0;
 export const MAX_ZOOM = 22;
 /** Detail is drawn this far past the screen's edges, so that a pan reveals finished content. */
 export const DETAIL_MARGIN_PX = 256;
+/** The strip along the right edge that the map's buttons cover. */
+export const CONTROLS_WIDTH_PX = 60;
 
 /** The width of the Web Mercator square at zoom 0, as MapLibre defines zoom. */
 const WORLD_SIZE_PX = 512;

@@ -1,7 +1,7 @@
 import { useEffect, useImperativeHandle, useMemo } from 'react';
 import { View } from 'react-native';
 import type { Position } from '../../../core/geo/position';
-import { fitCamera, getCloseUpCamera } from '../../../core/map/camera';
+import { fitCamera, getCloseUpCamera, isInClearView } from '../../../core/map/camera';
 import { resolvePress } from '../../../core/map/handles';
 import type { MapLabel } from '../../../core/map/labels';
 import { composeStyle, hasOwnBackground } from '../../../core/map/mapStyle';
@@ -68,6 +68,10 @@ export function SizedMap({ ref, scene, size, MapView, ...props }: SizedMapProps)
   useImperativeHandle(ref, () => ({
     fitBounds: (bounds) => camera.moveCamera(fitCamera(bounds, size)),
     centerOn: (position) => camera.moveCamera(getCloseUpCamera(position, viewport.zoom)),
+    revealPosition(position) {
+      if (!isInClearView(position, viewport))
+        camera.moveCamera({ center: position, zoom: viewport.zoom });
+    },
     getCenterPress: () => pressAt(camera.getLiveViewport().center),
   }));
 

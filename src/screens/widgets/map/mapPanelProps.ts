@@ -19,6 +19,8 @@ export interface DragHandle {
 export interface MapPanelHandle {
   fitBounds(bounds: Bounds): void;
   centerOn(position: Position): void;
+  /** Pans to `position` only if it is off screen or close to the edge. */
+  revealPosition(position: Position): void;
   /** Resolves a press under the crosshair. Like any press, it stops the camera's tracking. */
   getCenterPress(): MapPress | null;
 }
