@@ -5,7 +5,7 @@ import { getAccuracyM, getElapsedS, MAX_ACCURACY_M, SIGNAL_GAP_S } from './fixQu
 
 const JUMP_TOLERANCE_M = 6;
 const JUMP_TOLERANCE_ACCURACY_RATIO = 0.5;
-const MAX_SPEED_RATIO = 1.5;
+const SPEED_GAIN_RATIO = 1.5;
 const MAX_ACCELERATION_MPS2 = 2;
 const MAX_SPEED_GAIN_MPS = 40;
 /** With fewer accepted fixes there is no track to test a new fix against. */
@@ -95,7 +95,7 @@ function isUsable(fix: Fix): boolean {
 function isJump(from: Fix, to: Fix, speedMps: number): boolean {
   const intervalS = getIntervalS(from, to);
   const speedGainMps = Math.min(MAX_ACCELERATION_MPS2 * intervalS, MAX_SPEED_GAIN_MPS);
-  const reachM = (MAX_SPEED_RATIO * speedMps + speedGainMps) * intervalS;
+  const reachM = (SPEED_GAIN_RATIO * speedMps + speedGainMps) * intervalS;
   const accuracyM = Math.min(getAccuracyM(from), getAccuracyM(to));
   const toleranceM = JUMP_TOLERANCE_M + JUMP_TOLERANCE_ACCURACY_RATIO * accuracyM;
   return getDistanceM(from, to) > reachM + toleranceM;

@@ -13,13 +13,13 @@ export interface Measurement extends PlanePoint {
 }
 
 export interface Estimate extends PlanePoint {
+  timeS: number;
   velocityX: number;
   velocityY: number;
 }
 
 /** Both axes have the same noise, so they share one 2×2 covariance matrix. */
 interface State extends Estimate {
-  timeS: number;
   positionVariance: number;
   covariance: number;
   velocityVariance: number;

@@ -2,177 +2,188 @@ import { getDistanceM } from '../geo/distance';
 import type { Position } from '../geo/position';
 import type { Preferences } from '../settings';
 import { getAccuracyM, getElapsedS, SIGNAL_GAP_S } from './fixQuality';
-import { blendPositions } from './blendPositions';
+import { countKnotPoints } from './knots';
 import type { Sample } from './smoothFixes';
+import { CONFIRMATION_S, createStop, extendStop, hasLeftStop, isStill, type Stop } from './stop';
 
-const REST_SPEED_MPS = 0.3;
-const MIN_REST_S = 5;
-const CORNER_DETOUR_RATIO = 0.1;
+/** A corner gets its own point when cutting it would lose this share of `trackDistanceM`. */
+const CORNER_DETOUR_RATIO = 0.05;
 const MIN_STEP_M = 1;
-const MIN_DRIFT_RATIO = 1.5;
-const MAX_DRIFT_RATIO = 3;
-const DRIFT_GROWTH_S = 60;
-const MIN_DIFFUSION = 4;
-const DIFFUSION_RATIO = 60;
-const MIN_DEPARTURE_M = 4;
-const MAX_DEPARTURE_SAMPLE_COUNT = 60;
+/** Where fixes are always sparse, a gap has to be this many times longer than the usual interval. */
+const GAP_INTERVAL_RATIO = 3;
 
-export type TrackSpacing = Pick<Preferences, 'trackDistanceM' | 'trackIntervalS'>;
+export interface TrackOptions extends Pick<Preferences, 'trackDistanceM' | 'trackIntervalS'> {
+  /** True for an area's outline, which must not cross itself. */
+  isRing?: boolean;
+}
 
 export interface TrackPoint extends Position {
   timestampMs: number;
   accuracyM: number | null;
   altitudeM: number | null;
+  /** True when the signal was lost on the way to this point. */
   followsGap: boolean;
 }
 
-interface Stop {
-  center: Position;
-  sampleCount: number;
-  timestampMs: number;
-}
-
+/** The last stage of the track filter: chooses which smoothed samples become points. */
 export interface PointSampler {
   points: TrackPoint[];
-  isLastPointPinned: boolean;
+  /** A point that the sampler continues from, and never moves. */
+  pinnedPoint: TrackPoint | null;
   previous: Sample | null;
   previousIntervalS: number;
   isMoving: boolean;
+  /** While `isMoving`, a stop that is not confirmed yet. */
   stop: Stop | null;
+  /** The sample since the last point that makes the longest detour. */
   corner: Sample | null;
-  departure: readonly Sample[];
 }
 
-export function createPointSampler(pinnedPoint: TrackPoint | null): PointSampler {
+export function createPointSampler(
+  pinnedPoint: TrackPoint | null,
+  previousIntervalS = SIGNAL_GAP_S,
+): PointSampler {
   return {
     points: pinnedPoint ? [pinnedPoint] : [],
-    isLastPointPinned: pinnedPoint !== null,
+    pinnedPoint,
     previous: null,
-    previousIntervalS: SIGNAL_GAP_S,
+    previousIntervalS,
     isMoving: false,
     stop: null,
     corner: null,
-    departure: [],
   };
 }
 
+/** Returns a new sampler. The functions below change that copy in place. */
 export function addSamples(
   initial: PointSampler,
   samples: readonly Sample[],
-  spacing: TrackSpacing,
+  options: TrackOptions,
 ): PointSampler {
   const sampler = { ...initial, points: [...initial.points] };
   for (const sample of samples) {
-    const { previous } = sampler;
-    const lastPoint = sampler.points.at(-1);
-    const intervalS = previous ? getElapsedS(previous, sample) : SIGNAL_GAP_S;
-    const isGap = intervalS > SIGNAL_GAP_S && intervalS > 3 * sampler.previousIntervalS;
-    if (!lastPoint) {
-      appendPoint(sampler, sample);
-      sampler.stop = extendStop(null, sample);
-    } else if (previous && isGap && getDistanceM(previous, sample) > 2 * getAccuracyM(sample)) {
-      appendEndPoint(sampler);
-      appendPoint(sampler, sample, true);
-      sampler.isMoving = true;
-      sampler.stop = null;
-    } else if (sampler.isMoving) addMovingSample(sampler, sample, spacing);
-    else addRestingSample(sampler, sample, lastPoint, spacing);
+    const previous = sampler.previous ?? sampler.pinnedPoint;
+    if (!previous) {
+      appendPoint(sampler, sample, options);
+      sampler.stop = createStop(sample);
+    } else if (isSignalGap(previous, sample, sampler.previousIntervalS)) {
+      sampler.points = [...getCompletedPoints(sampler), toTrackPoint(sample, true)];
+      Object.assign(sampler, { isMoving: true, stop: null, corner: null });
+    } else if (sampler.isMoving) {
+      addMovingSample(sampler, sample, options);
+    } else {
+      addRestingSample(sampler, sample, options);
+    }
+    if (sampler.previous && previous) sampler.previousIntervalS = getElapsedS(previous, sample);
     sampler.previous = sample;
-    sampler.previousIntervalS = intervalS;
   }
   return sampler;
 }
 
-export function appendEndPoint(sampler: PointSampler): void {
-  const { previous, isMoving } = sampler;
-  if (previous && isMoving && getStepM(sampler, previous) >= MIN_STEP_M)
-    appendPoint(sampler, previous);
+/** The points, continued to the latest sample. */
+export function getCompletedPoints(sampler: PointSampler): TrackPoint[] {
+  const { points, previous, isMoving } = sampler;
+  const hasMoved = previous && isMoving && getStepM(sampler, previous) >= MIN_STEP_M;
+  return hasMoved ? [...points, toTrackPoint(previous)] : points;
 }
 
 export function isAtRest({ isMoving, stop, previous }: PointSampler): boolean {
-  return (
-    !isMoving && stop !== null && previous !== null && getElapsedS(stop, previous) >= MIN_REST_S
+  if (isMoving || !stop || !previous) return false;
+  return stop.sampleCount > 1 && getElapsedS(stop, previous) >= CONFIRMATION_S;
+}
+
+function isSignalGap(
+  previous: Sample | TrackPoint,
+  sample: Sample,
+  usualIntervalS: number,
+): boolean {
+  const minGapS = Math.max(
+    SIGNAL_GAP_S,
+    GAP_INTERVAL_RATIO * Math.min(usualIntervalS, SIGNAL_GAP_S),
   );
+  // Some platforms deliver no fixes at rest, and no ground is missed then.
+  return (
+    getElapsedS(previous, sample) > minGapS &&
+    getDistanceM(previous, sample) > 2 * getAccuracyM(sample)
+  );
+}
+
+function addMovingSample(sampler: PointSampler, sample: Sample, options: TrackOptions): void {
+  // Between sparse fixes the speed is also near zero where the route turns back.
+  if (
+    isStill(sample) &&
+    getDistanceM(sampler.previous ?? sampler.points.at(-1) ?? sample, sample) < getAccuracyM(sample)
+  ) {
+    sampler.stop = sampler.stop ? extendStop(sampler.stop, sample) : createStop(sample);
+    updateCorner(sampler, sample);
+    if (getElapsedS(sampler.stop, sample) >= CONFIRMATION_S)
+      beginRest(sampler, sampler.stop, sample, options);
+    return;
+  }
+  sampler.stop = null;
+  const detourM = updateCorner(sampler, sample);
+  const { corner } = sampler;
+  const isSharp = detourM > CORNER_DETOUR_RATIO * options.trackDistanceM;
+  if (corner && isSharp && getStepM(sampler, corner) >= MIN_STEP_M)
+    appendPoint(sampler, corner, options);
+  const isDue = getElapsedS(sampler.points.at(-1) ?? sample, sample) >= options.trackIntervalS;
+  if (getStepM(sampler, sample) >= (isDue ? MIN_STEP_M : options.trackDistanceM)) {
+    appendPoint(sampler, sample, options);
+  }
+}
+
+/** Updates `sampler.corner`, and returns the length that a straight edge to `sample` would lose. */
+function updateCorner(sampler: PointSampler, sample: Sample): number {
+  const getRouteM = (via: Sample | null) =>
+    via ? getStepM(sampler, via) + getDistanceM(via, sample) : 0;
+  const viaCornerM = getRouteM(sampler.corner);
+  const viaPreviousM = getRouteM(sampler.previous);
+  if (viaPreviousM >= viaCornerM) sampler.corner = sampler.previous;
+  return Math.max(viaCornerM, viaPreviousM) - getStepM(sampler, sample);
+}
+
+function beginRest(sampler: PointSampler, stop: Stop, sample: Sample, options: TrackOptions): void {
+  if (getStepM(sampler, stop.center) >= MIN_STEP_M) {
+    appendPoint(sampler, { ...sample, ...stop.center, timestampMs: stop.timestampMs }, options);
+  }
+  sampler.isMoving = false;
+  sampler.corner = null;
+}
+
+function addRestingSample(sampler: PointSampler, sample: Sample, options: TrackOptions): void {
+  const lastPoint = sampler.points.at(-1);
+  const stop = sampler.stop ? extendStop(sampler.stop, sample) : createStop(sample, lastPoint);
+  if (hasLeftStop(stop, sample)) {
+    Object.assign(sampler, { isMoving: true, stop: null, previous: null });
+    for (const departed of stop.departure) {
+      addMovingSample(sampler, departed, options);
+      sampler.previous = departed;
+    }
+    return;
+  }
+  sampler.stop = stop;
+  if (lastPoint && lastPoint !== sampler.pinnedPoint) {
+    sampler.points.pop();
+    pushPoint(sampler, { ...lastPoint, ...stop.center }, options);
+  }
+}
+
+function appendPoint(sampler: PointSampler, sample: Sample, options: TrackOptions): void {
+  pushPoint(sampler, toTrackPoint(sample), options);
+  sampler.corner = null;
+}
+
+function pushPoint({ points }: PointSampler, point: TrackPoint, { isRing }: TrackOptions): void {
+  // Removing one point of a knot at a time keeps as much of the corner as possible.
+  while (isRing && countKnotPoints(points, point) > 0) points.pop();
+  points.push(point);
 }
 
 function getStepM(sampler: PointSampler, position: Position): number {
   return getDistanceM(sampler.points.at(-1) ?? position, position);
 }
 
-function addMovingSample(sampler: PointSampler, sample: Sample, spacing: TrackSpacing): void {
-  if (
-    sample.speedMps < REST_SPEED_MPS &&
-    getDistanceM(sampler.previous ?? sample, sample) < getAccuracyM(sample)
-  ) {
-    const stop = extendStop(sampler.stop, sample);
-    sampler.stop = stop;
-    if (getElapsedS(stop, sample) >= MIN_REST_S) {
-      if (getStepM(sampler, stop.center) >= MIN_STEP_M)
-        appendPoint(sampler, { ...sample, ...stop.center });
-      sampler.isMoving = false;
-      sampler.departure = [];
-      sampler.corner = null;
-    }
-    return;
-  }
-  sampler.stop = null;
-  const getDetourM = (via: Sample | null) =>
-    via ? getStepM(sampler, via) + getDistanceM(via, sample) - getStepM(sampler, sample) : 0;
-  if (getDetourM(sampler.previous) >= getDetourM(sampler.corner)) sampler.corner = sampler.previous;
-  if (sampler.corner && getDetourM(sampler.corner) > CORNER_DETOUR_RATIO * spacing.trackDistanceM) {
-    appendPoint(sampler, sampler.corner);
-  }
-  const stepM = getStepM(sampler, sample);
-  const isDue = getElapsedS(sampler.points.at(-1) ?? sample, sample) >= spacing.trackIntervalS;
-  if (stepM >= (isDue ? MIN_STEP_M : spacing.trackDistanceM)) appendPoint(sampler, sample);
-}
-
-function addRestingSample(
-  sampler: PointSampler,
-  sample: Sample,
-  lastPoint: TrackPoint,
-  spacing: TrackSpacing,
-): void {
-  const isSlow = sample.speedMps < REST_SPEED_MPS;
-  const departure = isSlow
-    ? [sample]
-    : [...sampler.departure, sample].slice(-MAX_DEPARTURE_SAMPLE_COUNT);
-  sampler.departure = departure;
-  const start = departure[0] ?? sample;
-  const offsetM = getDistanceM(lastPoint, sample);
-  const progressM = Math.min(offsetM, getDistanceM(start, sample));
-  const diffusion =
-    MIN_DIFFUSION + (sample.hasVelocity ? 0 : DIFFUSION_RATIO * sample.roughnessM ** 2);
-  const growth = Math.min(1, getElapsedS(sampler.stop ?? sample, sample) / DRIFT_GROWTH_S);
-  const radiusM =
-    getAccuracyM(sample) * (MIN_DRIFT_RATIO + (MAX_DRIFT_RATIO - MIN_DRIFT_RATIO) * growth);
-  if (
-    offsetM > radiusM ||
-    (progressM > MIN_DEPARTURE_M && progressM ** 2 > diffusion * getElapsedS(start, sample))
-  ) {
-    sampler.isMoving = true;
-    sampler.stop = null;
-    if (departure.length > 1) sampler.previous = null;
-    for (const departed of departure) {
-      addMovingSample(sampler, departed, spacing);
-      sampler.previous = departed;
-    }
-  } else if (isSlow) {
-    sampler.stop = extendStop(sampler.stop, sample);
-    if (!sampler.isLastPointPinned)
-      sampler.points[sampler.points.length - 1] = { ...lastPoint, ...sampler.stop.center };
-  }
-}
-
-function extendStop(stop: Stop | null, sample: Sample): Stop {
-  const sampleCount = (stop?.sampleCount ?? 0) + 1;
-  const center = blendPositions(stop?.center ?? sample, sample, 1 / sampleCount);
-  return { center, sampleCount, timestampMs: (stop ?? sample).timestampMs };
-}
-
-function appendPoint(sampler: PointSampler, sample: Sample, followsGap = false): void {
+function toTrackPoint(sample: Sample, followsGap = false): TrackPoint {
   const { lat, lon, timestampMs, accuracyM, altitudeM } = sample;
-  sampler.points.push({ lat, lon, timestampMs, accuracyM, altitudeM, followsGap });
-  sampler.isLastPointPinned = false;
-  sampler.corner = null;
+  return { lat, lon, timestampMs, accuracyM, altitudeM, followsGap };
 }

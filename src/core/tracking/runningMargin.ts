@@ -1,6 +1,6 @@
 import { createLocalPlane, type LocalPlane, type PlanePoint } from '../geo/localPlane';
 import type { Vertex } from '../items/model';
-import { ERROR_CORRELATION_S, getAccuracyM } from './fixQuality';
+import { ERROR_CORRELATION_S, getAccuracyM, getGpsTimestampMs } from './fixQuality';
 
 const Z_SCORE_95 = 1.96;
 /** An accuracy radius holds 68% of fixes, which is 1.51 standard deviations of one axis. */
@@ -103,7 +103,7 @@ function startRing(vertex: Vertex, startIndex: number): Prefix {
     ring: { part: vertex.part, startIndex, startSigmaM: sigmaM, plane: createLocalPlane(vertex) },
     previous: null,
     sigmaM,
-    timestampMs: getTimestampMs(vertex) ?? 0,
+    timestampMs: getGpsTimestampMs(vertex) ?? 0,
     hasGpsVertex: vertex.source === 'gps',
     startCorrelation: 1,
     variance: 0,
@@ -118,7 +118,7 @@ function extendRing(last: Prefix, vertex: Vertex): Prefix {
   const point = last.ring.plane.toPlane(vertex);
   const sums = addInteriorVertex(last, point);
   const edgeSquaredM2 = (point.x - last.x) ** 2 + (point.y - last.y) ** 2;
-  const timestampMs = getTimestampMs(vertex) ?? last.timestampMs;
+  const timestampMs = getGpsTimestampMs(vertex) ?? last.timestampMs;
   const intervalS = Math.abs(timestampMs - last.timestampMs) / 1000;
   const correlation = getCorrelation(intervalS, Math.sqrt(edgeSquaredM2));
   const gapVariance = vertex.followsGap ? (GAP_OFFSET_RATIO * edgeSquaredM2) ** 2 : 0;
@@ -164,8 +164,4 @@ function getCorrelation(intervalS: number, distanceM: number): number {
 function getSigmaM(vertex: Vertex): number {
   if (vertex.source === 'gps') return getAccuracyM(vertex) / ACCURACY_SIGMA_RATIO;
   return vertex.source === 'map' ? DRAWN_SIGMA_M : 0;
-}
-
-function getTimestampMs({ source, recordedAt }: Vertex): number | null {
-  return source === 'gps' && recordedAt !== null ? Date.parse(recordedAt) : null;
 }

@@ -1,21 +1,34 @@
+import { getDistanceM } from '../geo/distance';
 import { RADIANS_PER_DEGREE } from '../geo/ellipsoid';
 import { createLocalPlane, getSegmentDistanceM, type PlanePoint } from '../geo/localPlane';
 import type { Position } from '../geo/position';
 import type { Fix } from './fix';
 import { getAccuracyM, getElapsedS } from './fixQuality';
-import { smoothMeasurements, type Measurement } from './kalmanSmoother';
+import { smoothMeasurements, type Estimate, type Measurement } from './kalmanSmoother';
 import { getMedian } from './median';
 
 const MIN_NOISE_M = 0.05;
-const NOISE_ROUGHNESS_RATIO = 8;
-const NOISE_EXCESS_ACCURACY_RATIO = 1;
-const MAX_NOISE_ACCURACY_RATIO = 2;
+const NOISE_ROUGHNESS_RATIO = 3;
+const MAX_NOISE_ACCURACY_RATIO = 0.5;
+/** The share of a chord's length by which a real route bends away from it. */
+const BEND_CHORD_RATIO = 0.06;
+const MIN_ROUGHNESS_OFFSET_COUNT = 5;
+
+/** A receiver's position converges more slowly than its reported accuracy. */
+const WARM_UP_S = 10;
+const WARM_UP_ACCURACY_RATIO = 3;
+/** A fix whose accuracy radius is this many times the best nearby one gets less weight. */
+const POOR_ACCURACY_RATIO = 3;
+
 const VELOCITY_NOISE_MPS = 0.3;
-const VELOCITY_NOISE_SPEED_RATIO = 0.1;
-const WALKING_ACCELERATION_DENSITY = 0.05;
+/** Drift and noise rarely reach this speed. */
+const CLEAR_SPEED_MPS = 0.5;
 const WALKING_SPEED_MPS = 1.5;
-const SPEED_EXPONENT = 3;
-const MIN_ROUGHNESS_SAMPLE_COUNT = 5;
+const WALKING_ACCELERATION_DENSITY = 0.05;
+const MAX_SPEED_RATIO = 30;
+
+const SPEED_SPAN_ROUGHNESS_RATIO = 20;
+const MAX_SPEED_SPAN_S = 8;
 
 /** A fix after smoothing. */
 export interface Sample extends Position {
@@ -23,73 +36,99 @@ export interface Sample extends Position {
   accuracyM: number | null;
   altitudeM: number | null;
   speedMps: number;
+  /** The scatter of the raw positions around this sample. */
   roughnessM: number;
-  hasVelocity: boolean;
+  /** True when the receiver's own speed, which does not drift with its position, shows movement. */
+  isDopplerMoving: boolean;
 }
 
-export function smoothFixes(fixes: readonly Fix[]): Sample[] {
-  const latest = fixes.at(-1);
-  if (!latest) return [];
-  const plane = createLocalPlane(latest);
+/**
+ * Smooths consecutive `fixes` only as much as their own roughness calls for: most phones already
+ * smooth their fixes, and smoothing those again cuts real bends. `firstFix` began the track.
+ */
+export function smoothFixes(fixes: readonly Fix[], firstFix: Fix): Sample[] {
+  const latestFix = fixes.at(-1) ?? firstFix;
+  const plane = createLocalPlane(latestFix);
   const points = fixes.map(plane.toPlane);
   const roughnessM = getRoughnessM(points);
   const bestAccuracyM = Math.min(...fixes.map(getAccuracyM));
+  const scatterM = Math.min(
+    NOISE_ROUGHNESS_RATIO * roughnessM,
+    MAX_NOISE_ACCURACY_RATIO * bestAccuracyM,
+  );
+  const initialErrorM =
+    WARM_UP_ACCURACY_RATIO * Math.max(0, getAccuracyM(firstFix) - bestAccuracyM);
 
-  const measurements = fixes.map((fix, index): Measurement => {
-    const { x, y } = plane.toPlane(fix);
-    const noiseM =
-      MIN_NOISE_M +
-      Math.min(NOISE_ROUGHNESS_RATIO * roughnessM, MAX_NOISE_ACCURACY_RATIO * bestAccuracyM) +
-      NOISE_EXCESS_ACCURACY_RATIO * (getAccuracyM(fix) - bestAccuracyM);
-    const before = fixes[Math.max(0, index - 3)] ?? fix;
-    const after = fixes[index + 2] ?? latest;
-    const start = plane.toPlane(before);
-    const end = plane.toPlane(after);
+  // Some phones report an unknown speed as 0.
+  const hasDoppler = fixes.some((fix) => fix.speedMps);
+
+  const measurements = points.map(({ x, y }, index): Measurement => {
+    const fix = fixes[index] ?? latestFix;
+    const timeS = getElapsedS(firstFix, fix);
+    const warmUpM = initialErrorM * Math.exp(-timeS / WARM_UP_S);
+    const poorAccuracyM = Math.max(0, getAccuracyM(fix) - POOR_ACCURACY_RATIO * bestAccuracyM);
     const speedMps =
-      Math.hypot(end.x - start.x, end.y - start.y) / (getElapsedS(before, after) || 1);
+      fix.speedMps || getChordSpeedMps(fixes[index - 3] ?? fix, fixes[index + 2] ?? latestFix);
+    const speedRatio = Math.min(MAX_SPEED_RATIO, Math.max(1, speedMps / WALKING_SPEED_MPS));
     return {
       x,
       y,
-      timeS: getElapsedS(latest, fix),
-      positionVariance: noiseM ** 2,
-      velocity: getVelocity(fix),
-      velocityVariance: (VELOCITY_NOISE_MPS + VELOCITY_NOISE_SPEED_RATIO * speedMps) ** 2,
-      accelerationDensity:
-        WALKING_ACCELERATION_DENSITY *
-        Math.min(100, Math.max(1, speedMps / WALKING_SPEED_MPS)) ** SPEED_EXPONENT,
+      timeS,
+      positionVariance: (MIN_NOISE_M + scatterM + warmUpM + poorAccuracyM) ** 2,
+      velocity: hasDoppler ? getDopplerVelocity(fix) : null,
+      velocityVariance: (VELOCITY_NOISE_MPS * speedRatio) ** 2,
+      // The fourth power keeps the smoothed stretch equally long in metres at any speed.
+      accelerationDensity: WALKING_ACCELERATION_DENSITY * speedRatio ** 4,
     };
   });
 
-  return smoothMeasurements(measurements).map((estimate, index) => {
-    const fix = fixes[index] ?? latest;
+  const estimates = smoothMeasurements(measurements);
+  // The rougher the fixes, the longer it takes for real movement to stand out from drift.
+  const spanS = Math.min(MAX_SPEED_SPAN_S, SPEED_SPAN_ROUGHNESS_RATIO * roughnessM);
+  const spanCount = fixes.filter((fix) => getElapsedS(fix, latestFix) <= spanS).length - 1;
+  return estimates.map((estimate, index) => {
+    const start = estimates[Math.max(0, index - spanCount)] ?? estimate;
+    const end = estimates[index + spanCount] ?? estimates.at(-1) ?? estimate;
+    const { timestampMs, accuracyM, altitudeM, speedMps } = fixes[index] ?? latestFix;
     const { lat, lon } = plane.toPosition(estimate);
     return {
       lat,
       lon,
-      timestampMs: fix.timestampMs,
-      accuracyM: fix.accuracyM,
-      altitudeM: fix.altitudeM,
-      speedMps: Math.hypot(estimate.velocityX, estimate.velocityY),
+      timestampMs,
+      accuracyM,
+      altitudeM,
+      speedMps: getSmoothedSpeedMps(start, end),
       roughnessM,
-      hasVelocity: fix.speedMps !== null && fix.headingDeg !== null,
+      isDopplerMoving: (speedMps ?? 0) > CLEAR_SPEED_MPS,
     };
   });
 }
 
+/** The median offset of a point from the chord between its neighbours, beyond a plausible bend. */
 function getRoughnessM(points: readonly PlanePoint[]): number {
   const offsetsM: number[] = [];
   points.forEach((point, index) => {
     const previous = points[index - 1];
     const next = points[index + 1];
-    if (previous && next) offsetsM.push(getSegmentDistanceM(point, previous, next));
+    if (!previous || !next) return;
+    const chordM = Math.hypot(next.x - previous.x, next.y - previous.y);
+    offsetsM.push(getSegmentDistanceM(point, previous, next) - BEND_CHORD_RATIO * chordM);
   });
-  if (offsetsM.length < MIN_ROUGHNESS_SAMPLE_COUNT) return 0;
-  return getMedian(offsetsM);
+  return offsetsM.length < MIN_ROUGHNESS_OFFSET_COUNT ? 0 : Math.max(0, getMedian(offsetsM));
 }
 
-function getVelocity({ speedMps, headingDeg }: Fix): PlanePoint | null {
+function getChordSpeedMps(from: Fix, to: Fix): number {
+  return from === to ? 0 : getDistanceM(from, to) / getElapsedS(from, to);
+}
+
+function getDopplerVelocity({ speedMps, headingDeg }: Fix): PlanePoint | null {
   if (speedMps === 0) return { x: 0, y: 0 };
   if (speedMps === null || headingDeg === null) return null;
   const headingRad = headingDeg * RADIANS_PER_DEGREE;
   return { x: speedMps * Math.sin(headingRad), y: speedMps * Math.cos(headingRad) };
+}
+
+function getSmoothedSpeedMps(start: Estimate, end: Estimate): number {
+  if (start === end) return Math.hypot(end.velocityX, end.velocityY);
+  return Math.hypot(end.x - start.x, end.y - start.y) / (end.timeS - start.timeS);
 }

@@ -2,38 +2,43 @@ import { getDistanceM } from '../geo/distance';
 import type { Vertex } from '../items/model';
 import type { Fix } from './fix';
 import { createFixGate, stepFixGate, type FixGate } from './fixGate';
+import { getGpsTimestampMs } from './fixQuality';
+import { MAX_KNOT_POINT_COUNT } from './knots';
 import {
   addSamples,
-  appendEndPoint,
   createPointSampler,
+  getCompletedPoints,
   isAtRest,
   type PointSampler,
+  type TrackOptions,
   type TrackPoint,
-  type TrackSpacing,
 } from './pointSampler';
 import { smoothFixes } from './smoothFixes';
 
-export type { TrackPoint, TrackSpacing };
-
 /** The number of fixes that are smoothed together. */
 const WINDOW_FIX_COUNT = 40;
-/** Points that come from this many of the latest fixes are still revised. */
+/** Points from this many of the latest fixes are still revised. Exceeds what the gate can discard. */
 const REVISABLE_FIX_COUNT = 24;
+/** These two limit the writes that only revise points. */
 const MIN_REVISION_M = 0.1;
 const REVISION_INTERVAL_MS = 5000;
 
-/** Turns raw fixes into automatic points. Immutable, and of bounded size. */
+/**
+ * Turns raw fixes into automatic points in three stages: gate, smoother and sampler. A point is
+ * emitted at once and revised as later fixes arrive. The state is immutable and of bounded size.
+ */
 export interface TrackFilter {
   /** True while new fixes refine the last point instead of adding length. */
   isAtRest: boolean;
   gate: FixGate;
+  firstFix: Fix | null;
   window: readonly Fix[];
   /** The sampler after the fixes up to `finalUntilMs`, whose smoothing is final. */
   finalSampler: PointSampler;
   finalUntilMs: number;
   /** `finalSampler` continued through the later fixes. */
   draftSampler: PointSampler;
-  /** The caller's copy of `draftSampler.points`, as of the last update that changed it. */
+  /** The caller's copy of `draftSampler.points`, as of `emittedAtMs`. */
   emittedPoints: readonly TrackPoint[];
   emittedAtMs: number;
 }
@@ -50,6 +55,7 @@ export function createTrackFilter(): TrackFilter {
   return {
     isAtRest: false,
     gate: createFixGate(),
+    firstFix: null,
     window: [],
     finalSampler: sampler,
     finalUntilMs: -Infinity,
@@ -62,20 +68,25 @@ export function createTrackFilter(): TrackFilter {
 export function stepTrackFilter(
   previous: TrackFilter,
   fix: Fix,
-  spacing: TrackSpacing,
+  options: TrackOptions,
 ): TrackUpdate {
   const { gate, accepted, isRestart } = stepFixGate(previous.gate, fix);
-  if (accepted.length === 0) return { filter: { ...previous, gate }, replacedCount: 0, points: [] };
+  const [firstAccepted] = accepted;
+  if (!firstAccepted) return { filter: { ...previous, gate }, replacedCount: 0, points: [] };
 
   const fixes = isRestart ? accepted : [...previous.window, ...accepted];
-  const samples = smoothFixes(fixes).filter((sample) => sample.timestampMs > previous.finalUntilMs);
+  const firstFix = isRestart ? firstAccepted : (previous.firstFix ?? firstAccepted);
+  const samples = smoothFixes(fixes, firstFix).filter(
+    (sample) => sample.timestampMs > previous.finalUntilMs,
+  );
   const finalSamples = samples.slice(0, -REVISABLE_FIX_COUNT);
-  const finalSampler = addSamples(previous.finalSampler, finalSamples, spacing);
-  const draftSampler = addSamples(finalSampler, samples.slice(-REVISABLE_FIX_COUNT), spacing);
+  const finalSampler = addSamples(previous.finalSampler, finalSamples, options);
+  const draftSampler = addSamples(finalSampler, samples.slice(-REVISABLE_FIX_COUNT), options);
   const filter = {
     ...previous,
     isAtRest: isAtRest(draftSampler),
     gate,
+    firstFix,
     window: fixes.slice(-WINDOW_FIX_COUNT),
     finalSampler,
     finalUntilMs: finalSamples.at(-1)?.timestampMs ?? previous.finalUntilMs,
@@ -91,19 +102,22 @@ export function stepTrackFilter(
 
 /** Ends the track at the latest position. Call it before a pause and before finishing. */
 export function flushTrackFilter(filter: TrackFilter): TrackUpdate {
-  const sampler = { ...filter.draftSampler, points: [...filter.draftSampler.points] };
-  appendEndPoint(sampler);
-  return emitPoints(filter, sampler.points);
+  return emitPoints(filter, getCompletedPoints(filter.draftSampler));
 }
 
 /** Continues from `lastVertex`. No point that the caller holds now is replaced afterwards. */
 export function pinTrackFilter(filter: TrackFilter, lastVertex: Vertex | null): TrackFilter {
-  const timestampMs = filter.gate.latestTimestampMs;
-  const sampler = createPointSampler(lastVertex && { ...lastVertex, timestampMs });
+  const lastFixMs = filter.window.at(-1)?.timestampMs;
+  const pinnedPoint = lastVertex && {
+    ...lastVertex,
+    // Infinity: no signal gap can follow a vertex that is not from GPS.
+    timestampMs: lastFixMs ?? getGpsTimestampMs(lastVertex) ?? Infinity,
+  };
+  const sampler = createPointSampler(pinnedPoint, filter.draftSampler.previousIntervalS);
   return {
     ...filter,
     finalSampler: sampler,
-    finalUntilMs: timestampMs,
+    finalUntilMs: filter.gate.latestTimestampMs,
     draftSampler: sampler,
     emittedPoints: sampler.points,
   };
@@ -111,18 +125,18 @@ export function pinTrackFilter(filter: TrackFilter, lastVertex: Vertex | null): 
 
 function emitPoints(filter: TrackFilter, draftPoints: readonly TrackPoint[]): TrackUpdate {
   const { emittedPoints, finalSampler, draftSampler } = filter;
-  let keptCount = 0;
-  while (isSamePoint(emittedPoints[keptCount], draftPoints[keptCount])) keptCount++;
+  const keptCount = countCommonPoints(emittedPoints, draftPoints);
   const points = draftPoints.slice(keptCount);
 
-  // Only the last of the final points can still move, so the others are forgotten.
-  const forgottenCount = Math.max(0, finalSampler.points.length - 1);
+  // Points that can no longer change leave the state, which bounds its size.
+  const finalCount = countCommonPoints(finalSampler.points, draftPoints);
+  const droppedCount = Math.max(0, finalCount - MAX_KNOT_POINT_COUNT - 1);
   return {
     filter: {
       ...filter,
-      finalSampler: { ...finalSampler, points: finalSampler.points.slice(forgottenCount) },
-      draftSampler: { ...draftSampler, points: draftSampler.points.slice(forgottenCount) },
-      emittedPoints: [...emittedPoints.slice(0, keptCount), ...points].slice(forgottenCount),
+      finalSampler: { ...finalSampler, points: finalSampler.points.slice(droppedCount) },
+      draftSampler: { ...draftSampler, points: draftSampler.points.slice(droppedCount) },
+      emittedPoints: [...emittedPoints.slice(0, keptCount), ...points].slice(droppedCount),
       emittedAtMs: filter.gate.latestTimestampMs,
     },
     replacedCount: emittedPoints.length - keptCount,
@@ -130,7 +144,11 @@ function emitPoints(filter: TrackFilter, draftPoints: readonly TrackPoint[]): Tr
   };
 }
 
-function isSamePoint(a: TrackPoint | undefined, b: TrackPoint | undefined): boolean {
-  if (!a || !b) return false;
-  return a.followsGap === b.followsGap && getDistanceM(a, b) < MIN_REVISION_M;
+function countCommonPoints(a: readonly TrackPoint[], b: readonly TrackPoint[]): number {
+  const index = a.findIndex((point, index) => !isSamePoint(point, b[index]));
+  return index < 0 ? a.length : index;
+}
+
+function isSamePoint(a: TrackPoint, b: TrackPoint | undefined): boolean {
+  return a === b || (a.followsGap === b?.followsGap && getDistanceM(a, b) < MIN_REVISION_M);
 }
