@@ -7,7 +7,7 @@ export const MAX_ACCURACY_M = 30;
 export const SIGNAL_GAP_S = 30;
 
 /** The errors of two fixes t seconds apart have the correlation exp(-t / ERROR_CORRELATION_S). */
-export const ERROR_CORRELATION_S = 60;
+export const ERROR_CORRELATION_S = 120;
 
 const ASSUMED_ACCURACY_M = 5;
 

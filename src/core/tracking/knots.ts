@@ -3,7 +3,7 @@ import type { Position } from '../geo/position';
 import { getLonDeltaDeg } from '../geo/unwrap';
 import { getAccuracyM } from './fixQuality';
 
-export const MAX_KNOT_POINT_COUNT = 8;
+export const MAX_KNOT_POINT_COUNT = 12;
 const MAX_KNOT_AREA_M2 = 40;
 
 /**
@@ -20,7 +20,7 @@ export function countKnotPoints(
     const end = points[points.length - count];
     if (!last || !start || !end) continue;
     if (!isSeparating(start, end, last, next) || !isSeparating(last, next, start, end)) continue;
-    const maxAreaM2 = Math.min(MAX_KNOT_AREA_M2, getAccuracyM(next) ** 2 / 2);
+    const maxAreaM2 = Math.min(MAX_KNOT_AREA_M2, getAccuracyM(next) ** 2);
     if (measureSimpleRing(points.slice(-count)).areaM2 < maxAreaM2) return count;
   }
   return 0;

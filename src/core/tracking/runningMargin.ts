@@ -3,8 +3,12 @@ import type { Vertex } from '../items/model';
 import { ERROR_CORRELATION_S, getAccuracyM, getGpsTimestampMs } from './fixQuality';
 
 const Z_SCORE_95 = 1.96;
-/** An accuracy radius holds 68% of fixes, which is 1.51 standard deviations of one axis. */
-const ACCURACY_SIGMA_RATIO = 1.51;
+/**
+ * A fix's error per axis is MIN_SIGMA_M + SIGMA_ACCURACY_RATIO × accuracyM. That matches a 68% radius
+ * at 5 m, and discounts more extreme claims, since the reported accuracy is itself an estimate.
+ */
+const MIN_SIGMA_M = 1.2;
+const SIGMA_ACCURACY_RATIO = 0.43;
 /** The assumed error of a point drawn on imagery, per axis. */
 const DRAWN_SIGMA_M = 2;
 /** The assumed mean offset of the boundary from an edge without signal, per metre of that edge. */
@@ -162,6 +166,6 @@ function getCorrelation(intervalS: number, distanceM: number): number {
 
 /** Typed, searched and imported coordinates are taken as exact. */
 function getSigmaM(vertex: Vertex): number {
-  if (vertex.source === 'gps') return getAccuracyM(vertex) / ACCURACY_SIGMA_RATIO;
+  if (vertex.source === 'gps') return MIN_SIGMA_M + SIGMA_ACCURACY_RATIO * getAccuracyM(vertex);
   return vertex.source === 'map' ? DRAWN_SIGMA_M : 0;
 }
