@@ -4,26 +4,35 @@ import { getLonDeltaDeg } from '../geo/unwrap';
 import { getAccuracyM } from './fixQuality';
 
 export const MAX_KNOT_POINT_COUNT = 12;
+/** A loop is a knot when it is smaller than the squared accuracy radius, within these limits. */
+const MIN_KNOT_AREA_M2 = 10;
 const MAX_KNOT_AREA_M2 = 40;
 
 /**
- * Drift around a stop can tie a small loop into an outline. Returns how many of the last `points`
- * form such a loop with the edge to `next`: one that is too small for GPS to resolve.
+ * Drift around a stop can tie a knot into an outline: a loop too small for GPS to resolve. True
+ * when the edge from the last of `points` to `next` closes one.
  */
-export function countKnotPoints(
+export function closesKnot(
   points: readonly Position[],
   next: Position & { accuracyM: number | null },
-): number {
-  const last = points.at(-1);
-  for (let count = MAX_KNOT_POINT_COUNT; count >= 2; count--) {
-    const start = points[points.length - count - 1];
-    const end = points[points.length - count];
-    if (!last || !start || !end) continue;
-    if (!isSeparating(start, end, last, next) || !isSeparating(last, next, start, end)) continue;
-    const maxAreaM2 = Math.min(MAX_KNOT_AREA_M2, getAccuracyM(next) ** 2);
-    if (measureSimpleRing(points.slice(-count)).areaM2 < maxAreaM2) return count;
-  }
-  return 0;
+): boolean {
+  const recent = points.slice(-MAX_KNOT_POINT_COUNT - 1);
+  const edgeIndex = findCrossedEdge(recent, recent.at(-1) ?? next, next);
+  if (edgeIndex < 0) return false;
+  const limitM2 = Math.min(MAX_KNOT_AREA_M2, Math.max(MIN_KNOT_AREA_M2, getAccuracyM(next) ** 2));
+  return measureSimpleRing(recent.slice(edgeIndex + 1)).areaM2 < limitM2;
+}
+
+/** The index of the first edge of `line` that the edge from `start` to `end` crosses, or -1. */
+export function findCrossedEdge(line: readonly Position[], start: Position, end: Position): number {
+  return line.findIndex((edgeStart, index) => {
+    const edgeEnd = line[index + 1];
+    return (
+      edgeEnd !== undefined &&
+      isSeparating(start, end, edgeStart, edgeEnd) &&
+      isSeparating(edgeStart, edgeEnd, start, end)
+    );
+  });
 }
 
 /** True when `a` and `b` lie on opposite sides of the line through `start` and `end`. */

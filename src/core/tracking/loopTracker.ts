@@ -1,7 +1,7 @@
-import { findCrossings } from '../geo/crossings';
 import { createLocalPlane, getSegmentDistanceM, type PlanePoint } from '../geo/localPlane';
 import type { Vertex } from '../items/model';
 import { getAccuracyM } from './fixQuality';
+import { findCrossedEdge } from './knots';
 
 const START: PlanePoint = { x: 0, y: 0 };
 const MIN_TOLERANCE_M = 8;
@@ -12,6 +12,7 @@ const MAX_RADIUS_EXTENT_RATIO = 0.35;
 const SEARCH_EDGE_COUNT = 16;
 /** How many vertices on each side of the closing edge are checked for crossings. */
 const SEAM_VERTEX_COUNT = 8;
+const MIN_CLOSING_EDGE_M = 1;
 
 export interface LoopClosure {
   /** The ring consists of its first `vertexCount` vertices; the rest enclose no new ground. */
@@ -66,11 +67,11 @@ export function createLoopTracker(): LoopTracker {
       isNearStart: false,
       lap: null,
     };
+    prefixes.push(prefix);
     if (last) {
       const accuracyM = Math.max(getAccuracyM(startVertex), getAccuracyM(vertex));
       updateLap(last, prefix, Math.max(MIN_TOLERANCE_M, TOLERANCE_ACCURACY_RATIO * accuracyM));
     }
-    prefixes.push(prefix);
   }
 
   function updateLap(last: Prefix, next: Prefix, toleranceM: number): void {
@@ -80,9 +81,10 @@ export function createLoopTracker(): LoopTracker {
     const enclosesGround = Math.abs(last.signedAreaM2) > (radiusM * next.extentM) / 4;
     const hasLeftStart = last.extentM > MIN_TOLERANCE_M;
     if (hasLeftStart && enclosesGround && missM < (last.lap?.missM ?? radiusM)) {
-      const isApproaching = Math.hypot(next.x, next.y) <= missM + 1e-6 && missM > 1;
-      const vertexCount = trimSeam(isApproaching ? [next] : []);
-      next.lap = { vertexCount, missM, edgeIndex: 0, contactIndex: prefixes.length };
+      const isApproaching = next.x * (next.x - last.x) + next.y * (next.y - last.y) < 0;
+      const includesNext = isApproaching && missM > MIN_CLOSING_EDGE_M;
+      const vertexCount = trimSeam(prefixes, prefixes.length - (includesNext ? 0 : 1));
+      next.lap = { vertexCount, missM, edgeIndex: 0, contactIndex: prefixes.length - 1 };
     } else if (last.lap) {
       const lap = missM < radiusM ? last.lap : { ...last.lap, missM: 0 };
       next.lap = followLap(lap, next, toleranceM);
@@ -90,24 +92,10 @@ export function createLoopTracker(): LoopTracker {
     next.isNearStart = Math.hypot(next.x, next.y) < radiusM;
   }
 
-  /** The largest vertex count at which the ring's end does not cross its beginning. */
-  function trimSeam(added: Prefix[]): number {
-    const vertexCount = prefixes.length + added.length;
-    const sideCount = Math.min(SEAM_VERTEX_COUNT, Math.floor(vertexCount / 2));
-    const head = prefixes.slice(0, sideCount);
-    const tail = [...prefixes.slice(vertexCount - sideCount), ...added];
-    for (let trimmedCount = 0; trimmedCount <= sideCount / 2; trimmedCount++) {
-      const seam = [...tail.slice(0, sideCount - trimmedCount), ...head];
-      if (findCrossings(seam.map(({ vertex }) => vertex)).length === 0)
-        return vertexCount - trimmedCount;
-    }
-    return vertexCount;
-  }
-
   /** Returns null once the walk has left the lap and encloses ground of its own. */
   function followLap(lap: Lap, next: Prefix, toleranceM: number): Lap | null {
     const { edgeIndex, distanceM } = findNearestEdge(lap, next);
-    if (distanceM < toleranceM) return { ...lap, edgeIndex, contactIndex: prefixes.length };
+    if (distanceM < toleranceM) return { ...lap, edgeIndex, contactIndex: prefixes.length - 1 };
 
     const contact = prefixes[lap.contactIndex] ?? next;
     const excursionM2 = next.signedAreaM2 - contact.signedAreaM2 + getTriangleAreaM2(next, contact);
@@ -139,6 +127,21 @@ export function createLoopTracker(): LoopTracker {
   }
 
   return { append, removeLast, getClosure };
+}
+
+/** Lowers `vertexCount` until the ring's end crosses neither its beginning nor itself. */
+function trimSeam(prefixes: readonly Prefix[], vertexCount: number): number {
+  const sideCount = Math.min(SEAM_VERTEX_COUNT, Math.ceil(vertexCount / 3));
+  const head = prefixes.slice(0, sideCount).map(({ vertex }) => vertex);
+  for (let count = vertexCount; count > vertexCount - sideCount; count--) {
+    const tail = prefixes.slice(vertexCount - sideCount, count).map(({ vertex }) => vertex);
+    const seam = [...tail, ...head];
+    const hasCrossing = tail.some(
+      (start, index) => findCrossedEdge(seam, start, seam[index + 1] ?? start) >= 0,
+    );
+    if (!hasCrossing) return count;
+  }
+  return vertexCount;
 }
 
 /** The signed area of the triangle of the origin, `from` and `to`. */

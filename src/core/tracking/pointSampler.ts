@@ -2,7 +2,7 @@ import { getDistanceM } from '../geo/distance';
 import type { Position } from '../geo/position';
 import type { Preferences } from '../settings';
 import { getAccuracyM, getElapsedS, SIGNAL_GAP_S } from './fixQuality';
-import { countKnotPoints } from './knots';
+import { closesKnot } from './knots';
 import type { Sample } from './smoothFixes';
 import { CONFIRMATION_S, createStop, extendStop, hasLeftStop, isStill, type Stop } from './stop';
 
@@ -84,7 +84,7 @@ export function addSamples(
 export function getCompletedPoints(sampler: PointSampler): TrackPoint[] {
   const { points, previous, isMoving } = sampler;
   const hasMoved = previous && isMoving && getStepM(sampler, previous) >= MIN_STEP_M;
-  return hasMoved ? [...points, toTrackPoint(previous)] : points;
+  return hasMoved && !closesKnot(points, previous) ? [...points, toTrackPoint(previous)] : points;
 }
 
 export function isAtRest({ isMoving, stop, previous }: PointSampler): boolean {
@@ -175,7 +175,7 @@ function appendPoint(sampler: PointSampler, sample: Sample, options: TrackOption
 
 function pushPoint({ points }: PointSampler, point: TrackPoint, { isRing }: TrackOptions): void {
   // Removing one point of a knot at a time keeps as much of the corner as possible.
-  while (isRing && countKnotPoints(points, point) > 0) points.pop();
+  while (isRing && closesKnot(points, point)) points.pop();
   points.push(point);
 }
 

@@ -4,11 +4,11 @@ import { ERROR_CORRELATION_S, getAccuracyM, getGpsTimestampMs } from './fixQuali
 
 const Z_SCORE_95 = 1.96;
 /**
- * A fix's error per axis is MIN_SIGMA_M + SIGMA_ACCURACY_RATIO × accuracyM. That matches a 68% radius
+ * A fix's error per axis is MIN_SIGMA_M + SIGMA_ACCURACY_RATIO × accuracyM. That is about a 68% radius
  * at 5 m, and discounts more extreme claims, since the reported accuracy is itself an estimate.
  */
 const MIN_SIGMA_M = 1.2;
-const SIGMA_ACCURACY_RATIO = 0.43;
+const SIGMA_ACCURACY_RATIO = 0.4;
 /** The assumed error of a point drawn on imagery, per axis. */
 const DRAWN_SIGMA_M = 2;
 /** The assumed mean offset of the boundary from an edge without signal, per metre of that edge. */
