@@ -1,4 +1,5 @@
 const ES_MODULE_PACKAGES = [
+  'd3-random',
   '@exodus/bytes',
   'geodesy',
   'saxen',

@@ -3,6 +3,7 @@ import { createExportServices } from './createExportServices';
 import { createStorageServices } from './createStorageServices';
 import { createFileExportService } from './fileExport/createFileExportService';
 import { createFileImportService } from './fileImport/createFileImportService';
+import { createGuideService } from './guide/createGuideService';
 import { createLocationService } from './location/createLocationService';
 import { createMapService } from './map/createMapService';
 import { createPlacesService } from './places/createPlacesService';
@@ -22,6 +23,7 @@ export async function createServices(adapters: Adapters) {
     device: adapters.device,
     fileImport: createFileImportService({ ...adapters, ...storageServices }),
     fileExport,
+    guide: createGuideService({ ...adapters, location }),
     location,
     map: createMapService({ ...adapters, settings }),
     places: createPlacesService(adapters),

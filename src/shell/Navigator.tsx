@@ -11,6 +11,7 @@ import { CombinedMapScreen } from '../screens/combinedMap/CombinedMapScreen';
 import { DetailsScreen } from '../screens/details/DetailsScreen';
 import { DisclaimerScreen } from '../screens/disclaimer/DisclaimerScreen';
 import { EditScreen } from '../screens/edit/EditScreen';
+import { GuideScreen } from '../screens/guide/GuideScreen';
 import { ImportScreen } from '../screens/import/ImportScreen';
 import { ItemMapScreen } from '../screens/itemMap/ItemMapScreen';
 import { LibraryScreen } from '../screens/library/LibraryScreen';
@@ -60,6 +61,7 @@ export function Navigator({ navigationRef, overlay }: NavigatorProps) {
               <Stack.Screen name="Import" component={ImportScreen} />
               <Stack.Screen name="ItemMap" component={ItemMapScreen} />
               <Stack.Screen name="CombinedMap" component={CombinedMapScreen} />
+              <Stack.Screen name="Guide" component={GuideScreen} />
               <Stack.Screen name="Settings" component={SettingsScreen} />
             </>
           ) : (
