@@ -13,11 +13,12 @@ const BYTECODE_ARGS =
 function exportEntry(projectDirectory: string, platforms: string[]): string[] {
   const outputDirectory = path.resolve(projectDirectory, '.build/phones');
   const args = [
-    ...['expo', 'export', projectDirectory, '--output-dir', outputDirectory, ...BYTECODE_ARGS],
+    ...['expo', 'export', '--output-dir', outputDirectory, ...BYTECODE_ARGS],
     ...platforms.flatMap((platform) => ['--platform', platform]),
     '--source-maps',
   ];
-  execFileSync('npx', args, { stdio: 'inherit' });
+  const env = { ...process.env, EXPO_OFFLINE: '1' };
+  execFileSync('npx', args, { cwd: projectDirectory, env, stdio: 'inherit' });
 
   const sourceMapPaths = readdirSync(outputDirectory, { recursive: true, encoding: 'utf8' })
     .filter((name) => name.endsWith('.map'))
