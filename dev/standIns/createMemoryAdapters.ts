@@ -28,6 +28,7 @@ export function createMemoryAdapters() {
     device: {
       getRegionCode: () => null,
       vibrate: doNothing,
+      keepScreenOn: watchNothing,
       copyText: resolveEmpty,
       openSettings: resolveEmpty,
       openDirections: resolveEmpty,

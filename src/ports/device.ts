@@ -6,6 +6,8 @@ export interface Device {
   getRegionCode(): string | null;
   /** `tap` confirms an action; `alert` is strong enough to notice in a pocket. */
   vibrate(pattern: 'tap' | 'alert'): void;
+  /** Stops the screen from locking until unsubscribed. Each call holds its own lock. */
+  keepScreenOn(): Unsubscribe;
   copyText(text: string): Promise<void>;
   /** Null in browsers, where a page cannot open its own permission settings. */
   openSettings: ((page: 'appPermissions' | 'locationServices') => Promise<void>) | null;

@@ -13,6 +13,11 @@ installNativeModule('ExpoSecureStore', {
   getValueWithKeyAsync: async (key) => keychain.get(key) ?? null,
   setValueWithKeyAsync: async (value, key) => keychain.set(key, value),
 });
+const keepAwakeTags = new Set();
+installNativeModule('ExpoKeepAwake', {
+  activate: async (tag) => keepAwakeTags.add(tag),
+  deactivate: async (tag) => keepAwakeTags.delete(tag),
+});
 const nativeNetwork = installNativeModule('ExpoNetwork', { getNetworkStateAsync: jest.fn() });
 const emitAppState = installEventSource();
 const { createNativeDevice } = require('./device');
@@ -52,6 +57,14 @@ test('concurrent callers and a later launch get the same 256-bit secret', async 
   const [first, second] = await Promise.all([device.getSecret(), device.getSecret()]);
   expect(first).toMatch(/^[0-9a-f]{64}$/);
   expect([second, await createNativeDevice().getSecret()]).toEqual([first, first]);
+});
+
+test('the screen stays on until every caller has released it', () => {
+  const [releaseFirst, releaseSecond] = [device.keepScreenOn(), device.keepScreenOn()];
+  releaseFirst();
+  expect(keepAwakeTags.size).toBe(1);
+  releaseSecond();
+  expect(keepAwakeTags.size).toBe(0);
 });
 
 describe('foreground state', () => {

@@ -1,5 +1,6 @@
 import { setStringAsync } from 'expo-clipboard';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getLocales } from 'expo-localization';
 import * as SecureStore from 'expo-secure-store';
 import pLimit from 'p-limit';
@@ -9,6 +10,7 @@ import { getDirectionsUrls } from '../../core/directionsUrls';
 import type { Position } from '../../core/geo/position';
 import { UserError } from '../../core/userError';
 import type { Device } from '../../ports/device';
+import type { Unsubscribe } from '../../ports/unsubscribe';
 
 const SECRET_STORAGE_KEY = 'deviceSecret.v1';
 /** The default, WHEN_UNLOCKED, is unreadable while an iPhone is locked. */
@@ -43,11 +45,20 @@ async function openDirections(destination: Position, label: string): Promise<voi
   throw new UserError('No maps app was found on this phone.', { cause });
 }
 
+function keepScreenOn(): Unsubscribe {
+  const tag = crypto.randomUUID();
+  // Android rejects both calls once its activity is destroyed, which also ends the lock.
+  const logFailure = (error: unknown) => console.warn('Keep-awake call failed', error);
+  activateKeepAwakeAsync(tag).catch(logFailure);
+  return () => void deactivateKeepAwake(tag).catch(logFailure);
+}
+
 export function createNativeDevice(): Device {
   const enqueueSecretAccess = pLimit(1);
 
   return {
     getRegionCode,
+    keepScreenOn,
     openDirections,
     getSecret: () => enqueueSecretAccess(readOrCreateSecret),
 

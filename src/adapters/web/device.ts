@@ -1,6 +1,7 @@
 import { createDeviceSecret } from '../../core/deviceSecret';
 import { getDirectionsUrls } from '../../core/directionsUrls';
 import type { Device } from '../../ports/device';
+import { keepScreenOn } from './wakeLock';
 
 const SECRET_STORAGE_KEY = 'deviceSecret.v1';
 const VIBRATION_PATTERNS_MS = { tap: [30], alert: [300, 150, 300] };
@@ -16,6 +17,7 @@ export function createWebDevice(): Device {
     },
 
     copyText: (text) => navigator.clipboard.writeText(text),
+    keepScreenOn,
     openSettings: null,
 
     openDirections(destination, label) {

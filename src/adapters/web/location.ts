@@ -1,6 +1,7 @@
 import type { Fix } from '../../core/tracking/fix';
 import type { Location, LocationAccess } from '../../ports/location';
-import { createWakeLock } from './wakeLock';
+import type { Unsubscribe } from '../../ports/unsubscribe';
+import { keepScreenOn } from './wakeLock';
 
 const WATCH_OPTIONS: PositionOptions = { enableHighAccuracy: true, maximumAge: 0 };
 /** The timeout starts once the prompt is answered, so this request never waits for a fix. */
@@ -23,7 +24,7 @@ function toFix({ coords, timestamp }: GeolocationPosition): Fix {
 }
 
 export function createWebLocation(): Location {
-  const wakeLock = createWakeLock();
+  let releaseWakeLock: Unsubscribe | null = null;
   // Safari's permission state stays `prompt` after the user answers, so results are remembered.
   let observedAccess: LocationAccess = 'undetermined';
 
@@ -70,8 +71,16 @@ export function createWebLocation(): Location {
       return () => navigator.geolocation.clearWatch(watchId);
     },
 
-    startBackgroundTracking: wakeLock.acquire,
-    stopBackgroundTracking: wakeLock.release,
+    startBackgroundTracking() {
+      releaseWakeLock ??= keepScreenOn();
+      return Promise.resolve();
+    },
+
+    stopBackgroundTracking() {
+      releaseWakeLock?.();
+      releaseWakeLock = null;
+      return Promise.resolve();
+    },
 
     setBackgroundHandler() {
       // Browsers deliver no fixes to a hidden page.

@@ -1,25 +1,20 @@
-/** Keeps the screen on. The browser drops the lock when the page is hidden, so it is renewed. */
-export function createWakeLock() {
-  let pendingSentinel: Promise<WakeLockSentinel | null> | null = null;
+import type { Unsubscribe } from '../../ports/unsubscribe';
 
-  function requestSentinel() {
-    if (document.hidden || !('wakeLock' in navigator)) return;
-    // A battery saver may refuse the lock; recording then continues for as long as the screen is on.
-    pendingSentinel = navigator.wakeLock.request('screen').catch(() => null);
-  }
+/** A battery saver may refuse the lock; the screen then turns off after its usual timeout. */
+async function requestWakeLock(): Promise<WakeLockSentinel | null> {
+  if (document.hidden || !('wakeLock' in navigator)) return null;
+  return navigator.wakeLock.request('screen').catch(() => null);
+}
 
-  const acquire = async () => {
-    document.addEventListener('visibilitychange', requestSentinel);
-    if (!pendingSentinel) requestSentinel();
-    await pendingSentinel;
+export function keepScreenOn(): Unsubscribe {
+  let wakeLockPromise = requestWakeLock();
+  // The browser releases the lock whenever the page is hidden.
+  const renewWakeLock = () => {
+    wakeLockPromise = requestWakeLock();
   };
-
-  const release = async () => {
-    document.removeEventListener('visibilitychange', requestSentinel);
-    const sentinel = pendingSentinel;
-    pendingSentinel = null;
-    await (await sentinel)?.release();
+  document.addEventListener('visibilitychange', renewWakeLock);
+  return () => {
+    document.removeEventListener('visibilitychange', renewWakeLock);
+    void wakeLockPromise.then((wakeLock) => wakeLock?.release());
   };
-
-  return { acquire, release };
 }
