@@ -18,7 +18,7 @@ export const NOT_A_BACKUP_MESSAGE =
   'This file is not a Gps Area Mapping backup. To add a GPX, KML or CSV file, use Import.';
 
 /** Unzipped sizes, each well above the largest entry that the app writes. */
-export const MAX_ENTRY_BYTES = { json: 1e6, vertices: 20e6, photo: 20e6 };
+export const MAX_ENTRY_BYTES = { manifest: 10e6, item: 1e6, vertices: 20e6, photo: 20e6 };
 
 export function getEntryPaths(itemId: string) {
   return {

@@ -41,11 +41,11 @@ export async function openBackup(source: ByteSource) {
   }
 
   return {
-    ...decodeManifest(await readEntry(MANIFEST_PATH, MAX_ENTRY_BYTES.json)),
+    ...decodeManifest(await readEntry(MANIFEST_PATH, MAX_ENTRY_BYTES.manifest)),
 
     readItem: (itemId: string) =>
       readItemEntries(itemId, async (paths) =>
-        decodeBackupItem(await readEntry(paths.item, MAX_ENTRY_BYTES.json)),
+        decodeBackupItem(await readEntry(paths.item, MAX_ENTRY_BYTES.item)),
       ),
 
     readVertices: (itemId: string, checkpoint: Checkpoint) =>

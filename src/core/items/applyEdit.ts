@@ -1,3 +1,4 @@
+import { runSteps, runStepsAsync, type Steps } from '../steps';
 import { formatNumber } from '../units/formatNumber';
 import { UserError } from '../userError';
 import type { ItemDetails, ItemDraft, ItemEdit } from './draft';
@@ -5,7 +6,7 @@ import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH, MAX_VERTEX_COUNT } from './model';
 import type { GeometrySummary, Item } from './model';
 import { truncateText } from './names';
 import { assertPhotoCount, detachOrphanedPhotos } from './photos';
-import { summarizeGeometry } from './summarize';
+import { summarizeGeometryInSteps } from './summarize';
 
 /** An Item without the fields that are derived from its vertices. */
 export type ItemFields = Omit<Item, keyof GeometrySummary>;
@@ -27,8 +28,7 @@ export function applyDetails<T extends ItemDetails>(item: T, change: Partial<Ite
   };
 }
 
-/** Applies `edit` and recalculates the totals. Leaves `updatedAt` to the caller. */
-export function applyEdit(item: ItemFields, edit: ItemEdit): Item {
+function* applyEditInSteps(item: ItemFields, edit: ItemEdit): Steps<Item> {
   const { vertices, kind = item.kind, photos = item.photos } = edit;
   if (vertices.length > MAX_VERTEX_COUNT) {
     throw new UserError(`A record holds at most ${formatNumber(MAX_VERTEX_COUNT, 0)} points.`);
@@ -36,14 +36,20 @@ export function applyEdit(item: ItemFields, edit: ItemEdit): Item {
   assertPhotoCount(photos.length);
   return {
     ...applyDetails(item, edit),
-    ...summarizeGeometry(kind, vertices),
+    ...(yield* summarizeGeometryInSteps(kind, vertices)),
     kind,
     photos: detachOrphanedPhotos(photos, vertices),
   };
 }
 
-export function createItemFromDraft(draft: ItemDraft, defaultColor: string, time: Date): Item {
-  const defaults: ItemFields = {
+/** Recalculates the totals, awaiting `pause` between steps. Leaves `updatedAt` to the caller. */
+export function applyEdit(item: ItemFields, edit: ItemEdit, pause: () => Promise<void>) {
+  return runStepsAsync(applyEditInSteps(item, edit), pause);
+}
+
+/** The fields of a new Item before `draft` is applied to them. */
+export function createItemFields(draft: ItemDraft, defaultColor: string, time: Date): ItemFields {
+  return {
     id: crypto.randomUUID(),
     kind: draft.kind,
     name: draft.name,
@@ -55,5 +61,8 @@ export function createItemFromDraft(draft: ItemDraft, defaultColor: string, time
     createdAt: time.toISOString(),
     updatedAt: time.toISOString(),
   };
-  return applyEdit(defaults, draft);
+}
+
+export function createItemFromDraft(draft: ItemDraft, defaultColor: string, time: Date): Item {
+  return runSteps(applyEditInSteps(createItemFields(draft, defaultColor, time), draft));
 }

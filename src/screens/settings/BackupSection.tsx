@@ -1,72 +1,57 @@
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import { useEffect, useState } from 'react';
-import type { TaskOptions } from '../../core/longTask';
+import { useState } from 'react';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { ListRow } from '../../ui/ListRow';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Section } from '../../ui/Section';
 import { Column, Row } from '../../ui/Stack';
-import { showToast } from '../../ui/toast';
 import { useServices } from '../servicesContext';
 import { describeError } from '../widgets/showError';
-import { useAction } from '../widgets/useAction';
+import { useLongAction } from '../widgets/useLongAction';
 import { describeBackup, describeRestore, type BackupMessage } from './backupMessages';
 
-const BACKUP_TEXTS = {
-  running: 'Backing up',
-  failed: 'Backup failed',
-  cancelled: 'Backup cancelled',
+const RESTORE_STOPPED: BackupMessage = {
+  title: 'Restore stopped',
+  message: 'Run it again to add the remaining records.',
+  hasProblem: true,
 };
-const RESTORE_TEXTS = {
-  running: 'Restoring',
-  failed: 'Restore failed',
-  cancelled: 'Restore stopped. Run it again to add the remaining records.',
-};
+
+/** Shown in a banner rather than a toast, since users look away during a long task. */
+function describeFailure(title: string, error: unknown): BackupMessage {
+  return { title, message: describeError(error), hasProblem: true };
+}
 
 export function BackupSection() {
   const { backup } = useServices();
-  const [task, setTask] = useState<{ label: string; controller: AbortController } | null>(null);
-  const [fraction, setFraction] = useState(0);
   const [result, setResult] = useState<BackupMessage | null>(null);
 
-  useEffect(() => () => task?.controller.abort(), [task]);
-
-  async function runTask(
-    texts: typeof BACKUP_TEXTS,
-    run: (options: TaskOptions) => Promise<BackupMessage>,
-  ) {
-    const controller = new AbortController();
-    setTask({ label: texts.running, controller });
-    setFraction(0);
+  const createBackup = useLongAction(async (options) => {
     setResult(null);
     try {
-      setResult(await run({ signal: controller.signal, onProgress: setFraction }));
-    } catch (error) {
-      if (controller.signal.aborted) showToast(texts.cancelled);
-      else setResult({ title: texts.failed, message: describeError(error), hasProblem: true });
-    } finally {
-      setTask(null);
-    }
-  }
-
-  const createBackup = useAction(() =>
-    runTask(BACKUP_TEXTS, async (options) => {
       const created = await backup.createBackup(options);
-      return describeBackup(created, await backup.shareBackup(created.attachment));
-    }),
-  );
-
-  const restoreBackup = useAction(async () => {
-    const file = await backup.pickBackupFile();
-    if (!file) return;
-    await runTask(RESTORE_TEXTS, async (options) =>
-      describeRestore(await backup.restoreBackup(file, options)),
-    );
+      setResult(describeBackup(created, await backup.shareBackup(created.attachment)));
+    } catch (error) {
+      if (!options.signal?.aborted) setResult(describeFailure('Backup failed', error));
+    }
   });
 
-  const isBusy = createBackup.isBusy || restoreBackup.isBusy;
+  const restoreBackup = useLongAction(async (options) => {
+    setResult(null);
+    const file = await backup.pickBackupFile();
+    if (!file) return;
+    try {
+      setResult(describeRestore(await backup.restoreBackup(file, options)));
+    } catch (error) {
+      setResult(
+        options.signal?.aborted ? RESTORE_STOPPED : describeFailure('Restore failed', error),
+      );
+    }
+  });
+
+  const activeAction = [createBackup, restoreBackup].find((action) => action.isBusy);
+  const isBusy = activeAction !== undefined;
   return (
     <Section title="Backup">
       <ListRow
@@ -83,12 +68,15 @@ export function BackupSection() {
         disabled={isBusy}
         onPress={restoreBackup.run}
       />
-      {task && (
+      {activeAction && (
         <Row gap="md">
           <Column fills>
-            <ProgressBar label={task.label} fraction={fraction} />
+            <ProgressBar
+              label={createBackup.isBusy ? 'Backing up' : 'Restoring'}
+              fraction={activeAction.fraction}
+            />
           </Column>
-          <Button label="Cancel" onPress={() => task.controller.abort()} />
+          <Button label="Cancel" onPress={activeAction.cancel} />
         </Row>
       )}
       {result && (

@@ -138,6 +138,12 @@ test('a missing photo file is reported and does not prevent a backup', async () 
   });
 });
 
+test('a photo without its thumbnail is still backed up', async () => {
+  const { source, area } = await openDevices();
+  await source.adapters.files.removeFile(`photos/${area.photos[0].id}.thumbnail.jpg`);
+  expect(await source.backup.createBackup()).toMatchObject({ photoCount: 2 });
+});
+
 test('a cancelled backup leaves no file', async () => {
   const { source } = await openDevices();
   await expect(source.backup.createBackup({ signal: AbortSignal.abort() })).rejects.toMatchObject({

@@ -1,6 +1,6 @@
 import type { BackupItem } from '../../core/backup/backupFormat';
 import { DamagedItemError, openBackup, type BackupReader } from '../../core/backup/backupReader';
-import { applyEdit } from '../../core/items/applyEdit';
+import { applyEdit, type ItemFields } from '../../core/items/applyEdit';
 import type { Item, LoadedItem, Photo } from '../../core/items/model';
 import { createCheckpoint, scaleCheckpoint } from '../../core/longTask';
 import type { Checkpoint, TaskOptions } from '../../core/longTask';
@@ -51,7 +51,8 @@ async function createItemRestorer(backup: BackupReader, dependencies: BackupDepe
         await checkpoint((1 + photos.length) / stepCount);
         photos.push(await restorePhoto(id, photoFields, existing));
       }
-      const item = applyEdit({ ...fields, id, status: 'saved', photos }, { vertices });
+      const itemFields: ItemFields = { ...fields, id, status: 'saved', photos };
+      const item = await applyEdit(itemFields, { vertices }, () => checkpoint(1));
       if (!(await commitItem({ item, vertices }, existing))) return 'kept';
       photoFiles.markSaved(photos);
       await photoFiles.removeDroppedFiles(existing?.photos ?? [], photos);

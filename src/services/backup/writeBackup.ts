@@ -8,12 +8,13 @@ import {
 } from '../../core/backup/backupFormat';
 import { createZipWriter, type ZipWriter } from '../../core/formats/zip/zipWriter';
 import type { LoadedItem } from '../../core/items/model';
-import { getThumbnailPath, PHOTO_DIRECTORY } from '../../core/items/photos';
+import { PHOTO_DIRECTORY } from '../../core/items/photos';
 import { createCheckpoint, scaleCheckpoint } from '../../core/longTask';
 import type { Checkpoint, TaskOptions } from '../../core/longTask';
 import { rethrowWriteError } from '../../core/storageFull';
-import { OUTBOX_DIRECTORY, type Files } from '../../ports/files';
+import { OUTBOX_DIRECTORY } from '../../ports/files';
 import type { Attachment } from '../../ports/sharing';
+import type { PhotoFiles } from '../photos/photoFiles';
 import type { BackupDependencies } from './backupDependencies';
 
 const BACKUP_DIRECTORY = `${OUTBOX_DIRECTORY}/backup`;
@@ -35,24 +36,28 @@ async function* interleaveCheckpoints(chunks: Iterable<Uint8Array>, checkpoint: 
   }
 }
 
-async function addItem(zip: ZipWriter, files: Files, loaded: LoadedItem, checkpoint: Checkpoint) {
+async function addItem(
+  zip: ZipWriter,
+  photoFiles: PhotoFiles,
+  loaded: LoadedItem,
+  checkpoint: Checkpoint,
+) {
   const { item, vertices } = loaded;
   const paths = getEntryPaths(item.id);
-  const addJpeg = async (entryPath: string, filePath: string) =>
-    zip.addFile(entryPath, await files.readFile(filePath), UNCOMPRESSED);
   const vertexLines = interleaveCheckpoints(encodeVertexLines(vertices), checkpoint);
 
   await zip.addFile(paths.item, encodeBackupItem(item), UNCOMPRESSED);
   await zip.addFile(paths.vertices, vertexLines, UNCOMPRESSED);
   for (const [index, photo] of item.photos.entries()) {
     await checkpoint(index / item.photos.length);
-    await addJpeg(paths.getImage(photo.id), photo.localUri);
-    await addJpeg(paths.getThumbnail(photo.id), getThumbnailPath(photo.id));
+    const { image, thumbnail } = await photoFiles.readContent(photo);
+    await zip.addFile(paths.getImage(photo.id), image, UNCOMPRESSED);
+    await zip.addFile(paths.getThumbnail(photo.id), thumbnail, UNCOMPRESSED);
   }
 }
 
 async function writeArchive(zip: ZipWriter, source: BackupDependencies, checkpoint: Checkpoint) {
-  const { files, itemStore, itemList, settings } = source;
+  const { files, itemStore, itemList, photoFiles, settings } = source;
   const listedItems = await itemList.listAllItems();
   const filePaths = new Set((await files.listFiles(PHOTO_DIRECTORY)).map(({ path }) => path));
   const itemIds: string[] = [];
@@ -62,12 +67,10 @@ async function writeArchive(zip: ZipWriter, source: BackupDependencies, checkpoi
   for (const [index, { id }] of listedItems.entries()) {
     const loaded = await itemStore.loadItem(id);
     if (!loaded) continue;
-    const photos = loaded.item.photos.filter(
-      (photo) => filePaths.has(photo.localUri) && filePaths.has(getThumbnailPath(photo.id)),
-    );
+    const photos = loaded.item.photos.filter((photo) => filePaths.has(photo.localUri));
     const [start, end] = [index / listedItems.length, (index + 1) / listedItems.length];
     const item = { ...loaded.item, photos };
-    await addItem(zip, files, { ...loaded, item }, scaleCheckpoint(checkpoint, start, end));
+    await addItem(zip, photoFiles, { ...loaded, item }, scaleCheckpoint(checkpoint, start, end));
     itemIds.push(id);
     photoCount += photos.length;
     missingPhotoCount += loaded.item.photos.length - photos.length;

@@ -1,9 +1,9 @@
-import { applyEdit, createItemFromDraft } from '../../core/items/applyEdit';
+import { createItemFromDraft } from '../../core/items/applyEdit';
 import type { ItemEdit } from '../../core/items/draft';
 import type { Item, LoadedItem, Vertex } from '../../core/items/model';
 import { detachPhotos } from '../../core/items/photos';
 import type { ItemStore } from '../../store/itemStore';
-import { markUpdated, requireItem } from './itemChanges';
+import { markUpdated, putEdit, requireItem } from './itemChanges';
 import type { ItemList } from './itemList';
 
 /** The vertices become the first `keepCount` stored ones followed by `appended`. */
@@ -60,9 +60,7 @@ export function createUnfinishedItemsService({ itemStore, itemList }: Dependenci
   function finishItem(itemId: string, edit: Omit<ItemEdit, 'photos'>): Promise<Item> {
     return itemStore.runTransaction(async (transaction) => {
       const { target, cursor, ...recording } = requireItem(await transaction.getItem(itemId));
-      const item = markUpdated(applyEdit({ ...recording, status: 'saved' }, edit));
-      await transaction.putLoadedItem({ item, vertices: edit.vertices });
-      return item;
+      return putEdit(transaction, { ...recording, status: 'saved' }, edit);
     });
   }
 
@@ -82,10 +80,8 @@ export function createUnfinishedItemsService({ itemStore, itemList }: Dependenci
       const targetVertices = await transaction.getVertices(target.id);
       const vertices = mergeVertices({ item: target, vertices: targetVertices });
       const photos = [...target.photos, ...recording.photos];
-      const item = markUpdated(applyEdit(target, { vertices, photos }));
-      await transaction.putLoadedItem({ item, vertices });
       await transaction.removeItem(itemId);
-      return item;
+      return putEdit(transaction, target, { vertices, photos });
     });
   }
 

@@ -5,6 +5,7 @@ import type { Item, Photo } from '../../core/items/model';
 import { assertPhotoCount } from '../../core/items/photos';
 import { UserError } from '../../core/userError';
 import { ITEM_BATCH_SIZE, type ItemStore } from '../../store/itemStore';
+import type { ItemTransaction } from '../../store/itemTransaction';
 import type { PhotoFiles } from '../photos/photoFiles';
 
 interface Dependencies {
@@ -22,6 +23,12 @@ export function markUpdated(item: Item): Item {
   return { ...item, updatedAt: getNextUpdatedAt(item) };
 }
 
+export async function putEdit(transaction: ItemTransaction, previous: Item, edit: ItemEdit) {
+  const item = markUpdated(await applyEdit(previous, edit, transaction.yieldToEventLoop));
+  await transaction.putLoadedItem({ item, vertices: edit.vertices });
+  return item;
+}
+
 /** Changes to existing Items. Each is one transaction. */
 export function createItemChanges({ itemStore, photoFiles }: Dependencies) {
   /** Keeps the stored upload states, and drops photos that another tab has removed meanwhile. */
@@ -35,9 +42,7 @@ export function createItemChanges({ itemStore, photoFiles }: Dependencies) {
     const save = itemStore.runTransaction(async (transaction) => {
       const previous = requireItem(await transaction.getItem(itemId));
       const photos = reconcilePhotos(edit.photos ?? previous.photos, previous.photos);
-      const item = markUpdated(applyEdit(previous, { ...edit, photos }));
-      await transaction.putLoadedItem({ item, vertices: edit.vertices });
-      return { previous, item };
+      return { previous, item: await putEdit(transaction, previous, { ...edit, photos }) };
     });
     const { previous, item } = await photoFiles.trackSave(edit.photos ?? [], save);
     await photoFiles.removeDroppedFiles(previous.photos, item.photos);

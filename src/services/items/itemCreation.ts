@@ -1,14 +1,15 @@
 import { splitIntoBatches } from '../../core/batches';
-import { createItemFromDraft } from '../../core/items/applyEdit';
+import { applyEdit, createItemFields } from '../../core/items/applyEdit';
 import type { ItemDraft } from '../../core/items/draft';
-import type { Item, Photo } from '../../core/items/model';
-import { createCheckpoint, type TaskOptions } from '../../core/longTask';
+import type { Item, LoadedItem, Photo } from '../../core/items/model';
+import { createCheckpoint, scaleCheckpoint } from '../../core/longTask';
+import type { Checkpoint, TaskOptions } from '../../core/longTask';
 import type { ItemStore } from '../../store/itemStore';
 import type { PhotoFiles } from '../photos/photoFiles';
 import type { ItemList } from './itemList';
 
 /** Drafts per transaction. A recording's writes take their turn between transactions. */
-const DRAFT_BATCH_SIZE = 25;
+const DRAFT_BATCH_SIZE = 50;
 
 interface Dependencies {
   itemStore: ItemStore;
@@ -36,36 +37,45 @@ export function createItemCreation({ itemStore, itemList, photoFiles, deleteItem
     return ownedDrafts;
   }
 
-  async function insertDrafts(drafts: ItemDraft[], options: TaskOptions) {
-    const checkpoint = createCheckpoint(options);
+  async function measureDrafts(drafts: ItemDraft[], checkpoint: Checkpoint) {
     const pickColor = itemList.createColorPicker();
     const startMs = Date.now();
-    const items: Item[] = [];
+    const loadedItems: LoadedItem[] = [];
+    for (const [index, draft] of drafts.entries()) {
+      // One millisecond apart, so that the newest-first list keeps the order of `drafts`.
+      const fields = createItemFields(draft, pickColor(), new Date(startMs - index));
+      const item = await applyEdit(fields, draft, () => checkpoint(index / drafts.length));
+      loadedItems.push({ item, vertices: draft.vertices });
+    }
+    return loadedItems;
+  }
+
+  async function insertItems(loadedItems: LoadedItem[], checkpoint: Checkpoint) {
+    const insertedItems: Item[] = [];
     try {
-      for (const batch of splitIntoBatches(drafts, DRAFT_BATCH_SIZE)) {
+      for (const batch of splitIntoBatches(loadedItems, DRAFT_BATCH_SIZE)) {
         await itemStore.runTransaction(async (transaction) => {
-          for (const draft of batch) {
-            // One millisecond apart, so that the newest-first list keeps the order of `drafts`.
-            const item = createItemFromDraft(draft, pickColor(), new Date(startMs - items.length));
-            await transaction.putLoadedItem({ item, vertices: draft.vertices });
-            items.push(item);
-          }
+          for (const loadedItem of batch) await transaction.putLoadedItem(loadedItem);
         });
+        insertedItems.push(...batch.map(({ item }) => item));
         // Outside the transaction: a checkpoint waits on a timer, which freezes in the background.
-        await checkpoint(items.length / drafts.length);
+        await checkpoint(insertedItems.length / loadedItems.length);
       }
-      return items;
+      return insertedItems;
     } catch (error) {
-      await deleteItems(items.map((item) => item.id));
+      await deleteItems(insertedItems.map((item) => item.id));
       throw error;
     }
   }
 
   async function copyPhotosAndInsert(drafts: readonly ItemDraft[], options: TaskOptions) {
+    const checkpoint = createCheckpoint(options);
     const copies: Photo[] = [];
     try {
       const ownedDrafts = await copySharedPhotos(drafts, copies);
-      return await photoFiles.trackSave(copies, insertDrafts(ownedDrafts, options));
+      const loadedItems = await measureDrafts(ownedDrafts, scaleCheckpoint(checkpoint, 0, 0.5));
+      const save = insertItems(loadedItems, scaleCheckpoint(checkpoint, 0.5, 1));
+      return await photoFiles.trackSave(copies, save);
     } catch (error) {
       await photoFiles.discardUnsaved(copies);
       throw error;

@@ -80,14 +80,15 @@ export function createPhotoFiles({ files, locks, itemStore }: Dependencies) {
     return photo;
   }
 
+  async function readContent(photo: Photo): Promise<PhotoContent> {
+    const image = await files.readFile(photo.localUri);
+    // An unreadable thumbnail must not keep the photo itself out of a backup or a copy.
+    const thumbnail = await files.readFile(getThumbnailPath(photo.id)).catch(() => image);
+    return { image, thumbnail };
+  }
+
   async function copyAsUnsaved(photo: Photo): Promise<Photo> {
-    return writeUnsaved(
-      { ...photo, id: crypto.randomUUID() },
-      {
-        image: await files.readFile(photo.localUri),
-        thumbnail: await files.readFile(getThumbnailPath(photo.id)),
-      },
-    );
+    return writeUnsaved({ ...photo, id: crypto.randomUUID() }, await readContent(photo));
   }
 
   /** Marks `photos` as saved when `save`, which attaches them to an Item, succeeds. */
@@ -122,6 +123,7 @@ export function createPhotoFiles({ files, locks, itemStore }: Dependencies) {
   return {
     isUnsaved,
     writeUnsaved,
+    readContent,
     copyAsUnsaved,
     discardUnsaved,
     trackSave,

@@ -1,7 +1,7 @@
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import type { Photo } from '../../../core/items/model';
 import { Button } from '../../../ui/Button';
@@ -27,6 +27,13 @@ export function PhotoStrip(props: PhotoStripProps) {
   const { photos, getCaption, onRemove, onTakePhoto, onPickPhotos } = props;
   const styles = useStyles();
   const [openPhotoId, setOpenPhotoId] = useState<string | null>(null);
+  const listRef = useRef<FlatList<Photo>>(null);
+  const shownCountRef = useRef(photos.length);
+
+  function revealAddedPhoto() {
+    if (photos.length > shownCountRef.current) listRef.current?.scrollToEnd();
+    shownCountRef.current = photos.length;
+  }
 
   function renderTile(photo: Photo, index: number) {
     const caption = getCaption?.(photo);
@@ -62,11 +69,13 @@ export function PhotoStrip(props: PhotoStripProps) {
     <Column>
       {photos.length > 0 && (
         <FlatList
+          ref={listRef}
           horizontal
           data={photos}
           keyExtractor={(photo) => photo.id}
           renderItem={({ item, index }) => renderTile(item, index)}
           getItemLayout={(_, index) => ({ index, length: TILE_PITCH, offset: index * TILE_PITCH })}
+          onContentSizeChange={revealAddedPhoto}
           initialNumToRender={4}
           windowSize={3}
           keyboardShouldPersistTaps="handled"

@@ -60,6 +60,7 @@ function OpenViewer({ photos, initialIndex, onClose, getCaption }: OpenViewerPro
           renderItem={renderPhoto}
           onIndexChange={setIndex}
           windowSize={3}
+          maxScale={4}
           gap={spacing.lg}
         />
       </View>
