@@ -49,7 +49,7 @@ export const PointControls = memo(function PointControls({
   function selectAndReveal(index: number) {
     const vertex = draft.vertices[index];
     session.selectIndex(index);
-    if (vertex) mapRef.current?.centerOn(vertex);
+    if (vertex) mapRef.current?.revealPosition(vertex);
   }
 
   function getMenuOptions(menu: MenuName): MenuOption[] {

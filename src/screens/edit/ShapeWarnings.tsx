@@ -1,19 +1,21 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { CROSSING_WARNING } from '../../core/geo/crossings';
 import { HOLE_PROBLEM_MESSAGES, type AreaBreakdown } from '../../core/items/areaBreakdown';
-import { Banner } from '../../ui/Banner';
+import { Icon } from '../../ui/Icon';
+import { layout, Row } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
 
+/** Smaller than a Banner, which would leave a small phone little room for the map. */
 export function ShapeWarnings({ breakdown }: { breakdown: AreaBreakdown }) {
-  return (
-    <>
-      {breakdown.crossings.length > 0 && <Banner tone="warning" title={CROSSING_WARNING} />}
-      {breakdown.holeProblems.map((problem) => (
-        <Banner
-          key={problem}
-          tone="warning"
-          title="Check the exclusions"
-          message={HOLE_PROBLEM_MESSAGES[problem]}
-        />
-      ))}
-    </>
-  );
+  const warnings = breakdown.holeProblems.map((problem) => HOLE_PROBLEM_MESSAGES[problem]);
+  if (breakdown.crossings.length > 0) warnings.unshift(CROSSING_WARNING);
+
+  return warnings.map((warning) => (
+    <Row key={warning} role="alert">
+      <Icon glyph={TriangleAlert} tone="warning" size={18} />
+      <Text variant="captionStrong" tone="warning" style={layout.fill}>
+        {warning}
+      </Text>
+    </Row>
+  ));
 }

@@ -23,6 +23,14 @@ import { useSnapping } from '../widgets/useSnapping';
 /** What a press on the map does: select a point, move the selected one, or draw an exclusion. */
 export type EditTool = 'select' | 'move' | 'exclusion';
 
+/** Deleting the last vertex selects the new last one, so a tail can be trimmed press by press. */
+function getSelection({ vertices }: EditDraft, selectedIndex: number | null) {
+  if (selectedIndex === null) return null;
+  const index = Math.min(selectedIndex, vertices.length - 1);
+  const vertex = vertices[index];
+  return vertex ? { index, vertex } : null;
+}
+
 /** The state that the tabs of the Edit screen share. Nothing is stored until Save. */
 export function useEditSession(original: LoadedItem, initialTool: EditTool) {
   const [originalDraft] = useState(() => createEditDraft(original));
@@ -80,7 +88,7 @@ export function useEditSession(original: LoadedItem, initialTool: EditTool) {
     const photoNotice =
       photoCount > 0 && `Its ${formatCount(photoCount, 'photo')} will move to the whole record.`;
     const message = [reason, photoNotice].filter(Boolean).join(' ');
-    const question = { title, message, confirmLabel: 'Delete', isDestructive: true };
+    const question = { title, message, confirmLabel: 'Delete it', isDestructive: true };
     if (message !== '' && !(await askConfirmation(question))) return;
     changeDraft((current) => deleteVertices(current, vertices));
   }
@@ -97,8 +105,6 @@ export function useEditSession(original: LoadedItem, initialTool: EditTool) {
     return confirmDeletion(vertices, 'Delete this exclusion?');
   });
 
-  const selectedVertex = selectedIndex === null ? undefined : draft.vertices[selectedIndex];
-
   return {
     /** Includes the exclusion that is being drawn. */
     draft: draftWithSketch,
@@ -108,10 +114,7 @@ export function useEditSession(original: LoadedItem, initialTool: EditTool) {
     canRedo: tool !== 'exclusion' && history.future.length > 0,
     undoStep: tool === 'exclusion' ? sketch.removeLastPoint : () => setHistory(undoChange),
     redoStep: () => setHistory(redoChange),
-    selection:
-      selectedVertex && selectedIndex !== null
-        ? { index: selectedIndex, vertex: selectedVertex }
-        : null,
+    selection: getSelection(draft, selectedIndex),
     selectIndex,
     movePoint,
     movePointToPointer,

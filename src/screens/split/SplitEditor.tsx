@@ -1,8 +1,8 @@
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import Undo from 'lucide-react-native/icons/undo-2';
-import { useCallback, useMemo, useRef } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import type { LoadedItem } from '../../core/items/model';
-import type { MapShape } from '../../core/map/scene';
+import type { MapPress, MapShape } from '../../core/map/scene';
 import { createPieceDrafts, getPieceColor } from '../../core/splitting/derivedDrafts';
 import { splitAreaInSteps } from '../../core/splitting/splitArea';
 import { Button } from '../../ui/Button';
@@ -31,6 +31,7 @@ export function SplitEditor({ item, vertices }: LoadedItem) {
   const { snapPointer, referenceShapes } = useSnapping({ near: vertices[0] ?? null });
   const sketch = useSketch(snapPointer);
   const line = sketch.positions;
+  const [selectedIndex, setSelectedIndex] = useState(0);
 
   const computeSplit = useCallback(
     () => splitAreaInSteps({ vertices, areaM2: item.areaM2 ?? 0 }, line),
@@ -70,9 +71,14 @@ export function SplitEditor({ item, vertices }: LoadedItem) {
     showToast(`${pieces.length} parts saved. The original is kept.`, 'success');
   });
 
+  function handlePress(press: MapPress) {
+    setSelectedIndex(press.hit?.vertexIndex ?? line.length);
+    if (!press.hit) sketch.addPoint(press);
+  }
+
   function addPointAtCrosshair() {
     const press = mapRef.current?.getCenterPress();
-    if (press) sketch.addPoint(press);
+    if (press) handlePress({ ...press, hit: null });
   }
 
   return (
@@ -89,7 +95,15 @@ export function SplitEditor({ item, vertices }: LoadedItem) {
       }
     >
       <SplitLayout
-        map={<MapPanel ref={mapRef} shapes={shapes} hasCrosshair onPress={sketch.addPoint} />}
+        map={
+          <MapPanel
+            ref={mapRef}
+            shapes={shapes}
+            hasCrosshair
+            dragHandle={sketch.createDragHandle(Math.min(selectedIndex, line.length - 1))}
+            onPress={handlePress}
+          />
+        }
         footer={
           <Row wraps>
             <Button

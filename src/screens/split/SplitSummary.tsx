@@ -27,8 +27,7 @@ export function SplitSummary({ split, isPending, totalAreaM2 }: SplitSummaryProp
         <>
           <Text variant="figure">Draw a line across the area</Text>
           <Text variant="caption" tone="muted">
-            Tap two or more points, or aim the crosshair. The line runs on to the boundary. The
-            original is kept.
+            Tap two or more points, then drag them to adjust. The original is kept.
           </Text>
         </>
       );
