@@ -84,3 +84,14 @@ export function createSquareRoute(sideM, lapCount = 1) {
   ];
   return [[0, 0], ...Array(lapCount).fill(lap).flat()];
 }
+
+/** The fixes of a straight trip to the east. */
+export function simulateLine(lengthM, options) {
+  return simulateFixes(
+    [
+      [0, 0],
+      [lengthM, 0],
+    ],
+    options,
+  );
+}

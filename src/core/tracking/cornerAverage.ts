@@ -1,7 +1,7 @@
 import { getDistanceM } from '../geo/distance';
 import { blendPositions } from './blendPositions';
 import type { Fix } from './fix';
-import { ERROR_CORRELATION_S, getAccuracyM, getElapsedS } from './fixQuality';
+import { ERROR_CORRELATION_S, getAccuracyM, getElapsedS, SIGNAL_GAP_S } from './fixQuality';
 
 /** How long the user stands still before the average counts as settled. */
 export const SETTLE_DURATION_S = 20;
@@ -38,6 +38,9 @@ export function addCornerFix(average: CornerAverage | null, fix: Fix): CornerAve
   }
   const mean = average.fix;
   if (fix.timestampMs <= mean.timestampMs) return average;
+  // A lone fix before a gap is the phone's cached position.
+  if (average.fixCount === 1 && getElapsedS(mean, fix) > SIGNAL_GAP_S)
+    return addCornerFix(null, fix);
 
   const toleranceM = OUTLIER_ACCURACY_RATIO * Math.max(getAccuracyM(fix), getAccuracyM(mean));
   if (getDistanceM(mean, fix) > toleranceM) {

@@ -1,7 +1,8 @@
 import { getMedian } from './median';
 
-/** Altitudes are reduced to one median per stretch of this length, which removes spikes. */
-const BIN_LENGTH_M = 40;
+/** The profile is resampled at this spacing, as the median altitude within MEDIAN_RADIUS_M. */
+const STATION_SPACING_M = 30;
+const MEDIAN_RADIUS_M = 30;
 /** A rise or fall counts once it reaches this height; GPS altitude drifts by several metres. */
 const MIN_CLIMB_M = 10;
 const MAX_PROFILE_POINT_COUNT = 200;
@@ -40,33 +41,19 @@ export function summarizeElevation(segments: readonly ProfilePoint[][]): Elevati
 }
 
 function smoothProfile(points: readonly ProfilePoint[]): ProfilePoint[] {
-  const smoothed: ProfilePoint[] = [];
-  let altitudesM: number[] = [];
-  let binStartM = 0;
-  points.forEach(({ distanceM, altitudeM }, index) => {
-    if (altitudesM.length === 0) binStartM = distanceM;
-    altitudesM.push(altitudeM);
-    const next = points[index + 1];
-    if (next && next.distanceM - binStartM < BIN_LENGTH_M) return;
-    smoothed.push({ distanceM: (binStartM + distanceM) / 2, altitudeM: getMedian(altitudesM) });
-    altitudesM = [];
+  const altitudesM = points.map((point) => point.altitudeM);
+  const stations: ProfilePoint[] = [];
+  let nextStationM = -Infinity;
+  let startIndex = 0;
+  let endIndex = 0;
+  points.forEach(({ distanceM }, index) => {
+    if (distanceM < nextStationM && index < points.length - 1) return;
+    while ((points[startIndex]?.distanceM ?? Infinity) < distanceM - MEDIAN_RADIUS_M) startIndex++;
+    while ((points[endIndex]?.distanceM ?? Infinity) <= distanceM + MEDIAN_RADIUS_M) endIndex++;
+    stations.push({ distanceM, altitudeM: getMedian(altitudesM.slice(startIndex, endIndex)) });
+    nextStationM = distanceM + STATION_SPACING_M;
   });
-  return [
-    ...getEndPoint(points.slice(0, 3)),
-    ...smoothed,
-    ...getEndPoint(points.slice(-3).reverse()),
-  ];
-}
-
-/** The first of `points`, unless it is a bin of its own. Its altitude is the median of all three. */
-function getEndPoint(points: readonly ProfilePoint[]): ProfilePoint[] {
-  const [end] = points;
-  if (!end) return [];
-  const nearby = points.filter(
-    ({ distanceM }) => Math.abs(distanceM - end.distanceM) < BIN_LENGTH_M,
-  );
-  if (nearby.length === 1) return [];
-  return [{ ...end, altitudeM: getMedian(nearby.map((point) => point.altitudeM)) }];
+  return stations;
 }
 
 /** The signed heights of the rises and falls between turning points at least MIN_CLIMB_M apart. */

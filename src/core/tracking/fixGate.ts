@@ -3,12 +3,13 @@ import { isValidPosition } from '../geo/position';
 import type { Fix } from './fix';
 import { getAccuracyM, getElapsedS, MAX_ACCURACY_M, SIGNAL_GAP_S } from './fixQuality';
 
+/** A step is a jump when it exceeds this tolerance plus the distance that the user can cover. */
 const JUMP_TOLERANCE_M = 6;
 const JUMP_TOLERANCE_ACCURACY_RATIO = 0.5;
 const SPEED_GAIN_RATIO = 1.5;
-const MAX_ACCELERATION_MPS2 = 2;
+const MAX_ACCELERATION_MPS2 = 4;
 const MAX_SPEED_GAIN_MPS = 40;
-/** With fewer accepted fixes there is no track to test a new fix against. */
+/** The number of fixes that the recent speed is measured over. */
 const HISTORY_FIX_COUNT = 6;
 /** A jump that lasts this long is a real change of position, not a reflection. */
 const MAX_HOLD_S = 10;
@@ -18,6 +19,8 @@ const MAX_HELD_FIX_COUNT = 20;
 export interface FixGate {
   latestTimestampMs: number;
   acceptedCount: number;
+  /** False until three consecutive fixes agree; there is no track to test against before. */
+  isEstablished: boolean;
   /** The latest accepted fixes, oldest first. */
   history: readonly Fix[];
   /** The fixes since a jump, held until the track returns or the jump persists. */
@@ -32,7 +35,13 @@ export interface GateResult {
 }
 
 export function createFixGate(): FixGate {
-  return { latestTimestampMs: -Infinity, acceptedCount: 0, history: [], held: [] };
+  return {
+    latestTimestampMs: -Infinity,
+    acceptedCount: 0,
+    isEstablished: false,
+    history: [],
+    held: [],
+  };
 }
 
 export function stepFixGate(previousGate: FixGate, fix: Fix): GateResult {
@@ -40,39 +49,52 @@ export function stepFixGate(previousGate: FixGate, fix: Fix): GateResult {
     return { gate: previousGate, accepted: [], isRestart: false };
   }
   const gate = { ...previousGate, latestTimestampMs: fix.timestampMs };
-  const lastAccepted = gate.history[HISTORY_FIX_COUNT - 1];
-  if (!lastAccepted) return acceptInitialFix(gate, fix);
+  const lastAccepted = gate.history.at(-1);
+  if (!gate.isEstablished || !lastAccepted) return acceptInitialFix(gate, fix);
 
-  const speedMps = getMeanSpeedMps(gate.history);
+  const speedMps = getRecentSpeedMps(gate.history);
   const lastHeld = gate.held.at(-1);
   const continuesJump = lastHeld !== undefined && !isJump(lastHeld, fix, speedMps);
   if (!continuesJump && !isJump(lastAccepted, fix, speedMps)) return acceptFixes(gate, [fix]);
 
   const held = [...gate.held, fix];
+  const isAcceleration =
+    held.length === 2 && getSteadySpeedMps(lastAccepted, lastHeld ?? fix, fix) !== null;
+  if (isAcceleration) return acceptFixes({ ...gate, history: [] }, held);
   if (getElapsedS(gate.held[0] ?? fix, fix) < MAX_HOLD_S && held.length < MAX_HELD_FIX_COUNT) {
     return { gate: { ...gate, held }, accepted: [], isRestart: false };
   }
-  return held.length > gate.acceptedCount ? restartTrack(gate, held) : acceptFixes(gate, held);
+  return held.length > gate.acceptedCount
+    ? restartTrack(gate, held)
+    : acceptFixes({ ...gate, history: [] }, held);
 }
 
-/** Accepts `fix` at once, and discards the fixes before the last three if those contradict them. */
+/** Accepts `fix` at once. The first three fixes that agree discard earlier ones that contradict them. */
 function acceptInitialFix(gate: FixGate, fix: Fix): GateResult {
-  const [suspect, first, second] = gate.history.slice(-3);
-  if (!suspect || !first || !second) return acceptFixes(gate, [fix]);
+  const [second, first, suspect] = [...gate.history].reverse();
+  if (!first || !second || isCachedFix(first, second, fix)) return acceptFixes(gate, [fix]);
+  const speedMps = getSteadySpeedMps(first, second, fix);
+  if (speedMps === null) return acceptFixes(gate, [fix]);
 
-  const speedMps = Math.min(getMeanSpeedMps([first, second]), getMeanSpeedMps([second, fix]));
-  const isConsistent =
+  const established = { ...gate, isEstablished: true, history: [first, second] };
+  const hasBadStart =
+    suspect !== undefined &&
     speedMps < MAX_SPEED_GAIN_MPS &&
-    !isJump(first, second, speedMps) &&
-    !isJump(second, fix, speedMps);
-  // Phones begin with their last known position, which can be hours old.
-  const isCached =
-    suspect === gate.history[0] &&
-    getElapsedS(suspect, first) > SIGNAL_GAP_S &&
-    getElapsedS(first, fix) < SIGNAL_GAP_S;
-  return isConsistent && (isCached || isJump(suspect, first, speedMps))
-    ? restartTrack(gate, [first, second, fix])
-    : acceptFixes(gate, [fix]);
+    (isCachedFix(suspect, first, second) || isJump(suspect, first, speedMps));
+  return hasBadStart
+    ? restartTrack(established, [first, second, fix])
+    : acceptFixes(established, [fix]);
+}
+
+/** Phones begin with their last known position, which can be hours older than the fixes after it. */
+function isCachedFix(fix: Fix, next: Fix, afterNext: Fix): boolean {
+  return getElapsedS(fix, next) > SIGNAL_GAP_S && getElapsedS(next, afterNext) < MAX_HOLD_S;
+}
+
+/** The speed over three consecutive fixes, or null if one of their two steps is a jump. */
+function getSteadySpeedMps(a: Fix, b: Fix, c: Fix): number | null {
+  const speedMps = Math.min(getSpeedMps(a, b), getSpeedMps(b, c), getSpeedMps(a, c));
+  return isJump(a, b, speedMps) || isJump(b, c, speedMps) ? null : speedMps;
 }
 
 function acceptFixes(gate: FixGate, accepted: Fix[]): GateResult {
@@ -94,23 +116,20 @@ function isUsable(fix: Fix): boolean {
 /** True when `to` is out of reach from `from` for a user who travels at about `speedMps`. */
 function isJump(from: Fix, to: Fix, speedMps: number): boolean {
   const intervalS = getIntervalS(from, to);
-  const speedGainMps = Math.min(MAX_ACCELERATION_MPS2 * intervalS, MAX_SPEED_GAIN_MPS);
+  const speedGainMps = Math.min((MAX_ACCELERATION_MPS2 * intervalS) / 2, MAX_SPEED_GAIN_MPS);
   const reachM = (SPEED_GAIN_RATIO * speedMps + speedGainMps) * intervalS;
   const accuracyM = Math.min(getAccuracyM(from), getAccuracyM(to));
   const toleranceM = JUMP_TOLERANCE_M + JUMP_TOLERANCE_ACCURACY_RATIO * accuracyM;
   return getDistanceM(from, to) > reachM + toleranceM;
 }
 
-function getMeanSpeedMps(fixes: readonly Fix[]): number {
-  let lengthM = 0;
-  let durationS = 0;
-  fixes.forEach((fix, index) => {
-    const previous = fixes[index - 1];
-    if (!previous) return;
-    lengthM += getDistanceM(previous, fix);
-    durationS += getIntervalS(previous, fix);
-  });
-  return lengthM / durationS;
+function getRecentSpeedMps(fixes: readonly Fix[]): number {
+  const speedsMps = fixes.slice(1).map((fix, index) => getSpeedMps(fixes[index] ?? fix, fix));
+  return speedsMps.reduce((sum, speedMps) => sum + speedMps, 0) / speedsMps.length;
+}
+
+function getSpeedMps(from: Fix, to: Fix): number {
+  return getDistanceM(from, to) / getIntervalS(from, to);
 }
 
 /** At least a second, because some platforms timestamp a fix on delivery, in bursts. */

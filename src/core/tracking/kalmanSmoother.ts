@@ -79,38 +79,34 @@ function predictState(state: State, { timeS, accelerationDensity }: Measurement)
   };
 }
 
-function applyPosition(state: State, measurement: Measurement): State {
-  const totalVariance = state.positionVariance + measurement.positionVariance;
-  const positionGain = state.positionVariance / totalVariance;
-  const velocityGain = state.covariance / totalVariance;
-  const residual = { x: measurement.x - state.x, y: measurement.y - state.y };
-  return applyResidual(state, residual, totalVariance, positionGain, velocityGain);
-}
-
-function applyVelocity(state: State, velocity: PlanePoint, variance: number): State {
-  const totalVariance = state.velocityVariance + variance;
-  const positionGain = state.covariance / totalVariance;
-  const velocityGain = state.velocityVariance / totalVariance;
-  const residual = { x: velocity.x - state.velocityX, y: velocity.y - state.velocityY };
-  return applyResidual(state, residual, totalVariance, positionGain, velocityGain);
-}
-
-function applyResidual(
-  state: State,
-  residual: PlanePoint,
-  totalVariance: number,
-  positionGain: number,
-  velocityGain: number,
-): State {
+// The updated variances are products, not differences, which stay exact after a long signal gap.
+function applyPosition(state: State, { x, y, positionVariance: variance }: Measurement): State {
+  const positionGain = state.positionVariance / (state.positionVariance + variance);
+  const velocityGain = state.covariance / (state.positionVariance + variance);
   return {
     timeS: state.timeS,
-    x: state.x + positionGain * residual.x,
-    y: state.y + positionGain * residual.y,
-    velocityX: state.velocityX + velocityGain * residual.x,
-    velocityY: state.velocityY + velocityGain * residual.y,
-    positionVariance: state.positionVariance - positionGain * positionGain * totalVariance,
-    covariance: state.covariance - positionGain * velocityGain * totalVariance,
-    velocityVariance: state.velocityVariance - velocityGain * velocityGain * totalVariance,
+    x: state.x + positionGain * (x - state.x),
+    y: state.y + positionGain * (y - state.y),
+    velocityX: state.velocityX + velocityGain * (x - state.x),
+    velocityY: state.velocityY + velocityGain * (y - state.y),
+    positionVariance: positionGain * variance,
+    covariance: velocityGain * variance,
+    velocityVariance: state.velocityVariance - velocityGain * state.covariance,
+  };
+}
+
+function applyVelocity(state: State, { x, y }: PlanePoint, variance: number): State {
+  const positionGain = state.covariance / (state.velocityVariance + variance);
+  const velocityGain = state.velocityVariance / (state.velocityVariance + variance);
+  return {
+    timeS: state.timeS,
+    x: state.x + positionGain * (x - state.velocityX),
+    y: state.y + positionGain * (y - state.velocityY),
+    velocityX: state.velocityX + velocityGain * (x - state.velocityX),
+    velocityY: state.velocityY + velocityGain * (y - state.velocityY),
+    positionVariance: state.positionVariance - positionGain * state.covariance,
+    covariance: positionGain * variance,
+    velocityVariance: velocityGain * variance,
   };
 }
 

@@ -124,8 +124,7 @@ function addMovingSample(sampler: PointSampler, sample: Sample, options: TrackOp
   const detourM = updateCorner(sampler, sample);
   const { corner } = sampler;
   const isSharp = detourM > CORNER_DETOUR_RATIO * options.trackDistanceM;
-  if (corner && isSharp && getStepM(sampler, corner) >= MIN_STEP_M)
-    appendPoint(sampler, corner, options);
+  if (corner && isSharp) appendPoint(sampler, corner, options);
   const isDue = getElapsedS(sampler.points.at(-1) ?? sample, sample) >= options.trackIntervalS;
   if (getStepM(sampler, sample) >= (isDue ? MIN_STEP_M : options.trackDistanceM)) {
     appendPoint(sampler, sample, options);
@@ -152,7 +151,7 @@ function beginRest(sampler: PointSampler, stop: Stop, sample: Sample, options: T
 
 function addRestingSample(sampler: PointSampler, sample: Sample, options: TrackOptions): void {
   const lastPoint = sampler.points.at(-1);
-  const stop = sampler.stop ? extendStop(sampler.stop, sample) : createStop(sample, lastPoint);
+  const stop = sampler.stop ? extendStop(sampler.stop, sample) : createStop(sample);
   if (hasLeftStop(stop, sample)) {
     Object.assign(sampler, { isMoving: true, stop: null, previous: null });
     for (const departed of stop.departure) {

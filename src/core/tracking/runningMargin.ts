@@ -9,7 +9,7 @@ const Z_SCORE_95 = 1.96;
  */
 const MIN_SIGMA_M = 1.2;
 const SIGMA_ACCURACY_RATIO = 0.4;
-/** The assumed error of a point drawn on imagery, per axis. */
+/** The independent error of a drawn point. Typed and imported coordinates are taken as exact. */
 const DRAWN_SIGMA_M = 2;
 /** The assumed mean offset of the boundary from an edge without signal, per metre of that edge. */
 const GAP_OFFSET_RATIO = 0.1;
@@ -27,7 +27,9 @@ interface Prefix extends PlanePoint {
   ring: Ring;
   /** The previous vertex of the ring; null at its first vertex, the plane's origin. */
   previous: Prefix | null;
+  /** The vertex's GPS error; 0 for any other source. */
   sigmaM: number;
+  isDrawn: boolean;
   timestampMs: number;
   hasGpsVertex: boolean;
   /** The correlation between the errors of this vertex and the ring's first. */
@@ -44,7 +46,6 @@ interface Prefix extends PlanePoint {
 interface Ring {
   part: number;
   startIndex: number;
-  startSigmaM: number;
   plane: LocalPlane;
 }
 
@@ -61,14 +62,11 @@ export function createRunningMargin(initialVertices: readonly Vertex[] = []): Ru
 
   /** The variance of all rings up to `last`, with the ring of `last` closed there. */
   function getClosedVariance(last: Prefix): number {
+    const first = prefixes[last.ring.startIndex];
     const second = prefixes[last.ring.startIndex + 1];
-    if (!last.previous || !second) return last.variance;
-    const sums = addInteriorVertex(last, { x: 0, y: 0 });
-    const weightX = (last.ring.startSigmaM * (second.x - last.x)) / 2;
-    const weightY = (last.ring.startSigmaM * (second.y - last.y)) / 2;
-    return (
-      sums.variance + weightX * (weightX + 2 * sums.earlyX) + weightY * (weightY + 2 * sums.earlyY)
-    );
+    if (!last.previous || !first || !second) return last.variance;
+    const { variance, earlyX, earlyY } = addInteriorVertex(last, first);
+    return variance + getAddedVariance(first, getHalfChord(last, second), earlyX, earlyY);
   }
 
   function append(vertex: Vertex): void {
@@ -100,13 +98,13 @@ export function createRunningMargin(initialVertices: readonly Vertex[] = []): Ru
 }
 
 function startRing(vertex: Vertex, startIndex: number): Prefix {
-  const sigmaM = getSigmaM(vertex);
   return {
     x: 0,
     y: 0,
-    ring: { part: vertex.part, startIndex, startSigmaM: sigmaM, plane: createLocalPlane(vertex) },
+    ring: { part: vertex.part, startIndex, plane: createLocalPlane(vertex) },
     previous: null,
-    sigmaM,
+    sigmaM: getGpsSigmaM(vertex),
+    isDrawn: vertex.source === 'map',
     timestampMs: getGpsTimestampMs(vertex) ?? 0,
     hasGpsVertex: vertex.source === 'gps',
     startCorrelation: 1,
@@ -131,7 +129,8 @@ function extendRing(last: Prefix, vertex: Vertex): Prefix {
     y: point.y,
     ring: last.ring,
     previous: last,
-    sigmaM: getSigmaM(vertex),
+    sigmaM: getGpsSigmaM(vertex),
+    isDrawn: vertex.source === 'map',
     timestampMs,
     hasGpsVertex: last.hasGpsVertex || vertex.source === 'gps',
     startCorrelation: last.startCorrelation * correlation,
@@ -146,13 +145,11 @@ function extendRing(last: Prefix, vertex: Vertex): Prefix {
 /** The sums of `prefix` with its own vertex included, given the vertex that follows it. */
 function addInteriorVertex(prefix: Prefix, next: PlanePoint) {
   if (!prefix.previous) return prefix;
-  const weightX = (prefix.sigmaM * (next.x - prefix.previous.x)) / 2;
-  const weightY = (prefix.sigmaM * (next.y - prefix.previous.y)) / 2;
+  const halfChord = getHalfChord(prefix.previous, next);
+  const weightX = prefix.sigmaM * halfChord.x;
+  const weightY = prefix.sigmaM * halfChord.y;
   return {
-    variance:
-      prefix.variance +
-      weightX * (weightX + 2 * prefix.recentX) +
-      weightY * (weightY + 2 * prefix.recentY),
+    variance: prefix.variance + getAddedVariance(prefix, halfChord, prefix.recentX, prefix.recentY),
     recentX: prefix.recentX + weightX,
     recentY: prefix.recentY + weightY,
     earlyX: prefix.earlyX + weightX * prefix.startCorrelation,
@@ -160,12 +157,25 @@ function addInteriorVertex(prefix: Prefix, next: PlanePoint) {
   };
 }
 
+/** One vertex's own variance, plus its covariance with the vertices summed in `sumX` and `sumY`. */
+function getAddedVariance(
+  { sigmaM, isDrawn }: Prefix,
+  { x, y }: PlanePoint,
+  sumX: number,
+  sumY: number,
+): number {
+  const ownSigmaM = isDrawn ? DRAWN_SIGMA_M : sigmaM;
+  return ownSigmaM * ownSigmaM * (x * x + y * y) + 2 * sigmaM * (x * sumX + y * sumY);
+}
+
+function getHalfChord(previous: PlanePoint, next: PlanePoint): PlanePoint {
+  return { x: (next.x - previous.x) / 2, y: (next.y - previous.y) / 2 };
+}
+
 function getCorrelation(intervalS: number, distanceM: number): number {
   return Math.exp(-Math.max(intervalS / ERROR_CORRELATION_S, distanceM / ERROR_CORRELATION_M));
 }
 
-/** Typed, searched and imported coordinates are taken as exact. */
-function getSigmaM(vertex: Vertex): number {
-  if (vertex.source === 'gps') return MIN_SIGMA_M + SIGMA_ACCURACY_RATIO * getAccuracyM(vertex);
-  return vertex.source === 'map' ? DRAWN_SIGMA_M : 0;
+function getGpsSigmaM(vertex: Vertex): number {
+  return vertex.source === 'gps' ? MIN_SIGMA_M + SIGMA_ACCURACY_RATIO * getAccuracyM(vertex) : 0;
 }

@@ -7,6 +7,7 @@ import { getAccuracyM, getElapsedS } from './fixQuality';
 import { smoothMeasurements, type Estimate, type Measurement } from './kalmanSmoother';
 import { getMedian } from './median';
 
+/** The position noise that the smoother assumes: a multiple of the roughness, within limits. */
 const MIN_NOISE_M = 0.05;
 const NOISE_ROUGHNESS_RATIO = 3;
 const MAX_NOISE_ACCURACY_RATIO = 0.5;
@@ -24,9 +25,11 @@ const VELOCITY_NOISE_MPS = 0.3;
 /** Drift and noise rarely reach this speed. */
 const CLEAR_SPEED_MPS = 0.5;
 const WALKING_SPEED_MPS = 1.5;
+/** In m²/s³: a walker's velocity changes by about 0.2 m/s in a second. */
 const WALKING_ACCELERATION_DENSITY = 0.05;
-const MAX_SPEED_RATIO = 30;
+const MAX_SPEED_RATIO = 100;
 
+/** Seconds, per metre of roughness, on each side of a sample over which its speed is measured. */
 const SPEED_SPAN_ROUGHNESS_RATIO = 20;
 const MAX_SPEED_SPAN_S = 8;
 

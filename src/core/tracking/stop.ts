@@ -35,8 +35,8 @@ export function isStill({ speedMps, roughnessM }: Sample): boolean {
   return speedMps < Math.min(MAX_REST_SPEED_MPS, MIN_REST_SPEED_MPS + roughnessM);
 }
 
-export function createStop(sample: Sample, center: Position = sample): Stop {
-  const { lat, lon } = center;
+export function createStop(sample: Sample): Stop {
+  const { lat, lon } = sample;
   return {
     timestampMs: sample.timestampMs,
     center: { lat, lon },

@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Position } from '../../core/geo/position';
 import { getTurnDeg, isAtTarget } from '../../core/guidance/course';
 import { updateTravelHeading, type TravelHeading } from '../../core/guidance/travelHeading';
+import { isStaleAge } from '../../core/recording/fixStatus';
 import type { Fix } from '../../core/tracking/fix';
 import type { Compass, CompassReading } from '../../ports/compass';
 import type { Device } from '../../ports/device';
@@ -25,7 +26,7 @@ export interface GuideState {
 interface Dependencies {
   compass: Compass;
   device: Pick<Device, 'vibrate'>;
-  location: Pick<LocationService, 'state' | 'watchFixes'>;
+  location: Pick<LocationService, 'getReading' | 'watchFixes'>;
 }
 
 function chooseHeading(
@@ -52,10 +53,15 @@ function isSameHeading(a: Heading | null, b: Heading | null): boolean {
 export function createGuideService({ compass, device, location }: Dependencies) {
   const state = createStore<GuideState>(() => ({ heading: null, hasArrived: false }));
 
+  function getFreshFix(): Fix | null {
+    const reading = location.getReading();
+    return reading && !isStaleAge(reading.ageS) ? reading.fix : null;
+  }
+
   /** Keeps `heading` current until unsubscribed. */
   function watchHeading(): Unsubscribe {
     let reading: CompassReading | null = null;
-    const { fix: initialFix } = location.state.getState();
+    const initialFix = getFreshFix();
     let travel = initialFix && updateTravelHeading(null, initialFix);
 
     function publishHeading(): void {
@@ -81,7 +87,9 @@ export function createGuideService({ compass, device, location }: Dependencies) 
 
   /** Keeps `hasArrived` current until unsubscribed, and vibrates when the user reaches `target`. */
   function watchArrival(target: Position): Unsubscribe {
-    function updateArrival(fix: Fix): void {
+    function updateArrival(): void {
+      const fix = getFreshFix();
+      if (!fix) return;
       const hadArrived = state.getState().hasArrived;
       const hasArrived = isAtTarget(fix, target, hadArrived);
       if (hasArrived === hadArrived) return;
@@ -89,7 +97,7 @@ export function createGuideService({ compass, device, location }: Dependencies) 
       if (hasArrived) device.vibrate('alert');
     }
 
-    const { fix } = location.state.getState();
+    const fix = getFreshFix();
     state.setState({ hasArrived: fix !== null && isAtTarget(fix, target, false) });
     const stopFixes = location.watchFixes(updateArrival);
     return () => {
