@@ -79,7 +79,7 @@ describe('waypoints', () => {
   });
 
   test('a path gives its turns and both ends', () => {
-    expect(findWaypointIndexes('path', walkedSquare.slice(0, 36), 0)).toEqual([0, 20, 35]);
+    expect(findWaypointIndexes('path', walkedSquare, 0)).toEqual([0, 20, 40, 60, 79]);
   });
 
   test('a boundary wraps around', () => {

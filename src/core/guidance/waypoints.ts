@@ -6,7 +6,7 @@ import { splitIntoParts } from '../items/parts';
 /** Up to this count, every vertex of a path's segment is a waypoint. */
 const MAX_UNSIMPLIFIED_COUNT = 30;
 /** Straight lines between a path's waypoints stay within sight of the trail. */
-const TRAIL_SIMPLIFICATION = { toleranceM: 10, maxCount: 500 };
+const TRAIL_SIMPLIFICATION = { toleranceM: 8, maxCount: 500 };
 
 /**
  * The ascending indexes of the vertices that guidance steps through: a boundary's main corners or

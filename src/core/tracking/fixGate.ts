@@ -88,7 +88,8 @@ function acceptInitialFix(gate: FixGate, fix: Fix): GateResult {
 
 /** Phones begin with their last known position, which can be hours older than the fixes after it. */
 function isCachedFix(fix: Fix, next: Fix, afterNext: Fix): boolean {
-  return getElapsedS(fix, next) > SIGNAL_GAP_S && getElapsedS(next, afterNext) < MAX_HOLD_S;
+  const isOld = getElapsedS(fix, next) > SIGNAL_GAP_S && getElapsedS(next, afterNext) < MAX_HOLD_S;
+  return isOld && getDistanceM(fix, next) > 2 * getAccuracyM(next);
 }
 
 /** The speed over three consecutive fixes, or null if one of their two steps is a jump. */

@@ -9,7 +9,7 @@ const CARDINAL_POINTS = ['N', 'E', 'S', 'W'];
 const TICK_ANGLES_DEG = Array.from({ length: 36 }, (_, index) => index * 10).filter(
   (angleDeg) => angleDeg % 90 !== 0,
 );
-const ARROW_PATH = 'M0 -64 L40 46 L0 24 L-40 46 Z';
+const ARROW_PATH = 'M0 -64 L41 2 L14 -5 L14 58 L-14 58 L-14 -5 L-41 2 Z';
 const CHECK_PATH = 'M-30 2 L-9 23 L32 -22';
 
 interface CompassDialProps {

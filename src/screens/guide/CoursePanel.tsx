@@ -5,7 +5,7 @@ import { formatBearing } from '../../core/items/sides';
 import { formatLength } from '../../core/units/format';
 import { Column, layout } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { spacing } from '../../ui/theme';
+import { spacing, typography } from '../../ui/theme';
 import { useServices } from '../servicesContext';
 import { useSettings } from '../widgets/useSettings';
 import { CompassDial } from './CompassDial';
@@ -28,7 +28,7 @@ export function CoursePanel({ course, staleAgeS }: CoursePanelProps) {
   const { width, height } = useWindowDimensions();
   const isStacked = height >= MIN_STACKED_HEIGHT;
   const dialSize = isStacked
-    ? Math.min(MAX_DIAL_SIZE, height * 0.3)
+    ? Math.min(MAX_DIAL_SIZE, height * 0.32)
     : Math.min(COMPACT_DIAL_SIZE, width * 0.44);
   const { instruction, hint, tone } = getGuideMessage(course, staleAgeS, guideState);
 
@@ -68,7 +68,7 @@ export function CoursePanel({ course, staleAgeS }: CoursePanelProps) {
           )}
         </View>
       </View>
-      <Text variant="caption" tone="muted" style={layout.centeredText}>
+      <Text variant="caption" tone="muted" style={[layout.centeredText, styles.hint]}>
         {hint}
       </Text>
     </Column>
@@ -79,5 +79,7 @@ const styles = StyleSheet.create({
   course: { alignItems: 'center', gap: spacing.sm, paddingTop: spacing.xs },
   sideBySide: { flexDirection: 'row' },
   figures: { flexGrow: 1, flexShrink: 1 },
+  // Two lines, so that the map keeps its size when the hint changes.
+  hint: { minHeight: 2 * typography.caption.lineHeight },
   compactDistance: { fontSize: 34, lineHeight: 42 },
 });

@@ -16,7 +16,7 @@ interface GuideViewProps extends LoadedItem {
 }
 
 export function GuideView({ item, vertices, initialTarget, initialIndex }: GuideViewProps) {
-  const { guide } = useServices();
+  const { device, guide } = useServices();
   const liveFix = useLiveFix();
   const { canUseGps, fix } = liveFix;
   const [vertexIndex, setVertexIndex] = useState(initialIndex);
@@ -27,10 +27,12 @@ export function GuideView({ item, vertices, initialTarget, initialIndex }: Guide
     useCallback(() => (canUseGps ? guide.watchHeading() : undefined), [guide, canUseGps]),
   );
   useFocusEffect(useCallback(() => guide.watchArrival(target), [guide, target]));
+  // Fixes stop when the screen locks, and the arrival would go unnoticed.
+  useFocusEffect(useCallback(() => device.keepScreenOn(), [device]));
 
   return (
     <SplitLayout
-      maxPanelHeight="68%"
+      maxPanelHeight="76%"
       map={<GuideMap item={item} vertices={vertices} target={target} liveFix={liveFix} />}
       footer={
         vertices.length > 1 && (
