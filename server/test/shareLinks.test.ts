@@ -112,33 +112,41 @@ describe('a link', () => {
 });
 
 describe('createOverview', () => {
-  test.each(['=SUM(A1)', "'=quoted", 'Müller, "Süd" 畑'])('restores the name %s', (name) => {
-    expect(createOverview(createCsv({ name })).name).toBe(name);
+  /** Splits the file inside its first data row, as a slice of a large file can. */
+  function getOverview(item) {
+    const csv = Buffer.from(createCsv(item));
+    const offset = csv.indexOf('\n') + 4;
+    return createOverview([csv.subarray(0, offset), csv.subarray(offset)]);
+  }
+
+  test.each(['=SUM(A1)', "'=quoted", 'Müller, "Süd" 畑'])('restores the name %s', async (name) => {
+    expect((await getOverview({ name })).name).toBe(name);
   });
 
-  test('draws a hole as a ring of its own', () => {
-    expect(createOverview(createCsv()).outline.pathData).toMatch(/^M[^M]+ZM[^M]+Z$/);
+  test('draws a hole as a ring of its own', async () => {
+    expect((await getOverview()).outline.pathData).toMatch(/^M[^M]+ZM[^M]+Z$/);
   });
 
-  test('draws a path across the antimeridian at its true scale', () => {
+  test('draws a path across the antimeridian at its true scale', async () => {
     const parts = [
       [
         [-16.8, 179.9995],
         [-16.8, -179.9995],
       ],
     ];
-    expect(createOverview(createCsv({ kind: 'path', parts })).outline.scaleBar.label).toBe('20 m');
+    expect((await getOverview({ kind: 'path', parts })).outline.scaleBar.label).toBe('20 m');
   });
 
-  test('gives a point its coordinates and no totals', () => {
-    expect(createOverview(createCsv({ kind: 'point', parts: [[[45, 10]]] }))).toMatchObject({
+  test('gives a point its coordinates and no totals', async () => {
+    expect(await getOverview({ kind: 'point', parts: [[[45, 10]]] })).toMatchObject({
       totals: [],
       firstPoint: { coordinates: '45.000000, 10.000000' },
       outline: { dots: [{ x: 240, y: 180 }], scaleBar: null },
     });
   });
 
-  test("accepts a file that is not the app's CSV", () => {
-    expect(createOverview('"unclosed,\0')).toMatchObject({ name: 'Shared record', outline: null });
+  test("accepts a file that is not the app's CSV", async () => {
+    const overview = await createOverview([Buffer.from('"unclosed,\0')]);
+    expect(overview).toMatchObject({ name: 'Shared record', outline: null });
   });
 });

@@ -68,7 +68,8 @@ export function createRateLimits(pool: pg.Pool, config: Config) {
   );
   return {
     countDeviceRequest: (deviceId: string) => addDeviceRequest(deviceId),
-    countAddressRequest: (address: string) => addAddressRequest(getAddressKey(address)),
+    countAddressRequest: (address: string, weight = 1) =>
+      addAddressRequest(getAddressKey(address), weight),
     countUpload: (address: string, sizeBytes: number) =>
       addUploadKb(getAddressKey(address), Math.ceil(sizeBytes / 1024) + ROW_OVERHEAD_KB),
   };

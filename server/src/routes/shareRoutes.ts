@@ -15,7 +15,7 @@ const HTML_TYPE = 'text/html; charset=utf-8';
 /** The read-only routes of a share link, whose token is their only credential. */
 export const shareRoutes: FastifyPluginCallback<RouteDependencies> = (
   server,
-  { files, links },
+  { files, links, rateLimits },
   done,
 ) => {
   const loadOverview = createOverviewLoader(files);
@@ -47,6 +47,8 @@ export const shareRoutes: FastifyPluginCallback<RouteDependencies> = (
 
   server.get('/s/:token/item.zip', async (request: ShareRequest, reply) => {
     const storedFiles = await files.listFiles(await links.getLink(request.params.token));
+    // An archive costs as much as downloading each of its files.
+    await rateLimits.countAddressRequest(request.ip, storedFiles.length);
     return reply
       .type('application/zip')
       .header('content-disposition', 'attachment')

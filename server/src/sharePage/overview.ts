@@ -1,5 +1,4 @@
 import { LRUCache } from 'lru-cache';
-import { text } from 'node:stream/consumers';
 import type { FileRepository, StoredFile } from '../database/fileRepository';
 import { createOutline, type Outline } from './outline';
 import { parseItemCsv } from './parseItemCsv';
@@ -25,8 +24,8 @@ export interface Overview {
   photoPointNumbers: Map<string, number>;
 }
 
-export function createOverview(csv: string): Overview {
-  const { name, kind, parts, pointCount, totals, photoPointNumbers } = parseItemCsv(csv);
+export async function createOverview(csv: AsyncIterable<Buffer>): Promise<Overview> {
+  const { name, kind, parts, pointCount, totals, photoPointNumbers } = await parseItemCsv(csv);
   const { label = 'Record', totalLabels } = KINDS.get(kind) ?? {};
   const isArea = kind === 'area';
   const position = parts[0]?.[0];
@@ -54,7 +53,7 @@ export function createOverviewLoader(files: FileRepository) {
     ignoreFetchAbort: true,
     // The clone detaches substrings, which would otherwise keep the whole CSV in memory.
     fetchMethod: async (_revision, _staleValue, { context: csvFile }) =>
-      structuredClone(createOverview(await text(files.readContent(csvFile)))),
+      structuredClone(await createOverview(files.readContent(csvFile))),
   });
   return (csvFile: StoredFile) => cache.forceFetch(csvFile.revision, { context: csvFile });
 }

@@ -1,4 +1,5 @@
 import Papa from 'papaparse';
+import { Readable } from 'node:stream';
 import { parseTotal, type Total } from './parseTotal';
 
 export interface Position {
@@ -19,6 +20,7 @@ export interface ParsedItem {
 
 /** These bound the work for a file that the app did not write; they exceed the app's own limits. */
 const MAX_ROW_COUNT = 100_000;
+const MAX_ROW_LENGTH = 65_536;
 const MAX_PHOTO_COUNT = 200;
 const MAX_CELL_LENGTH = 120;
 
@@ -46,7 +48,7 @@ function addRow(item: ParsedItem, cells: string[]): void {
 }
 
 /** Reads an Item's CSV. Rows that are neither a point nor the summary are ignored. */
-export function parseItemCsv(csv: string): ParsedItem {
+export async function parseItemCsv(content: AsyncIterable<Buffer>): Promise<ParsedItem> {
   const item: ParsedItem = {
     name: 'Shared record',
     kind: '',
@@ -55,12 +57,19 @@ export function parseItemCsv(csv: string): ParsedItem {
     totals: [],
     photoPointNumbers: new Map(),
   };
-  Papa.parse<string[]>(csv, {
-    delimiter: ',',
-    preview: MAX_ROW_COUNT,
-    // The fast mode splits the whole input into lines before it applies `preview`.
-    fastMode: false,
-    step: (row) => addRow(item, row.data),
-  });
+  const stream = Readable.from(content, { objectMode: false, encoding: 'utf8' });
+  await new Promise((resolve, reject) => {
+    Papa.parse<string[]>(stream, {
+      delimiter: ',',
+      preview: MAX_ROW_COUNT,
+      chunk({ data: rows }, parser) {
+        // A chunk in which no row ends belongs to a row far longer than any that the app writes.
+        if (rows.length === 0) parser.abort();
+        for (const row of rows) addRow(item, row);
+      },
+      complete: resolve,
+      error: reject,
+    });
+  }).finally(() => stream.destroy());
   return item;
 }

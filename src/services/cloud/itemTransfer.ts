@@ -1,6 +1,7 @@
 import crc32 from 'crc-32';
 import { encodeChunks } from '../../core/formats/encodeChunks';
 import type { Item, LoadedItem, Photo } from '../../core/items/model';
+import { createCheckpoint } from '../../core/longTask';
 import { CSV_PATH, formatExportKey, getPhotoPath } from '../../core/protocol/exportKey';
 import { getDeviceId } from '../../core/protocol/identity';
 import {
@@ -26,11 +27,19 @@ interface Dependencies {
   sendRequest: SendRequest;
 }
 
+const CHECKSUM_SLICE_BYTES = 65_536;
+
 /** The checksum is a CRC, because a cryptographic hash of a large CSV takes seconds on Hermes. */
 async function encodeCsv(loadedItem: LoadedItem) {
   const { generateCsv } = await import('../../core/formats/csv/writeCsv');
   const bytes = await encodeChunks(generateCsv([loadedItem]));
-  return { bytes, checksum: crc32.buf(bytes) };
+  const checkpoint = createCheckpoint();
+  let checksum = 0;
+  for (let offset = 0; offset < bytes.length; offset += CHECKSUM_SLICE_BYTES) {
+    checksum = crc32.buf(bytes.subarray(offset, offset + CHECKSUM_SLICE_BYTES), checksum);
+    await checkpoint(offset / bytes.length);
+  }
+  return { bytes, checksum };
 }
 
 function omitIds(ids: string[], omittedIds: string[]): string[] {
