@@ -40,6 +40,16 @@ function createPhoneProject(platform) {
       '^lucide-react-native/icons/(.*)$':
         '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
     },
+    transform: {
+      // The preset leaves import() to Metro, and Jest cannot run it natively.
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        {
+          caller: { name: 'metro', bundler: 'jest', platform },
+          plugins: ['@babel/plugin-transform-dynamic-import'],
+        },
+      ],
+    },
     setupFilesAfterEnv: ['<rootDir>/test/setupPhone.ts'],
     transformIgnorePatterns: ignoreAllPackagesExcept([
       ...UNCOMPILED_NATIVE_PACKAGES,
