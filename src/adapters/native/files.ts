@@ -1,4 +1,5 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { createCheckpoint } from '../../core/longTask';
 import type { FileEntry, Files, FileWriter } from '../../ports/files';
 import { runAsPromise, toReadableFile } from './readableFile';
 
@@ -33,13 +34,20 @@ function createWriter(path: string): FileWriter {
   };
 }
 
-function listEntries(directory: Directory, directoryPath: string): FileEntry[] {
-  if (!directory.exists) return [];
-  return directory.list().flatMap((entry) => {
+/** Each attribute is a synchronous native call, so a long listing yields to input events. */
+async function listFiles(directoryPath: string, checkpoint = createCheckpoint()) {
+  const directory = new Directory(toDocumentUri(directoryPath));
+  let entries: FileEntry[] = [];
+  for (const entry of directory.exists ? directory.list() : []) {
     const path = directoryPath ? `${directoryPath}/${entry.name}` : entry.name;
-    if (entry instanceof Directory) return listEntries(entry, path);
-    return { path, sizeBytes: entry.size, modifiedAtMs: entry.lastModified ?? Date.now() };
-  });
+    if (entry instanceof Directory) {
+      entries = entries.concat(await listFiles(path, checkpoint));
+    } else if (entry.exists) {
+      entries.push({ path, sizeBytes: entry.size, modifiedAtMs: entry.lastModified ?? Date.now() });
+    }
+    await checkpoint(0);
+  }
+  return entries;
 }
 
 export function createNativeFiles(): Files {
@@ -49,7 +57,7 @@ export function createNativeFiles(): Files {
     writeFile: (path, bytes) => runAsPromise(() => createDocumentFile(path).write(bytes)),
     createWriter: (path) => runAsPromise(() => createWriter(path)),
     removeFile: (path) => runAsPromise(() => deleteIfExists(getDocumentFile(path))),
-    listFiles: (path) => runAsPromise(() => listEntries(new Directory(toDocumentUri(path)), path)),
+    listFiles: (path) => listFiles(path),
     resolveUri: (path) => Promise.resolve(toDocumentUri(path)),
   };
 }
