@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { ScrollBody } from '../../../ui/Screen';
 import { Column, layout } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
@@ -27,7 +27,6 @@ function Upsell() {
           Unlock maps with Premium
         </Text>
         <PremiumBenefits />
-        <View style={layout.grow} />
         <PurchaseControls />
       </Column>
     </ScrollBody>
