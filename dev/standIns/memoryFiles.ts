@@ -1,3 +1,4 @@
+import { concatBytes } from '@noble/hashes/utils.js';
 import type { Files, ReadableFile } from '../../src/ports/files';
 
 export function createReadableFile(name: string, bytes: Uint8Array): ReadableFile {
@@ -30,7 +31,7 @@ export function createMemoryFiles(): Files {
       await writeFile(path, new Uint8Array());
       return {
         append: (bytes) => Promise.resolve(void chunks.push(new Uint8Array(bytes))),
-        close: () => writeFile(path, Buffer.concat(chunks)),
+        close: () => writeFile(path, concatBytes(...chunks)),
       };
     },
     removeFile: (path) => Promise.resolve(void entries.delete(path)),

@@ -6,8 +6,9 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
+import { NavigationContext } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { useContext, useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { Keyboard, Modal, Platform, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { subscribeToBackButton } from './backButton';
@@ -16,6 +17,7 @@ import { IsInSheetContext } from './sheetContext';
 import { Column, layout, Row } from './Stack';
 import { Text } from './Text';
 import { createStylesHook, radius, spacing } from './theme';
+import { ToastHost } from './toast';
 
 const MAX_SHEET_WIDTH = 560;
 const ANIMATION = { duration: 200 };
@@ -35,6 +37,7 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
+  const screenNavigation = useContext(NavigationContext);
   const modalRef = useRef<BottomSheetModal>(null);
   // Dismissing a modal that is not presented leaves it unable to present again.
   const isPresentedRef = useRef(false);
@@ -47,8 +50,14 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps) {
     Keyboard.dismiss();
     isPresentedRef.current = true;
     modalRef.current?.present();
-    return subscribeToBackButton(() => modalRef.current?.dismiss());
-  }, [isOpen]);
+    const dismissSheet = () => modalRef.current?.dismiss();
+    const unsubscribeFromBack = subscribeToBackButton(dismissSheet);
+    const unsubscribeFromBlur = screenNavigation?.addListener('blur', dismissSheet);
+    return () => {
+      unsubscribeFromBack();
+      unsubscribeFromBlur?.();
+    };
+  }, [isOpen, screenNavigation]);
 
   function handleDismiss() {
     isPresentedRef.current = false;
@@ -66,6 +75,8 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps) {
       topInset={insets.top + spacing.lg}
       keyboardBlurBehavior="restore"
       enableContentPanningGesture={Platform.OS !== 'web'}
+      // Otherwise the container clips, and a browser scrolls it when a control takes the focus.
+      detached={Platform.OS === 'web'}
       containerComponent={Platform.OS === 'web' ? FocusTrap : undefined}
       backdropComponent={Backdrop}
       backgroundComponent={Background}
@@ -98,6 +109,7 @@ function FocusTrap({ children }: PropsWithChildren) {
   return (
     <Modal transparent aria-labelledby={TITLE_ID} onRequestClose={() => sheets.dismiss()}>
       {children}
+      <ToastHost />
     </Modal>
   );
 }

@@ -1,5 +1,7 @@
+import { useEffect, useId } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toast, Toaster } from 'sonner-native';
+import { createStore, useStore } from 'zustand';
 import { radius, readableColumn, typography, useColors } from './theme';
 
 /** Below the header, so that a toast never covers the Back button. */
@@ -11,9 +13,21 @@ export function showToast(message: string, kind: keyof typeof DURATIONS_MS = 'in
   toast[kind](message, { id: message, duration: DURATIONS_MS[kind] });
 }
 
+const mountedHostIds = createStore<string[]>(() => []);
+
+/** Only the host mounted last shows toasts, so a Modal that covers the root mounts its own. */
 export function ToastHost() {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const hostId = useId();
+  const isTopmost = useStore(mountedHostIds, (ids) => ids.at(-1) === hostId);
+
+  useEffect(() => {
+    mountedHostIds.setState((ids) => [...ids, hostId], true);
+    return () => mountedHostIds.setState((ids) => ids.filter((id) => id !== hostId), true);
+  }, [hostId]);
+
+  if (!isTopmost) return null;
   return (
     <Toaster
       position="top-center"

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useStore } from 'zustand';
@@ -6,6 +5,7 @@ import type { Item, Vertex } from '../../core/items/model';
 import { askConfirmation } from '../../ui/dialog';
 import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
+import { ScreenList } from '../../ui/ScreenList';
 import type { ScreenProps } from '../routes';
 import { useServices } from '../servicesContext';
 import { ItemFallback } from '../widgets/ItemFallback';
@@ -56,10 +56,9 @@ export function DetailsScreen({ route, navigation }: ScreenProps<'Details'>) {
       }
       footer={<ItemActions itemId={itemId} />}
     >
-      <FlashList
+      <ScreenList
         data={vertices}
         keyExtractor={(vertex) => vertex.id}
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
           <>
             <ItemOverview item={item} vertices={vertices} />

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import FileUp from 'lucide-react-native/icons/file-up';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Settings from 'lucide-react-native/icons/settings';
@@ -9,6 +8,7 @@ import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
 import { Screen, ScrollBody } from '../../ui/Screen';
+import { ScreenList } from '../../ui/ScreenList';
 import { Spinner } from '../../ui/Spinner';
 import { Column } from '../../ui/Stack';
 import { readableColumn, spacing } from '../../ui/theme';
@@ -87,11 +87,9 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
 
   return (
     <Screen {...(selectionChrome ?? browsingChrome)}>
-      <FlashList
+      <ScreenList
         data={matches}
         keyExtractor={(item) => item.id}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
           <Column style={styles.listHeader}>
             <RecordingCard />

@@ -1,0 +1,26 @@
+import { useIsFocused } from '@react-navigation/native';
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { memo, type ReactNode } from 'react';
+
+const KEEP_SCROLL_OFFSET = { disabled: true };
+
+const FrozenWhileCovered = memo(
+  ({ children }: { isCovered: boolean; children: ReactNode }) => children,
+  (_previousProps, nextProps) => nextProps.isCovered,
+);
+
+/**
+ * A screen's virtualised list. It skips updates while another screen covers it: browsers measure
+ * hidden rows as 0 px high, and FlashList would then mount all of them.
+ */
+export function ScreenList<T>(props: FlashListProps<T>) {
+  return (
+    <FrozenWhileCovered isCovered={!useIsFocused()}>
+      <FlashList
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
+        {...props}
+      />
+    </FrozenWhileCovered>
+  );
+}
