@@ -64,3 +64,11 @@ test('a migration converts every document and skips removed ones', async () => {
   });
   expect(await migrated.listDocuments()).toEqual(expected);
 });
+
+test('a collection that a newer release has migrated is refused', async () => {
+  const { adapters } = await openCounters(1);
+  const newerApp = await openTestServices(adapters);
+  await newerApp.store.openCollection({ ...COUNTERS, migrations: [(counter) => counter] });
+  const olderApp = await openTestServices(adapters);
+  await expect(olderApp.store.openCollection(COUNTERS)).rejects.toThrow('newer version');
+});

@@ -14,11 +14,15 @@ export interface CollectionDefinition<T extends Identified> {
   schema: z.ZodMiniType<T>;
   /** String fields that range queries can use, besides `id`. */
   indexes?: (keyof T & string)[];
-  /** Element N converts version N to N + 1, so the length is the current version. */
+  /** Element N converts version N to N + 1. */
   migrations?: Migration[];
 }
 
 const KEY_PROPERTY = { type: 'string', maxLength: 128 } as const;
+
+export function getVersion({ migrations = [] }: { migrations?: Migration[] }): number {
+  return migrations.length;
+}
 
 /** RxDB hides `_deleted` from migrations, but only a tombstone has no content besides its id. */
 function isTombstone(document: object): boolean {
@@ -37,7 +41,7 @@ export function toRxCollectionCreator<T extends Identified>(
   const keyFields = ['id', ...indexes];
   return {
     schema: {
-      version: migrations.length,
+      version: getVersion(definition),
       type: 'object',
       primaryKey: 'id',
       properties: Object.fromEntries(keyFields.map((field) => [field, KEY_PROPERTY])),

@@ -1,10 +1,11 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import pLimit from 'p-limit';
-import { addRxPlugin, createRxDatabase, type RxStorage } from 'rxdb';
+import { addRxPlugin, createRxDatabase, getAllCollectionDocuments, type RxStorage } from 'rxdb';
 import { RxDBMigrationSchemaPlugin } from 'rxdb/plugins/migration-schema';
+import { UserError } from '../core/userError';
 import { createCollection, type Collection, type RunExclusive } from './collection';
-import type { CollectionDefinition, Identified } from './collectionDefinition';
+import { getVersion, type CollectionDefinition, type Identified } from './collectionDefinition';
 import { ITEMS } from './itemDocument';
 import { createItemStore, type ItemStore } from './itemStore';
 import { openTable, type Table } from './table';
@@ -54,7 +55,17 @@ export async function openStore({ storage, locks }: StoreDependencies): Promise<
   const runExclusive: RunExclusive = (task) => queue(() => locks.runExclusive('database', task));
   const tables: Pick<Table<Identified>, 'purgeTombstones'>[] = [];
 
+  const storedCollections = await getAllCollectionDocuments(database.internalStore);
+
+  /** RxDB would open an empty collection, and the sweep would then remove every photo. */
+  function refuseNewerVersion(name: string, version: number) {
+    if (storedCollections.some(({ data }) => data.name === name && data.version > version)) {
+      throw new UserError('Your records were saved by a newer version of the app. Update the app.');
+    }
+  }
+
   async function addTable<T extends Identified>(definition: CollectionDefinition<T>) {
+    refuseNewerVersion(definition.name, getVersion(definition));
     const table = await openTable(database, definition);
     tables.push(table);
     return table;

@@ -31,17 +31,20 @@ export async function putEdit(transaction: ItemTransaction, previous: Item, edit
 
 /** Changes to existing Items. Each is one transaction. */
 export function createItemChanges({ itemStore, photoFiles }: Dependencies) {
-  /** Keeps the stored upload states, and drops photos that another tab has removed meanwhile. */
-  function reconcilePhotos(editedPhotos: readonly Photo[], storedPhotos: readonly Photo[]) {
-    return editedPhotos.flatMap((photo) =>
-      photoFiles.isUnsaved(photo) ? [photo] : storedPhotos.filter(({ id }) => id === photo.id),
+  /** Keeps the stored upload states, and the additions and removals of other tabs. */
+  function mergePhotos(edited: readonly Photo[], stored: Photo[], original = stored) {
+    const knownIds = new Set([...original, ...edited].map((photo) => photo.id));
+    const existingPhotos = edited.flatMap((photo) =>
+      photoFiles.isUnsaved(photo) ? [photo] : stored.filter(({ id }) => id === photo.id),
     );
+    return [...existingPhotos, ...stored.filter((photo) => !knownIds.has(photo.id))];
   }
 
-  async function saveEdit(itemId: string, edit: ItemEdit): Promise<Item> {
+  /** `original` is the version that `edit` started from. Photos added since then are kept. */
+  async function saveEdit(itemId: string, edit: ItemEdit, original?: Item): Promise<Item> {
     const save = itemStore.runTransaction(async (transaction) => {
       const previous = requireItem(await transaction.getItem(itemId));
-      const photos = reconcilePhotos(edit.photos ?? previous.photos, previous.photos);
+      const photos = mergePhotos(edit.photos ?? previous.photos, previous.photos, original?.photos);
       return { previous, item: await putEdit(transaction, previous, { ...edit, photos }) };
     });
     const { previous, item } = await photoFiles.trackSave(edit.photos ?? [], save);

@@ -115,6 +115,14 @@ test('an edit does not bring back a photo whose files are gone', async () => {
   expect((await items.saveEdit(item.id, { vertices, photos: [photo] })).photos).toEqual([]);
 });
 
+test('an edit keeps a photo that was added while it was open', async () => {
+  const { items, photos, item } = await saveItemWithPhoto();
+  const addedPhoto = await photos.importPhoto('pond', null);
+  await items.addPhotos(item.id, [addedPhoto]);
+  const edited = await items.saveEdit(item.id, { vertices, photos: [] }, item);
+  expect(edited.photos).toEqual([addedPhoto]);
+});
+
 test('an upload does not change updatedAt', async () => {
   const { items, item, photo } = await saveItemWithPhoto();
   await items.setPhotoUploads(item.id, [photo.id], { uploadState: 'uploading' });

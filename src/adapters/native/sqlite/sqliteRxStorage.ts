@@ -36,7 +36,8 @@ async function createInstance<T>(
     indexes: (schema.indexes ?? []).map((index) => [index].flat()),
   });
   const changes = new Subject<EventBulk<RxStorageChangeEvent<T>, Checkpoint>>();
-  const writeQueue = pLimit(1);
+  // A conflict check with its write, and even one SELECT, take several native calls.
+  const queue = pLimit(1);
 
   const getId = (document: RxDocumentData<T>) => document[primaryKey] as string;
   const getCheckpoint = (document: RxDocumentData<T>) => ({
@@ -74,21 +75,20 @@ async function createInstance<T>(
     schema,
     internals: {},
     options: {},
-    // Queued, so that no other write comes between a conflict check and its write.
-    bulkWrite: (rows, context) => writeQueue(writeRows, rows, context),
-    query: async (preparedQuery) => ({ documents: await findDocuments(preparedQuery) }),
+    bulkWrite: (rows, context) => queue(writeRows, rows, context),
+    query: async (preparedQuery) => ({ documents: await queue(findDocuments, preparedQuery) }),
     changeStream: () => changes.asObservable(),
     getAttachmentData: () => Promise.reject(new Error('SQLite storage has no attachments')),
 
     async findDocumentsById(ids, withDeleted) {
-      const documents = await table.selectByIds(ids);
+      const documents = await queue(() => table.selectByIds(ids));
       return documents.filter((document) => withDeleted || !document._deleted);
     },
 
     async count(preparedQuery) {
       return preparedQuery.queryPlan.selectorSatisfiedByIndex
         ? { mode: 'fast', count: await table.countRange(preparedQuery.queryPlan) }
-        : { mode: 'slow', count: (await findDocuments(preparedQuery)).length };
+        : { mode: 'slow', count: (await queue(findDocuments, preparedQuery)).length };
     },
 
     /** Schema migrations page through a collection with this method. */
@@ -110,7 +110,7 @@ async function createInstance<T>(
       return true;
     },
 
-    close: () => writeQueue(() => changes.complete()),
+    close: () => queue(() => changes.complete()),
 
     async remove() {
       await instance.close();

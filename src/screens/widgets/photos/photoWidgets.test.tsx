@@ -1,12 +1,13 @@
-import { render, screen, waitFor } from '@testing-library/react-native';
+import { render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { useEffect, useImperativeHandle, useState } from 'react';
 import { createMemoryAdapters } from '../../../../dev/standIns/createMemoryAdapters';
-import { pressButton } from '../../../../test/renderApp';
 import { openTestServices } from '../../../../test/storage/openTestServices';
 import { Root } from '../../../ui/Root';
 import { ServicesContext } from '../../servicesContext';
 import { PhotoStrip } from './PhotoStrip';
 import { usePhotoCapture } from './usePhotoCapture';
+
+const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 function Viewfinder({ ref, onReady }) {
   useImperativeHandle(ref, () => ({ capturePhoto: async () => 'captured' }));
