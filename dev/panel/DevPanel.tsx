@@ -112,7 +112,7 @@ export function DevPanel({ simulator }: { simulator: Simulator }) {
 const useStyles = createStylesHook((colors) => ({
   tab: {
     position: 'absolute',
-    left: '22%',
+    left: '38%',
     paddingHorizontal: spacing.sm,
     borderBottomLeftRadius: radius.regular,
     borderBottomRightRadius: radius.regular,

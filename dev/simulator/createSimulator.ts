@@ -9,6 +9,7 @@ import { ROUTES, type RouteName } from './routes';
 
 const GOOD_ACCURACY_M = 4;
 const POOR_ACCURACY_M = 45;
+const MIN_BATCH_INTERVAL_MS = 200;
 
 export interface SimulatorState {
   /** `device` passes the real location through; the other values simulate that access state. */
@@ -32,21 +33,28 @@ export function createSimulator(real: Pick<Adapters, 'location' | 'network'>) {
   const walker = createWalker();
   let fixTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function scheduleNextFix(): void {
+  /** The batch grows with the elapsed time, so a slow machine walks at the same speed. */
+  function scheduleFixBatch(): void {
     clearTimeout(fixTimer);
     const { gps, speedUp, hasPoorAccuracy } = state.getState();
     if (gps === 'device') return;
     const accuracyM = hasPoorAccuracy ? POOR_ACCURACY_M : GOOD_ACCURACY_M;
-    const delayMs = walker.isWalking() ? 1000 / speedUp : 1000;
-    fixTimer = setTimeout(() => {
-      simulatedLocation.emitFix(walker.createNextFix(accuracyM));
-      scheduleNextFix();
-    }, delayMs);
+    const fixIntervalMs = walker.isWalking() ? 1000 / speedUp : 1000;
+    const scheduledAtMs = Date.now();
+    fixTimer = setTimeout(
+      () => {
+        const fixCount = Math.round((Date.now() - scheduledAtMs) / fixIntervalMs);
+        const fixes = Array.from({ length: fixCount }, () => walker.createNextFix(accuracyM));
+        scheduleFixBatch();
+        for (const fix of fixes) simulatedLocation.emitFix(fix);
+      },
+      Math.max(fixIntervalMs, MIN_BATCH_INTERVAL_MS),
+    );
   }
 
   state.subscribe(({ gps }, previous) => {
     if (gps !== 'device' && gps !== previous.gps) simulatedLocation.setAccess(gps);
-    scheduleNextFix();
+    scheduleFixBatch();
   });
 
   function getActiveLocation(): Location {

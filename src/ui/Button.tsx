@@ -12,6 +12,8 @@ const VARIANTS = {
   plain: { fill: null, tone: 'primary' },
 } as const satisfies Record<string, { fill: keyof Colors | null; tone: Tone }>;
 
+const DISABLED_VARIANT = { fill: 'surface', tone: 'muted' } as const;
+
 export type ButtonVariant = keyof typeof VARIANTS;
 
 export interface ButtonProps {
@@ -43,7 +45,9 @@ export function Button({
   ...pressHandlers
 }: ButtonProps) {
   const colors = useColors();
-  const { fill, tone } = VARIANTS[variant];
+  // The caption of a disabled button says why, so it keeps its full contrast.
+  const explainsDisabled = disabled && caption !== undefined;
+  const { fill, tone } = explainsDisabled ? DISABLED_VARIANT : VARIANTS[variant];
   return (
     <Touchable
       {...pressHandlers}
@@ -51,6 +55,7 @@ export function Button({
       accessibilityHint={caption}
       aria-busy={isBusy}
       disabled={disabled || isBusy}
+      dimsWhenDisabled={!explainsDisabled}
       style={[styles.button, styles[layout], fill && { backgroundColor: colors[fill] }, style]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[tone]} />}

@@ -8,20 +8,25 @@ import {
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
+  dimsWhenDisabled?: boolean;
 }
 
 /** A Pressable with the app's pressed and disabled appearance. Its default role is button. */
-export function Touchable({ style, ...props }: TouchableProps) {
+export function Touchable({ style, dimsWhenDisabled = true, ...props }: TouchableProps) {
   return (
     <Pressable
       role="button"
       {...props}
-      style={({ pressed }) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}
+      style={({ pressed }) => [
+        style,
+        pressed && styles.pressed,
+        props.disabled && dimsWhenDisabled && styles.disabled,
+      ]}
     />
   );
 }
 
 const styles = StyleSheet.create({
   pressed: { opacity: 0.65 },
-  disabled: { opacity: 0.45 },
+  disabled: { opacity: 0.5 },
 });

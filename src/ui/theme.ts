@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import { StyleSheet, type TextStyle } from 'react-native';
+import { Platform, StyleSheet, type TextStyle } from 'react-native';
 
 const LIGHT_COLORS = {
   background: '#FFFFFF',
@@ -49,24 +49,29 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as cons
 export const radius = { regular: 12, large: 20, round: 999 } as const;
 export const size = { target: 48, largeTarget: 72, icon: 22, readableWidth: 680 } as const;
 
+/** For scripts that Barlow lacks, phones use the system font, but browsers would use a serif. */
+function getFontFamily(name: string): string {
+  return Platform.OS === 'web' ? `${name}, system-ui, sans-serif` : name;
+}
+
 export const typography = {
   readout: {
-    fontFamily: 'BarlowSemiCondensed_700Bold',
+    fontFamily: getFontFamily('BarlowSemiCondensed_700Bold'),
     fontSize: 44,
     lineHeight: 50,
     fontVariant: ['tabular-nums'],
   },
-  title: { fontFamily: 'BarlowSemiCondensed_700Bold', fontSize: 24, lineHeight: 30 },
+  title: { fontFamily: getFontFamily('BarlowSemiCondensed_700Bold'), fontSize: 24, lineHeight: 30 },
   figure: {
-    fontFamily: 'BarlowSemiCondensed_700Bold',
+    fontFamily: getFontFamily('BarlowSemiCondensed_700Bold'),
     fontSize: 20,
     lineHeight: 25,
     fontVariant: ['tabular-nums'],
   },
-  body: { fontFamily: 'Barlow_500Medium', fontSize: 17, lineHeight: 23 },
-  bodyStrong: { fontFamily: 'Barlow_600SemiBold', fontSize: 17, lineHeight: 23 },
-  caption: { fontFamily: 'Barlow_500Medium', fontSize: 14, lineHeight: 19 },
-  captionStrong: { fontFamily: 'Barlow_600SemiBold', fontSize: 14, lineHeight: 19 },
+  body: { fontFamily: getFontFamily('Barlow_500Medium'), fontSize: 17, lineHeight: 23 },
+  bodyStrong: { fontFamily: getFontFamily('Barlow_600SemiBold'), fontSize: 17, lineHeight: 23 },
+  caption: { fontFamily: getFontFamily('Barlow_500Medium'), fontSize: 14, lineHeight: 19 },
+  captionStrong: { fontFamily: getFontFamily('Barlow_600SemiBold'), fontSize: 14, lineHeight: 19 },
 } satisfies Record<string, TextStyle>;
 
 /** Centres content and keeps it at a readable width in wide windows. */

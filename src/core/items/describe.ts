@@ -15,3 +15,8 @@ export function formatMeasurement(
   if (item.areaM2 !== null) return formatAreaWithSecondUnit(item.areaM2, units);
   return formatLength(item.lengthM, units);
 }
+
+/** Names a part after the first. */
+export function getPartHeading(kind: ItemKind, part: number): string {
+  return kind === 'area' ? `Exclusion ${part}` : `Segment ${part + 1}`;
+}

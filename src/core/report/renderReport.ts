@@ -3,7 +3,7 @@ import Mustache from 'mustache';
 import { splitIntoBatches } from '../batches';
 import { formatPosition } from '../coordinates/formatPosition';
 import { DISCLAIMER_TEXT, DISCLAIMER_TITLE } from '../disclaimer';
-import { formatMeasurement, KIND_LABELS } from '../items/describe';
+import { formatMeasurement, getPartHeading, KIND_LABELS } from '../items/describe';
 import type { ItemKind, LoadedItem } from '../items/model';
 import { formatBearing } from '../items/sides';
 import type { Preferences } from '../settings';
@@ -18,10 +18,6 @@ import { getReportTotals } from './totals';
 const PHOTOS_PER_ROW = 3;
 
 type ReportPreferences = Pick<Preferences, 'units' | 'coordinateFormat'>;
-
-function getPartHeading(kind: ItemKind, partIndex: number): string {
-  return kind === 'area' ? `Exclusion ${partIndex}` : `Segment ${partIndex + 1}`;
-}
 
 function createCornerRows(kind: ItemKind, corners: Corner[], preferences: ReportPreferences) {
   return corners.map(({ number, partIndex, vertex, side }, index) => ({

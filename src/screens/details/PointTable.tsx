@@ -2,6 +2,7 @@ import { format } from 'date-fns/format';
 import Camera from 'lucide-react-native/icons/camera';
 import { useWindowDimensions, View } from 'react-native';
 import { formatPosition } from '../../core/coordinates/formatPosition';
+import { getPartHeading } from '../../core/items/describe';
 import type { LoadedItem, Vertex } from '../../core/items/model';
 import { formatBearing, getSide } from '../../core/items/sides';
 import { formatLength } from '../../core/units/format';
@@ -66,37 +67,46 @@ export function PointRow({ item, vertices, vertex, index, onPress }: PointRowPro
     formatCount(photoCount, 'photo'),
   ];
 
+  const startsPart = index > 0 && vertices[index - 1]?.part !== vertex.part;
+
   return (
-    <Touchable
-      aria-label={label.join(', ')}
-      accessibilityHint="Find this point"
-      onPress={onPress}
-      style={styles.row}
-    >
-      <Text variant="captionStrong" tone="primary" style={numberColumnStyle}>
-        {index + 1}
-      </Text>
-      <Column gap="none" fills>
-        <Text variant="captionStrong">{position}</Text>
-        <Text variant="caption" tone="muted">
-          {time}
+    <>
+      {startsPart && (
+        <Text variant="captionStrong" tone="muted" style={[styles.row, styles.header]}>
+          {getPartHeading(item.kind, vertex.part)}
         </Text>
-      </Column>
-      <View style={styles.sideColumn}>
-        <Text variant="captionStrong">{sideLines[0]}</Text>
-        <Text variant="caption" tone="muted">
-          {sideLines[1]}
+      )}
+      <Touchable
+        aria-label={label.join(', ')}
+        accessibilityHint="Find this point"
+        onPress={onPress}
+        style={styles.row}
+      >
+        <Text variant="captionStrong" tone="primary" style={numberColumnStyle}>
+          {index + 1}
         </Text>
-      </View>
-      <View style={styles.photoColumn}>
-        <Text
-          variant={photoCount > 0 ? 'captionStrong' : 'caption'}
-          tone={photoCount > 0 ? 'primary' : 'muted'}
-        >
-          {photoCount}
-        </Text>
-      </View>
-    </Touchable>
+        <Column gap="none" fills>
+          <Text variant="captionStrong">{position}</Text>
+          <Text variant="caption" tone="muted">
+            {time}
+          </Text>
+        </Column>
+        <View style={styles.sideColumn}>
+          <Text variant="captionStrong">{sideLines[0]}</Text>
+          <Text variant="caption" tone="muted">
+            {sideLines[1]}
+          </Text>
+        </View>
+        <View style={styles.photoColumn}>
+          <Text
+            variant={photoCount > 0 ? 'captionStrong' : 'caption'}
+            tone={photoCount > 0 ? 'primary' : 'muted'}
+          >
+            {photoCount}
+          </Text>
+        </View>
+      </Touchable>
+    </>
   );
 }
 
