@@ -19,5 +19,8 @@ export function parseTime(text: string): string | null {
   const isoTime = `${year}-${month}-${day}T${hour.padStart(2, '0')}:${minute}:${second}.${milliseconds}${offset}`;
   const timeMs = Date.parse(isoTime);
   if (Number.isNaN(timeMs)) return null;
+  // Date.parse accepts 31 February.
+  if (Number(day) > 28 && new Date(`${year}-${month}-${day}`).getUTCDate() !== Number(day))
+    return null;
   return offset === 'Z' ? isoTime : new Date(timeMs).toISOString();
 }

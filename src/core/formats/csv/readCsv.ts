@@ -16,24 +16,16 @@ function selectRowReader(layout: Layout) {
   return layout.columns.wkt === -1 ? createPlainRowReader : createWktRowReader;
 }
 
-/** In a table with a space after each delimiter, the parser would not see an opening quote. */
-function removeSpaceBeforeQuotes(text: string, { delimiter, header }: Layout): string {
-  if (!header[1]?.startsWith(' ')) return text;
-  return text.replace(new RegExp(`[${delimiter}] +"(?!"[^"${delimiter}\n])`, 'g'), `${delimiter}"`);
-}
-
 function isSinglePoint({ points, lines, polygons }: Feature): boolean {
   return points.length === 1 && lines.length + polygons.length === 0;
 }
 
 /** Reads the app's own CSV, a table of points, or a table with a WKT column. */
-export async function readCsv(text: string, checkpoint: Checkpoint): Promise<FileContent> {
+export async function readCsv(csv: string, checkpoint: Checkpoint): Promise<FileContent> {
+  // The parser recognizes an opening quote only directly after a delimiter.
+  const text = csv.replace(/([,;]) +"(?!")/g, '$1"');
   const layout = findLayout(text);
-  const rows = await parseRows(
-    removeSpaceBeforeQuotes(text, layout),
-    layout.delimiter,
-    scaleCheckpoint(checkpoint, 0, 0.2),
-  );
+  const rows = await parseRows(text, layout.delimiter, scaleCheckpoint(checkpoint, 0, 0.2));
   const content: FileContent = { features: [], notices: [] };
   const readRow = selectRowReader(layout)(layout, content);
   const rowCheckpoint = scaleCheckpoint(checkpoint, 0.2, 1);

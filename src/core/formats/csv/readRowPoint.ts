@@ -27,21 +27,18 @@ function getHeaderHemisphere(headerCell: string): string {
 
 /** A coordinate may be spread over columns for degrees, minutes, seconds and hemisphere. */
 function createAxisReader({ columns, header }: Layout, axis: Axis) {
-  const indexes = [
-    ...new Set([
-      columns[axis],
-      columns[`${axis}Minutes`],
-      columns[`${axis}Seconds`],
-      columns[`${axis}Hemisphere`],
-    ]),
-  ].filter((index) => index !== -1);
-  const hemisphere = getHeaderHemisphere(getCell(header, columns[axis]));
+  const minutesIndex = columns[`${axis}Minutes`];
+  const secondsIndex = columns[`${axis}Seconds`];
+  const hemisphereIndex = columns[`${axis}Hemisphere`];
+  const headerHemisphere = getHeaderHemisphere(getCell(header, columns[axis]));
   return (row: Row) => {
-    const text = indexes.map((index) => getCell(row, index)).join(' ');
-    return parseCoordinate(
-      hemisphere && !/[nsew]/i.test(text) ? `${text} ${hemisphere}` : text,
-      axis,
-    );
+    let text = getCell(row, columns[axis]);
+    if (minutesIndex !== -1 && !/[.,]\d*[1-9]/.test(text)) {
+      text += ` ${getCell(row, minutesIndex) || 0} ${getCell(row, secondsIndex)}`;
+    }
+    const hemisphere = getCell(row, hemisphereIndex) || headerHemisphere;
+    if (hemisphere && !/[nsew]/i.test(text)) text += ` ${hemisphere}`;
+    return parseCoordinate(text, axis);
   };
 }
 

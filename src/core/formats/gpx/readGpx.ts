@@ -10,6 +10,16 @@ import { parseOptionalNumber } from '../values';
 import { getChildText, parseXml, type XmlElement } from '../xml/parseXml';
 import { AREA_TRACK_TYPE } from './areaTrackType';
 
+const POINT_TAG_PATTERN = /<(?:\w+:)?(?:wpt|trkpt|rtept)\s[^<>]*>/gi;
+
+/** The XML parser drops an attribute with a space beside its `=`, or none after its value. */
+function normalizePointAttributes(xml: string): string {
+  if (!/l(?:at|on)(?:\s+=|=\s)|["']l(?:at|on)=/i.test(xml)) return xml;
+  return xml.replace(POINT_TAG_PATTERN, (tag) =>
+    tag.replace(/\b\s*=\s*("[^"]*"|'[^']*')/g, '=$1 '),
+  );
+}
+
 function readCoordinate({ attributes }: XmlElement, name: 'lat' | 'lon'): number {
   const key =
     name in attributes ? name : Object.keys(attributes).find((key) => key.toLowerCase() === name);
@@ -67,6 +77,6 @@ export async function readGpx(xml: string, checkpoint: Checkpoint): Promise<File
     }
   }
 
-  await parseXml(xml, consumeElement, checkpoint);
+  await parseXml(normalizePointAttributes(xml), consumeElement, checkpoint);
   return { features, notices: [] };
 }

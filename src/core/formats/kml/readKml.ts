@@ -12,6 +12,8 @@ import {
 import { convertHtmlToText } from './description';
 import { collectKmlGeometry } from './readKmlGeometry';
 
+const HTML_ELEMENT_PATTERN =
+  /^([abipu]|br|div|span|font|em|strong|center|h\d|[ou]l|li|table|tbody|t[rdh]|html|body)$/;
 const LINK_REASON = 'It only links to another file, and links are never opened.';
 const OVERLAY_REASON = 'It is a picture, not a shape.';
 
@@ -56,7 +58,7 @@ export async function readKml(
     content.notices.push({ subject: getChildText(element, 'name') || defaultSubject, reason });
   }
 
-  function consumeElement(element: XmlElement): boolean {
+  function consumeElement(element: XmlElement, parent: XmlElement): boolean {
     switch (element.name) {
       case 'placemark':
         // With a targetId, it is a tour's change to another placemark.
@@ -70,7 +72,10 @@ export async function readKml(
         reportSkipped(element, 'Overlay', OVERLAY_REASON);
         return true;
       default:
-        return false;
+        if (!HTML_ELEMENT_PATTERN.test(element.name)) return false;
+        // HTML in a description that is neither escaped nor in a CDATA section.
+        parent.text += `<${element.name}>${element.text}</${element.name}>`;
+        return true;
     }
   }
 
