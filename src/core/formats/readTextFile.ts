@@ -9,6 +9,9 @@ import { readKml } from './kml/readKml';
 
 export const SUPPORTED_FORMATS_HINT = 'Use GPX, KML, KMZ, GeoJSON or CSV.';
 
+/** Also after a comment or a code fence, so that the error is about JSON and not about tables. */
+const JSON_START_PATTERN = /^\s*((```|\/[/*]).*\n\s*)?(\{|\[\s*[[\]{])/;
+
 /** Binary files that users are likely to try, by the bytes at an offset. */
 const UNSUPPORTED_SIGNATURES = [
   { offset: 0, signature: "\0\0'\n", description: 'a shapefile' },
@@ -42,7 +45,7 @@ export async function readTextFile(
   const readerCheckpoint = scaleCheckpoint(checkpoint, 0.1, 1);
 
   if (!/\S/.test(text)) throw new UserError('This file is empty.');
-  if (/^\s*(\{|\[\s*[[\]{])/.test(text)) return readGeoJson(text, readerCheckpoint);
+  if (JSON_START_PATTERN.test(text)) return readGeoJson(text, readerCheckpoint);
   if (!/^\s*</.test(text)) return readCsv(text, readerCheckpoint);
 
   const rootName = /<(?:\w+:)?(gpx|kml|Document|Folder|Placemark)[\s>/]/i.exec(text)?.[1];

@@ -72,5 +72,10 @@ export function findColumns(header: readonly string[], sampleRows: readonly stri
     return findKeyIndexes(keys, COLUMN_PATTERNS[role]).find(fitsRole) ?? -1;
   }
   const roles = Object.keys(COLUMN_PATTERNS) as Role[];
-  return Object.fromEntries(roles.map((role) => [role, findColumn(role)])) as Columns;
+  const columns = Object.fromEntries(roles.map((role) => [role, findColumn(role)])) as Columns;
+  // Beside latitude and longitude, a WKT point only repeats them, perhaps in projected units.
+  const hasRedundantWkt =
+    hasAxisColumns(columns) &&
+    !sampleRows.some((row) => /LINE|POLY|MULTI/i.test(row[columns.wkt] ?? ''));
+  return hasRedundantWkt ? { ...columns, wkt: -1 } : columns;
 }

@@ -29,6 +29,11 @@ describe('reading a table', () => {
       'decimal columns beside minute columns',
       'name,lat_deg,lat_min,lon_deg,lon_min,lat,lon\nGate,45,30,-10,15,45.5,-10.25',
     ],
+    ['accounting negatives', 'name,lat,lon\nGate,45.5,(10.25)'],
+    [
+      'a projected WKT point beside degrees',
+      'name,lat,lon,geom\nGate,45.5,-10.25,POINT (554787 6258009)',
+    ],
     ['a column of pairs', 'name,location\nGate,"45.5, -10.25"'],
     ['a WKT column', 'WKT;name\nPOINT (-10.25 45.5);Gate'],
   ])('accepts %s', async (_, table) => {
@@ -42,7 +47,8 @@ describe('reading a table', () => {
   test.each([
     ['addresses only', 'name,address\nGate,1 Main St', 'addresses alone'],
     ['no header', '45.5,10.25\n45.6,10.26', 'header row'],
-    ['no rows', 'name,lat,lon\n', 'no rows'],
+    ['no rows', 'name,lat,lon\n', 'no usable points'],
+    ['a misspelled kind', 'item,kind,seq,lat,lon\nA,aera,0,45,10', 'kind "aera"'],
     ['projected coordinates', 'Easting,Northing\n554787,6258009', 'projected'],
     ['swapped columns', 'lat,lon\n-105.27,40.01', 'swapped'],
     ['unquoted decimal commas', 'lat,lon\n45,5,10,25', 'more cells than the header'],
@@ -94,6 +100,12 @@ describe('reading a table', () => {
       tableKind: 'area',
     });
     expect(names).toEqual(['Parcel', 'Pond']);
+  });
+
+  test('finds coordinates that start after many rows without any', async () => {
+    expect((await importFile(`name,lat,lon\n${'A,,\n'.repeat(1100)}Gate,45,10`)).names).toEqual([
+      'Gate',
+    ]);
   });
 
   test('reads a WKT polygon', async () => {

@@ -50,16 +50,19 @@ function* generateCandidates(text: string): Generator<Candidate> {
   }
 }
 
-function explainUnreadableColumns({ header, sampleRows }: Candidate): string | null {
-  const indexes = findNamedAxisColumns(header);
-  if (indexes.length === 0) return null;
-  const cells = sampleRows
-    .map((row) => indexes.map((index) => row[index]?.trim() ?? ''))
+/** For columns with the right names and no usable sample: they are empty so far, or wrong. */
+function acceptEmptyColumns(candidate: Candidate): Layout {
+  const [lat = -1, lon = -1] = findNamedAxisColumns(candidate.header);
+  const cells = candidate.sampleRows
+    .map((row) => [lat, lon].map((index) => truncateText(row[index]?.trim() ?? '', 30)))
     .find((pair) => pair.every((cell) => /\d/.test(cell)));
-  if (!cells) return 'The table has no rows with a latitude and a longitude.';
-  if (cells.every((cell) => Math.abs(parseDecimal(cell)) > 360)) return PROJECTED_REASON;
-  const [lat, lon] = cells.map((cell) => truncateText(cell, 30));
-  return `Latitude "${lat}" and longitude "${lon}" are not a position. Check the numbers, and that the columns are not swapped.`;
+  if (!cells) return { ...candidate, columns: { ...candidate.columns, lat, lon } };
+  if (cells.every((cell) => Math.abs(parseDecimal(cell)) > 360))
+    throw new UserError(PROJECTED_REASON);
+  throw new UserError(
+    `Latitude "${cells[0]}" and longitude "${cells[1]}" are not a position. ` +
+      'Check the numbers, and that the columns are not swapped.',
+  );
 }
 
 /** Finds the delimiter and header row under which the table yields coordinates. */
@@ -73,5 +76,7 @@ export function findLayout(text: string): Layout {
   const layouts = candidates.filter(({ columns }) => columns.wkt !== -1 || columns.position !== -1);
   const layout = layouts.find(({ header }) => header.length > 1) ?? layouts[0];
   if (layout) return layout;
-  throw new UserError(candidates.map(explainUnreadableColumns).find(Boolean) ?? NO_COLUMNS_MESSAGE);
+  const namedLayout = candidates.find(({ header }) => findNamedAxisColumns(header).length > 0);
+  if (!namedLayout) throw new UserError(NO_COLUMNS_MESSAGE);
+  return acceptEmptyColumns(namedLayout);
 }

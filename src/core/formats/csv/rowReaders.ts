@@ -1,4 +1,5 @@
 import { wktToGeoJSON } from 'betterknown';
+import { UserError } from '../../userError';
 import { createAttributeReader } from '../attributes';
 import { createFeature, type FileContent, type FilePoint } from '../feature';
 import { collectGeoJsonGeometry } from '../geojson/readGeoJsonGeometry';
@@ -86,10 +87,14 @@ export function createRecordRowReader(layout: Layout, content: FileContent): Row
     previousSeq = seq;
     const point = readPoint(row);
 
-    if (kind === 'path' || kind === 'area')
+    if (kind === 'path' || kind === 'area') {
       appendToShape(name, kind, seq, point.ok ? point.value : INVALID_POINT);
-    else if (kind !== 'point') return 'Its kind is not path, area or point.';
-    else if (point.ok) content.features.push(createFeature({ name, points: [point.value] }));
+    } else if (kind === 'point') {
+      if (point.ok) content.features.push(createFeature({ name, points: [point.value] }));
+    } else if (point.ok) {
+      // The row may be a corner of an area, which would measure wrongly without it.
+      throw new UserError(`In "${name}", the kind "${kind}" is not path, area or point.`);
+    }
 
     if (!point.ok) return `${point.error}.`;
     if (!isInSequence)

@@ -49,12 +49,14 @@ function readTrack(track: XmlElement): FilePoint[] {
   });
 }
 
-function readPolygon(polygon: XmlElement): FilePoint[][] {
+/** KML allows one outer ring. Further ones occur in real files, and become polygons too. */
+function readPolygons(polygon: XmlElement): FilePoint[][][] {
   const readRings = (boundaryName: string) =>
     findDescendants(polygon, boundaryName)
       .flatMap((boundary) => findDescendants(boundary, 'linearring'))
       .map(readCoordinates);
-  return [readRings('outerboundaryis')[0] ?? [], ...readRings('innerboundaryis')];
+  const [outline = [], ...otherOutlines] = readRings('outerboundaryis');
+  return [[outline, ...readRings('innerboundaryis')], ...otherOutlines.map((ring) => [ring])];
 }
 
 /** Adds the geometries among the children of `parent` to `geometry`. */
@@ -72,7 +74,7 @@ export function collectKmlGeometry(parent: XmlElement, geometry: Geometry): void
         geometry.lines.push(readTrack(element));
         break;
       case 'polygon':
-        geometry.polygons.push(readPolygon(element));
+        for (const rings of readPolygons(element)) geometry.polygons.push(rings);
         break;
       default:
         if (/^multi|^geometrycollection$/.test(element.name)) collectKmlGeometry(element, geometry);
