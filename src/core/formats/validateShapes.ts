@@ -19,6 +19,10 @@ function isUsable({ lat, lon }: FilePoint): boolean {
   return Math.abs(lat) <= 90 && Math.abs(lon) <= 360;
 }
 
+function findUnusablePoint(parts: FilePoint[][]): FilePoint | undefined {
+  return parts.find((part) => !part.every(isUsable))?.find((point) => !isUsable(point));
+}
+
 function explainUnusable({ lat, lon }: FilePoint): string {
   if (!Number.isFinite(lat + lon)) return 'A coordinate is missing or is not a number.';
   if (Math.abs(lat) > 360 || Math.abs(lon) > 360) return PROJECTED_REASON;
@@ -52,8 +56,9 @@ function splitAtVertexLimit(segments: FilePoint[][]): Shape[] {
 }
 
 function validatePath(lines: FilePoint[][], report: ReportProblem): Shape[] {
-  const unusablePoint = lines.flat().find((point) => !isUsable(point));
-  const segments = lines.map((line) => line.filter(isUsable)).filter((line) => line.length > 0);
+  const unusablePoint = findUnusablePoint(lines);
+  const usableLines = unusablePoint ? lines.map((line) => line.filter(isUsable)) : lines;
+  const segments = usableLines.filter((line) => line.length > 0);
   const isTooShort = getMissingPointCount('path', segments.flat()) > 0;
   if (isTooShort) {
     report(unusablePoint ? explainUnusable(unusablePoint) : 'A path needs 2 different points.');
@@ -76,7 +81,7 @@ function openRing(ring: FilePoint[]): FilePoint[] {
 
 /** An area with a bad corner is skipped whole: without that corner it would measure wrongly. */
 function validateArea(closedRings: FilePoint[][], report: ReportProblem): Shape[] {
-  const unusablePoint = closedRings.flat().find((point) => !isUsable(point));
+  const unusablePoint = findUnusablePoint(closedRings);
   const rings = closedRings.map(openRing);
   const parts = rings.filter((ring) => getMissingPointCount('area', ring) === 0);
   if (unusablePoint) {

@@ -1,16 +1,24 @@
 import { parseDecimal } from '../coordinates/parseAngle';
 
+/** The usual spelling, limited to values that are valid in every year. */
+const VALID_UTC_TIME_PATTERN =
+  /^\d{4}-(?!02-29|02-30)(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|30)T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d{3})?Z$/;
 const TIME_PATTERN =
   /^(\d{4})[-/](\d\d)[-/](\d\d)(?:[T ](\d\d?):(\d\d)(?::(\d\d)(?:[.,](\d+))?)?)? ?(?:Z|UTC|GMT|([+-]\d\d):?(\d\d)?)?$/i;
 
 /** Returns null for empty text and NaN for text that is not a number. */
 export function parseOptionalNumber(text = ''): number | null {
+  // Nearly every value is a plain non-zero number, which needs no pattern match.
+  const value = Number(text);
+  if (value) return value;
   const trimmedText = text.trim();
   return trimmedText === '' ? null : parseDecimal(trimmedText);
 }
 
 /** Converts a year-first time to ISO 8601 in UTC. A time without an offset is taken as UTC. */
 export function parseTime(text: string): string | null {
+  if (VALID_UTC_TIME_PATTERN.test(text))
+    return text.includes('.') ? text : text.replace('Z', '.000Z');
   const match = TIME_PATTERN.exec(text);
   if (!match) return null;
   const [, year, month, day, hour = '', minute = '00', second = '00', fraction = ''] = match;

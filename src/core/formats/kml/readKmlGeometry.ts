@@ -1,6 +1,6 @@
 import { splitIntoBatches } from '../../batches';
 import type { FilePoint, Geometry } from '../feature';
-import { assertPointCount } from '../limits';
+import { assertPointCount, MAX_IMPORT_POINT_COUNT } from '../limits';
 import { parseOptionalNumber } from '../values';
 import { findDescendants, getChildText, type XmlElement } from '../xml/parseXml';
 
@@ -14,9 +14,7 @@ function createPoint(tuple: string[], time = ''): FilePoint {
 }
 
 /** Like Google Earth, accepts spaces around commas, and commas between three-value tuples. */
-function splitTuples(text: string): string[][] {
-  const words = text.split(/\s+/).filter((word) => word !== '');
-  assertPointCount(words.length);
+function splitIrregularTuples(words: string[]): string[][] {
   const hasOnlyWholeTuples = words.every((word) => /[^,],[^,]/.test(word));
   const tuples = hasOnlyWholeTuples ? words : words.join(' ').replace(/ ?, ?/g, ',').split(' ');
   return tuples.flatMap((tuple) => {
@@ -26,6 +24,17 @@ function splitTuples(text: string): string[][] {
     if (!tuple.includes('.')) return [[]];
     return values.length === 4 ? [values] : splitIntoBatches(values, 3);
   });
+}
+
+function isRegularTuple(values: string[]): boolean {
+  return (values.length === 2 || values.length === 3) && !values.includes('');
+}
+
+function splitTuples(text: string): string[][] {
+  const words = text === '' ? [] : text.split(/\s+/, MAX_IMPORT_POINT_COUNT + 1);
+  assertPointCount(words.length);
+  const tuples = words.map((word) => word.split(',', 4));
+  return tuples.every(isRegularTuple) ? tuples : splitIrregularTuples(words);
 }
 
 function readCoordinates(element: XmlElement): FilePoint[] {
