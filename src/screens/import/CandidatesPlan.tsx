@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { Path } from 'react-native-svg';
 import type { ImportCandidate } from '../../core/formats/importPreview';
-import { getBounds } from '../../core/geo/bounds';
+import { getBounds, getBoundsCenter } from '../../core/geo/bounds';
 import { fitDrawing } from '../../core/geo/drawing';
 import type { ItemKind } from '../../core/items/model';
 import { GraphPaper } from '../../ui/GraphPaper';
@@ -10,6 +10,7 @@ import { useColors } from '../../ui/theme';
 
 const HEIGHT = 180;
 const PADDING = 20;
+const DOT_SIZE = 7;
 /** A larger selection is sampled evenly, so that redrawing it after each toggle stays fast. */
 const MAX_DRAWN_COUNT = 400;
 
@@ -22,7 +23,15 @@ function getPathData(candidates: readonly ImportCandidate[], width: number) {
   const { toPoint, toPathData } = fitDrawing(bounds, { width, height: HEIGHT, padding: PADDING });
   const getParts = (kind: ItemKind) =>
     drawnCandidates.flatMap(({ draft, summary }) => (draft.kind === kind ? summary.preview : []));
-  const dots = getParts('point').flat().map(toPoint);
+  // Points, and shapes that are too small to see at this scale.
+  const dots = drawnCandidates.flatMap(({ summary }) => {
+    if (!summary.bounds) return [];
+    const { west, south, east, north } = summary.bounds;
+    const corner = toPoint({ lat: south, lon: west });
+    const oppositeCorner = toPoint({ lat: north, lon: east });
+    const diagonal = Math.hypot(oppositeCorner.x - corner.x, oppositeCorner.y - corner.y);
+    return diagonal < DOT_SIZE ? toPoint(getBoundsCenter(summary.bounds)) : [];
+  });
   return {
     areas: toPathData(getParts('area'), true),
     paths: toPathData(getParts('path'), false),
@@ -45,7 +54,7 @@ function Drawing({ candidates, width }: { candidates: readonly ImportCandidate[]
         fillRule="evenodd"
       />
       <Path d={paths} {...stroke} strokeWidth={2} fill="none" />
-      <Path d={points} {...stroke} strokeWidth={7} fill="none" />
+      <Path d={points} {...stroke} strokeWidth={DOT_SIZE} fill="none" />
     </GraphPaper>
   );
 }
