@@ -41,7 +41,13 @@ export type Columns = Record<Role, number>;
 
 const WKT_PATTERN = /^(SRID=\d+;)?((MULTI)?(POINT|LINESTRING|POLYGON)|GEOMETRYCOLLECTION)[ ZM]*\(/i;
 
-const isCoordinate = (axis: Axis) => (cell: string) => parseCoordinate(cell, axis).ok;
+/** Accounting number formats write -10.5 as (10.5) or 10.5-. */
+export function normalizeSign(cell: string): string {
+  return cell.replace(/^(?:\(([\d.,]+)\)|([\d.,]+)-)$/, '-$1$2');
+}
+
+const isCoordinate = (axis: Axis) => (cell: string) =>
+  parseCoordinate(normalizeSign(cell), axis).ok;
 
 /** Headers such as "location" are vague, so these roles must also fit the column's cells. */
 const CELL_TESTS: Partial<Record<Role, (cell: string) => boolean>> = {

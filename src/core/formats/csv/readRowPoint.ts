@@ -7,12 +7,11 @@ import { LENGTH_UNITS_M } from '../../units/units';
 import { normalizeKey } from '../attributes';
 import type { FilePoint } from '../feature';
 import { parseOptionalNumber } from '../values';
-import { hasAxisColumns } from './columns';
+import { hasAxisColumns, normalizeSign } from './columns';
 import type { Layout } from './findLayout';
 
 type Row = readonly string[];
 
-const ACCOUNTING_NEGATIVE_PATTERN = /^(?:\(([\d.,]+)\)|([\d.,]+)-)$/;
 const FEET_PATTERN = /(?:\b|\d)(?:ft|feet)\b/i;
 const UNIT_PATTERN = /(?:m|ft|feet)$/i;
 
@@ -33,7 +32,7 @@ function createAxisReader({ columns, header }: Layout, axis: Axis) {
   const hemisphereIndex = columns[`${axis}Hemisphere`];
   const headerHemisphere = getHeaderHemisphere(getCell(header, columns[axis]));
   return (row: Row) => {
-    let text = getCell(row, columns[axis]).replace(ACCOUNTING_NEGATIVE_PATTERN, '-$1$2');
+    let text = normalizeSign(getCell(row, columns[axis]));
     if (minutesIndex !== -1 && !/[.,]\d*[1-9]/.test(text)) {
       text += ` ${getCell(row, minutesIndex) || 0} ${getCell(row, secondsIndex)}`;
     }
