@@ -28,7 +28,7 @@ export interface Files {
   writeFile(path: string, bytes: Uint8Array): Promise<void>;
   /** Creates parent directories and replaces an existing file. */
   createWriter(path: string): Promise<FileWriter>;
-  /** Succeeds when the file does not exist. */
+  /** Succeeds when the file does not exist. Also removes an outbox directory that becomes empty. */
   removeFile(path: string): Promise<void>;
   /** Lists files recursively; empty when the directory does not exist. */
   listFiles(directory: string): Promise<FileEntry[]>;

@@ -49,6 +49,16 @@ describe('files', () => {
     expect(await files.listFiles('removed')).toEqual([]);
   });
 
+  test('an outbox directory is removed with its last file', async () => {
+    const directory = new Directory(Paths.document, 'outbox/job');
+    await files.writeFile('outbox/job/a.csv', BYTES);
+    await files.writeFile('outbox/job/b.csv', BYTES);
+    await files.removeFile('outbox/job/a.csv');
+    expect(directory.exists).toBe(true);
+    await files.removeFile('outbox/job/b.csv');
+    expect(directory.exists).toBe(false);
+  });
+
   test('listFiles is empty for a missing directory', async () => {
     expect(await files.listFiles('missing')).toEqual([]);
   });

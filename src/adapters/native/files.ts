@@ -1,6 +1,6 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { createCheckpoint } from '../../core/longTask';
-import type { FileEntry, Files, FileWriter } from '../../ports/files';
+import { OUTBOX_DIRECTORY, type FileEntry, type Files, type FileWriter } from '../../ports/files';
 import { runAsPromise, toReadableFile } from './readableFile';
 
 /**
@@ -24,6 +24,13 @@ export function createDocumentFile(path: string): File {
 
 export function deleteIfExists(entry: File | Directory): void {
   if (entry.exists) entry.delete();
+}
+
+function removeFile(path: string): void {
+  deleteIfExists(getDocumentFile(path));
+  if (!path.startsWith(`${OUTBOX_DIRECTORY}/`)) return;
+  const parent = new Directory(toDocumentUri(path.slice(0, path.lastIndexOf('/'))));
+  if (parent.exists && parent.list().length === 0) parent.delete();
 }
 
 function createWriter(path: string): FileWriter {
@@ -56,7 +63,7 @@ export function createNativeFiles(): Files {
     openFile: (path) => runAsPromise(() => toReadableFile(getDocumentFile(path))),
     writeFile: (path, bytes) => runAsPromise(() => createDocumentFile(path).write(bytes)),
     createWriter: (path) => runAsPromise(() => createWriter(path)),
-    removeFile: (path) => runAsPromise(() => deleteIfExists(getDocumentFile(path))),
+    removeFile: (path) => runAsPromise(() => removeFile(path)),
     listFiles: (path) => listFiles(path),
     resolveUri: (path) => Promise.resolve(toDocumentUri(path)),
   };

@@ -1,4 +1,4 @@
-import type { FileEntry, Files, FileWriter } from '../../ports/files';
+import { OUTBOX_DIRECTORY, type FileEntry, type Files, type FileWriter } from '../../ports/files';
 import { readBlobBytes, toReadableFile } from './readableFile';
 
 async function getDirectory(path: string, create = false): Promise<FileSystemDirectoryHandle> {
@@ -18,6 +18,15 @@ async function locateFile(path: string, create = false) {
 export async function getFile(path: string): Promise<File> {
   const { parent, name } = await locateFile(path);
   return (await parent.getFileHandle(name)).getFile();
+}
+
+async function removeEntry(path: string): Promise<void> {
+  const { parent, name } = await locateFile(path);
+  await parent.removeEntry(name);
+  const parentPath = path.slice(0, -name.length - 1);
+  if (parentPath.startsWith(`${OUTBOX_DIRECTORY}/`) && (await parent.keys().next()).done) {
+    await removeEntry(parentPath);
+  }
 }
 
 async function ignoreNotFound(task: () => Promise<unknown>): Promise<void> {
@@ -75,10 +84,7 @@ export function createWebFiles(): Files {
 
     async removeFile(path) {
       revokeObjectUrl(path);
-      await ignoreNotFound(async () => {
-        const { parent, name } = await locateFile(path);
-        await parent.removeEntry(name);
-      });
+      await ignoreNotFound(() => removeEntry(path));
     },
 
     async listFiles(directory) {
