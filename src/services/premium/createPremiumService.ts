@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { OFFLINE_MESSAGE } from '../../core/sharing/offlineError';
 import { UserError } from '../../core/userError';
 import type { Device } from '../../ports/device';
 import type { Network } from '../../ports/network';
@@ -48,7 +49,7 @@ export function createPremiumService({ purchases, settings, network, device }: D
     try {
       return await request(purchases);
     } catch (cause) {
-      if (!(await network.isOnline())) throw new UserError('Offline – try later', { cause });
+      if (!(await network.isOnline())) throw new UserError(OFFLINE_MESSAGE, { cause });
       throw new UserError('The store could not complete this. Please try again later.', { cause });
     }
   }

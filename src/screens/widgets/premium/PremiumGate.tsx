@@ -9,7 +9,7 @@ import { PremiumIllustration } from './PremiumIllustration';
 import { PurchaseControls } from './PurchaseControls';
 
 /** In a shorter window the illustration would push Buy out of view. */
-const MIN_ILLUSTRATED_HEIGHT = 640;
+const MIN_ILLUSTRATED_HEIGHT = 560;
 
 /** Fills a Screen's body with the upsell prompt for a free user, without mounting `children`. */
 export function PremiumGate({ children }: { children: ReactNode }) {

@@ -77,7 +77,7 @@ export function PremiumIllustration() {
 const useStyles = createStylesHook((colors) => ({
   frame: {
     flexGrow: 1,
-    minHeight: 160,
+    minHeight: 120,
     overflow: 'hidden',
     borderRadius: radius.regular,
     backgroundColor: colors.surface,
