@@ -4,7 +4,16 @@ import type { Preferences } from '../settings';
 import { getAccuracyM, getElapsedS, SIGNAL_GAP_S } from './fixQuality';
 import { closesKnot } from './knots';
 import type { Sample } from './smoothFixes';
-import { CONFIRMATION_S, createStop, extendStop, hasLeftStop, isStill, type Stop } from './stop';
+import {
+  CONFIRMATION_S,
+  createStop,
+  extendStop,
+  getClearDeparture,
+  hasLeftStop,
+  isStill,
+  type Stop,
+} from './stop';
+import { toTrackPoint, type TrackPoint } from './trackPoint';
 
 /** A corner gets its own point when cutting it would lose this share of `trackDistanceM`. */
 const CORNER_DETOUR_RATIO = 0.05;
@@ -15,14 +24,6 @@ const GAP_INTERVAL_RATIO = 3;
 export interface TrackOptions extends Pick<Preferences, 'trackDistanceM' | 'trackIntervalS'> {
   /** True for an area's outline, which must not cross itself. */
   isRing?: boolean;
-}
-
-export interface TrackPoint extends Position {
-  timestampMs: number;
-  accuracyM: number | null;
-  altitudeM: number | null;
-  /** True when the signal was lost on the way to this point. */
-  followsGap: boolean;
 }
 
 /** The last stage of the track filter: chooses which smoothed samples become points. */
@@ -39,15 +40,12 @@ export interface PointSampler {
   corner: Sample | null;
 }
 
-export function createPointSampler(
-  pinnedPoint: TrackPoint | null,
-  previousIntervalS = SIGNAL_GAP_S,
-): PointSampler {
+export function createPointSampler(): PointSampler {
   return {
-    points: pinnedPoint ? [pinnedPoint] : [],
-    pinnedPoint,
+    points: [],
+    pinnedPoint: null,
     previous: null,
-    previousIntervalS,
+    previousIntervalS: SIGNAL_GAP_S,
     isMoving: false,
     stop: null,
     corner: null,
@@ -154,7 +152,7 @@ function addRestingSample(sampler: PointSampler, sample: Sample, options: TrackO
   const stop = sampler.stop ? extendStop(sampler.stop, sample) : createStop(sample);
   if (hasLeftStop(stop, sample)) {
     Object.assign(sampler, { isMoving: true, stop: null, previous: null });
-    for (const departed of stop.departure) {
+    for (const departed of getClearDeparture(stop, lastPoint ?? stop.center)) {
       addMovingSample(sampler, departed, options);
       sampler.previous = departed;
     }
@@ -180,9 +178,4 @@ function pushPoint({ points }: PointSampler, point: TrackPoint, { isRing }: Trac
 
 function getStepM(sampler: PointSampler, position: Position): number {
   return getDistanceM(sampler.points.at(-1) ?? position, position);
-}
-
-function toTrackPoint(sample: Sample, followsGap = false): TrackPoint {
-  const { lat, lon, timestampMs, accuracyM, altitudeM } = sample;
-  return { lat, lon, timestampMs, accuracyM, altitudeM, followsGap };
 }

@@ -20,6 +20,7 @@ const MAX_ROUGH_DRIFT_M = 5;
 const MIN_DIFFUSION_M2PS = 4;
 const DIFFUSION_ROUGHNESS_RATIO = 100;
 const MAX_DEPARTURE_SAMPLE_COUNT = 90;
+const MIN_CLEARANCE_M = 2;
 
 /** A period without movement that began at `timestampMs`. */
 export interface Stop {
@@ -66,8 +67,7 @@ export function hasLeftStop(stop: Stop, sample: Sample): boolean {
   const offsetM = getDistanceM(stop.center, sample);
   const growth = Math.min(1, getElapsedS(stop, sample) / DRIFT_GROWTH_S);
   const driftRatio = MIN_DRIFT_RATIO + (MAX_DRIFT_RATIO - MIN_DRIFT_RATIO) * growth;
-  const roughDriftM = Math.min(MAX_ROUGH_DRIFT_M, DRIFT_ROUGHNESS_RATIO * sample.roughnessM);
-  if (offsetM > driftRatio * getAccuracyM(sample) + growth * roughDriftM) return true;
+  if (offsetM > driftRatio * getAccuracyM(sample) + growth * getRoughDriftM(sample)) return true;
 
   const start = stop.departure[0] ?? sample;
   const durationS = getElapsedS(start, sample);
@@ -76,4 +76,16 @@ export function hasLeftStop(stop: Stop, sample: Sample): boolean {
   const roughnessM = sample.isDopplerMoving ? 0 : sample.roughnessM;
   const diffusionM2ps = MIN_DIFFUSION_M2PS + DIFFUSION_ROUGHNESS_RATIO * roughnessM ** 2;
   return progressM ** 2 > diffusionM2ps * durationS;
+}
+
+/** The departure without its samples around `point`, whose drift would add a hook to the track. */
+export function getClearDeparture({ departure }: Stop, point: Position): Sample[] {
+  const clearIndex = departure.findIndex(
+    (sample) => getDistanceM(point, sample) > Math.max(MIN_CLEARANCE_M, getRoughDriftM(sample)),
+  );
+  return departure.slice(clearIndex);
+}
+
+function getRoughDriftM({ roughnessM }: Sample): number {
+  return Math.min(MAX_ROUGH_DRIFT_M, DRIFT_ROUGHNESS_RATIO * roughnessM);
 }

@@ -11,9 +11,9 @@ import {
   isAtRest,
   type PointSampler,
   type TrackOptions,
-  type TrackPoint,
 } from './pointSampler';
 import { smoothFixes } from './smoothFixes';
+import type { TrackPoint } from './trackPoint';
 
 /** The number of fixes that are smoothed together. */
 const WINDOW_FIX_COUNT = 40;
@@ -107,13 +107,17 @@ export function flushTrackFilter(filter: TrackFilter): TrackUpdate {
 
 /** Continues from `lastVertex`. No point that the caller holds now is replaced afterwards. */
 export function pinTrackFilter(filter: TrackFilter, lastVertex: Vertex | null): TrackFilter {
-  const lastFixMs = filter.window.at(-1)?.timestampMs;
-  const pinnedPoint = lastVertex && {
-    ...lastVertex,
-    // Infinity: no signal gap can follow a vertex that is not from GPS.
-    timestampMs: lastFixMs ?? getGpsTimestampMs(lastVertex) ?? Infinity,
-  };
-  const sampler = createPointSampler(pinnedPoint, filter.draftSampler.previousIntervalS);
+  const lastFix = filter.window.at(-1) ?? (lastVertex && getVertexFix(lastVertex));
+  // Infinity: without an earlier fix, the next one cannot end a signal gap.
+  const timestampMs = lastFix?.timestampMs ?? Infinity;
+  const sampler = createPointSampler();
+  if (lastVertex) {
+    sampler.pinnedPoint = { ...lastVertex, timestampMs };
+    sampler.points = [sampler.pinnedPoint];
+    sampler.previousIntervalS = filter.draftSampler.previousIntervalS;
+    // The next point waits until the user moves, even if `lastVertex` was drawn far away.
+    sampler.stop = lastFix && { timestampMs, center: lastFix, sampleCount: 1, departure: [] };
+  }
   return {
     ...filter,
     finalSampler: sampler,
@@ -121,6 +125,11 @@ export function pinTrackFilter(filter: TrackFilter, lastVertex: Vertex | null): 
     draftSampler: sampler,
     emittedPoints: sampler.points,
   };
+}
+
+function getVertexFix(vertex: Vertex) {
+  const timestampMs = getGpsTimestampMs(vertex);
+  return timestampMs === null ? null : { lat: vertex.lat, lon: vertex.lon, timestampMs };
 }
 
 function emitPoints(filter: TrackFilter, draftPoints: readonly TrackPoint[]): TrackUpdate {
