@@ -6,7 +6,13 @@ import { collectFeatures, createFeature, toLineCoordinates, toLonLat } from './f
 import { listHandles } from './handles';
 import { getRunsBounds, splitIntoRuns, type Run } from './runs';
 import type { MapHit, MapShape } from './scene';
-import { areBoundsOnScreen, DETAIL_MARGIN_PX, getBoundsSizePx, type Viewport } from './viewport';
+import {
+  DETAIL_MARGIN_PX,
+  doBoundsIntersect,
+  getBoundsSizePx,
+  getViewBounds,
+  type Viewport,
+} from './viewport';
 
 const MIN_LABELED_EDGE_PX = 72;
 /** A smaller shape would vanish, so it is drawn as a point. */
@@ -23,13 +29,9 @@ export interface ShapeDrawing {
   sides: ShapeSide[];
 }
 
-function getRunLine(run: Run, viewport: Viewport): readonly Position[] {
-  const isNearScreen = areBoundsOnScreen(run.bounds, viewport, DETAIL_MARGIN_PX);
-  return isNearScreen ? run.getLine(viewport.zoom) : run.getCoarseLine();
-}
-
 /** Joins the runs of one part into stretches with a signal and the gaps between them. */
 function tracePart(runs: readonly Run[], isArea: boolean, viewport: Viewport) {
+  const detailBounds = getViewBounds(viewport, DETAIL_MARGIN_PX);
   let stretch: Position[] = [];
   const stretches = [stretch];
   const gaps: Position[][] = [];
@@ -40,7 +42,8 @@ function tracePart(runs: readonly Run[], isArea: boolean, viewport: Viewport) {
       stretch = [];
       stretches.push(stretch);
     }
-    stretch.push(...getRunLine(run, viewport));
+    const isNearScreen = doBoundsIntersect(run.bounds, detailBounds);
+    stretch.push(...(isNearScreen ? run.getLine(viewport.zoom) : run.getCoarseLine()));
   }
 
   const ring = isArea ? stretches.flat() : [];
@@ -61,8 +64,9 @@ function drawOutline(shape: MapShape, runs: readonly Run[], viewport: Viewport):
   }
 
   const parts = splitIntoParts(runs).map((part) => tracePart(part, kind === 'area', viewport));
-  const toCoordinates = (lines: Position[][]) =>
-    lines.filter((line) => line.length >= 2).map((line) => toLineCoordinates(line, origin.lon));
+  const crossesAntimeridian = bounds.west <= -180 || bounds.east >= 180;
+  const toCoordinates = (line: Position[]) =>
+    crossesAntimeridian ? toLineCoordinates(line, origin.lon) : line.map(toLonLat);
   const isFilled = Boolean(parts[0]?.ring) && lineStyle !== 'thin';
   const rings = isFilled ? parts.map((part) => part.ring ?? []) : [];
   const layers = [
@@ -72,7 +76,7 @@ function drawOutline(shape: MapShape, runs: readonly Run[], viewport: Viewport):
   ] as const;
 
   return layers.flatMap(({ role, type, lines }) => {
-    const coordinates = toCoordinates(lines);
+    const coordinates = lines.filter((line) => line.length >= 2).map(toCoordinates);
     return coordinates.length > 0 ? [createFeature(role, { type, coordinates }, color)] : [];
   });
 }

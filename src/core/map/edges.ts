@@ -2,11 +2,12 @@ import type { Position } from '../geo/position';
 import { splitIntoParts } from '../items/parts';
 import type { Run } from './runs';
 import {
-  areBoundsOnScreen,
   DETAIL_MARGIN_PX,
+  doBoundsIntersect,
   getMetersPerPixel,
   getOffsetPosition,
-  isOnScreen,
+  getViewBounds,
+  isWithinBounds,
   toScreenPoint,
   type ScreenPoint,
   type Viewport,
@@ -51,11 +52,10 @@ export function findLongEdges(
   { isRing, minLengthPx }: { isRing: boolean; minLengthPx: number },
 ): ScreenEdge[] {
   const { zoom } = viewport;
+  const detailBounds = getViewBounds(viewport, DETAIL_MARGIN_PX);
+  const minLengthM = minLengthPx * getMetersPerPixel(viewport);
   const innerEdges = runs
-    .filter(
-      (run) => run.longestEdgeM >= minLengthPx * getMetersPerPixel({ center: run.first, zoom }),
-    )
-    .filter((run) => areBoundsOnScreen(run.bounds, viewport, DETAIL_MARGIN_PX))
+    .filter((run) => run.longestEdgeM >= minLengthM && doBoundsIntersect(run.bounds, detailBounds))
     .flatMap(listInnerEdges);
   const joiningEdges = splitIntoParts(runs).flatMap((part) => listJoiningEdges(part, isRing));
 
@@ -64,7 +64,6 @@ export function findLongEdges(
     const vector = toScreenPoint(edge.end, startViewport);
     if (Math.hypot(vector.x, vector.y) < minLengthPx) return [];
     const midpoint = getOffsetPosition(startViewport, { x: vector.x / 2, y: vector.y / 2 });
-    const isNearScreen = isOnScreen(toScreenPoint(midpoint, viewport), viewport, DETAIL_MARGIN_PX);
-    return isNearScreen ? [{ ...edge, midpoint, vector }] : [];
+    return isWithinBounds(midpoint, detailBounds) ? [{ ...edge, midpoint, vector }] : [];
   });
 }

@@ -3,11 +3,12 @@ import { findLongEdges } from './edges';
 import type { Run } from './runs';
 import type { MapHit, MapPress, MapShape } from './scene';
 import {
-  areBoundsOnScreen,
   DETAIL_MARGIN_PX,
+  doBoundsIntersect,
   getMetersPerPixel,
   getScreenDistancePx,
-  isOnScreen,
+  getViewBounds,
+  isWithinBounds,
   toScreenPoint,
   type Viewport,
 } from './viewport';
@@ -15,33 +16,42 @@ import {
 /** Between dots, along the line and in a straight line; the two differ where a track winds. */
 const DOT_SPACING_PX = 24;
 const MIN_DOT_DISTANCE_PX = 16;
+/** More dots than this would hide the line, so none is drawn. */
+const MAX_DOT_COUNT = 600;
 const MIN_MIDPOINT_EDGE_PX = 64;
 const FINGER_RADIUS_PX = 24;
 
-/** Dots that would overlap along the line are left out until the user zooms in. */
-function listVertexHandles(shapeId: string, runs: readonly Run[], viewport: Viewport): MapHit[] {
-  const handles: MapHit[] = [];
-  let previousPoint = { x: Infinity, y: Infinity };
-
-  function addHandle(run: Run, offset: number, minDistancePx: number): void {
-    const position = run.vertices[offset] ?? run.last;
-    const point = toScreenPoint(position, viewport);
-    if (getScreenDistancePx(point, previousPoint) <= minDistancePx) return;
-    if (!isOnScreen(point, viewport, DETAIL_MARGIN_PX)) return;
-    previousPoint = point;
-    handles.push({ type: 'vertex', shapeId, vertexIndex: run.startIndex + offset, position });
-  }
-
-  for (const run of runs) {
-    if (!areBoundsOnScreen(run.bounds, viewport, DETAIL_MARGIN_PX)) continue;
+/** The vertices near the screen that are DOT_SPACING_PX apart along the line. */
+function listSpacedVertices(runs: readonly Run[], viewport: Viewport) {
+  const dotBounds = getViewBounds(viewport, DETAIL_MARGIN_PX / 2);
+  const spacedVertices: { vertexIndex: number; position: Position }[] = [];
+  for (const run of runs.filter(({ bounds }) => doBoundsIntersect(bounds, dotBounds))) {
     const metersPerPixel = getMetersPerPixel({ center: run.first, zoom: viewport.zoom });
     for (const offset of run.getSpacedOffsets(DOT_SPACING_PX * metersPerPixel)) {
-      addHandle(run, offset, MIN_DOT_DISTANCE_PX);
+      const position = run.vertices[offset];
+      if (!position || !isWithinBounds(position, dotBounds)) continue;
+      spacedVertices.push({ vertexIndex: run.startIndex + offset, position });
     }
+    if (spacedVertices.length > MAX_DOT_COUNT) return [];
   }
-  // The newest point of a recording always shows.
+  return spacedVertices;
+}
+
+/** Dots that would overlap are left out until the user zooms in. The last vertex always has one. */
+function listVertexHandles(shapeId: string, runs: readonly Run[], viewport: Viewport): MapHit[] {
   const lastRun = runs.at(-1);
-  if (lastRun) addHandle(lastRun, lastRun.vertices.length - 1, 0);
+  if (!lastRun) return [];
+  const lastIndex = lastRun.startIndex + lastRun.vertices.length - 1;
+  const handles: MapHit[] = [];
+  let previousPoint = { x: Infinity, y: Infinity };
+  for (const { vertexIndex, position } of listSpacedVertices(runs, viewport)) {
+    const point = toScreenPoint(position, viewport);
+    if (vertexIndex === lastIndex) break;
+    if (getScreenDistancePx(point, previousPoint) < MIN_DOT_DISTANCE_PX) continue;
+    previousPoint = point;
+    handles.push({ type: 'vertex', shapeId, vertexIndex, position });
+  }
+  handles.push({ type: 'vertex', shapeId, vertexIndex: lastIndex, position: lastRun.last });
   return handles;
 }
 

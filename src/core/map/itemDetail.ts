@@ -1,6 +1,6 @@
 import type { Item } from '../items/model';
 import type { ShapeVertex } from './scene';
-import { areBoundsOnScreen, getBoundsSizePx, type Viewport } from './viewport';
+import { doBoundsIntersect, getBoundsSizePx, getViewBounds, type Viewport } from './viewport';
 
 /** Up to this size on screen, an Item's stored preview looks the same as its vertices. */
 const MAX_PREVIEW_SIZE_PX = 128;
@@ -14,7 +14,7 @@ export function getPreviewVertices({ preview }: Item): ShapeVertex[] {
 }
 
 function needsDetail({ bounds }: Item, viewport: Viewport): boolean {
-  if (!bounds || !areBoundsOnScreen(bounds, viewport)) return false;
+  if (!bounds || !doBoundsIntersect(bounds, getViewBounds(viewport))) return false;
   return getBoundsSizePx(bounds, viewport.zoom) > MAX_PREVIEW_SIZE_PX;
 }
 

@@ -1,9 +1,7 @@
 import { getBounds } from '../geo/bounds';
-import { findCrossings } from '../geo/crossings';
 import type { Position } from '../geo/position';
 import { unwrapPositions, wrapLon } from '../geo/unwrap';
-import type { Item, LoadedItem } from '../items/model';
-import { splitIntoParts } from '../items/parts';
+import type { Item, Photo, Vertex } from '../items/model';
 import { formatCount } from '../units/formatNumber';
 import type { MapMarker } from './scene';
 
@@ -34,7 +32,10 @@ export function listNameMarkers(items: readonly Item[]): MapMarker[] {
 }
 
 /** One pin for each vertex with photos. A pin's `id` is that of its first photo. */
-function listPhotoMarkers({ item: { photos }, vertices }: LoadedItem): MapMarker[] {
+export function listPhotoMarkers(
+  photos: readonly Photo[],
+  vertices: readonly Vertex[],
+): MapMarker[] {
   const photoVertexIds = new Set(photos.map((photo) => photo.vertexId));
   const markers: MapMarker[] = [];
   if (photos.length === 0) return markers;
@@ -54,12 +55,4 @@ function listPhotoMarkers({ item: { photos }, vertices }: LoadedItem): MapMarker
 
 export function listCrossingMarkers(crossings: readonly Position[]): MapMarker[] {
   return crossings.map((position, index) => ({ kind: 'crossing', id: String(index), position }));
-}
-
-/** A saved Item's photo pins and crossings. */
-export function listItemMarkers({ item, vertices }: LoadedItem): MapMarker[] {
-  const crossings = item.hasCrossing
-    ? splitIntoParts(vertices).flatMap((ring) => findCrossings(ring))
-    : [];
-  return [...listPhotoMarkers({ item, vertices }), ...listCrossingMarkers(crossings)];
 }

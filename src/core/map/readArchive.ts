@@ -12,6 +12,7 @@ interface ArchiveFile {
 }
 
 const MAGIC = 'PMTiles';
+const SPEC_VERSION = 3;
 const HEADER_SIZE_BYTES = 127;
 const MAX_METADATA_BYTES = 16_000_000;
 const MAX_CREDIT_LENGTH = 120;
@@ -30,7 +31,6 @@ async function readBuffer(file: ArchiveFile, offset: number, length: number) {
 /** Returns the rest of a sentence that starts with the file's name, or null for a good header. */
 function findHeaderProblem(header: Header, sizeBytes: number): string | null {
   const { minLon, minLat, maxLon, maxLat, tileType } = header;
-  if (header.specVersion !== 3) return 'is not PMTiles version 3. Convert it and try again.';
   if (header.tileDataOffset + (header.tileDataLength ?? 0) > sizeBytes) {
     return 'is incomplete. Download it again.';
   }
@@ -73,6 +73,9 @@ export async function readArchiveInfo(file: ArchiveFile): Promise<ArchiveInfo> {
   const signature = strFromU8(new Uint8Array(headerBuffer.slice(0, MAGIC.length)), true);
   if (headerBuffer.byteLength < HEADER_SIZE_BYTES || signature !== MAGIC) {
     throw new UserError(`${file.name} is not a PMTiles file. Choose a .pmtiles file.`);
+  }
+  if (new Uint8Array(headerBuffer)[MAGIC.length] !== SPEC_VERSION) {
+    throw new UserError(`${file.name} is not PMTiles version ${SPEC_VERSION}. Convert it first.`);
   }
 
   const header = bytesToHeader(headerBuffer);

@@ -107,7 +107,7 @@ function canExtendRun(part: number, runLength: number, next: ShapeVertex | undef
 
 function isCurrent(run: RunGeometry, vertices: readonly ShapeVertex[], startIndex: number) {
   const runVertices = run.vertices;
-  for (let offset = 0; offset < runVertices.length; offset++) {
+  for (let offset = runVertices.length - 1; offset > 0; offset--) {
     if (runVertices[offset] !== vertices[startIndex + offset]) return false;
   }
   return !canExtendRun(run.part, runVertices.length, vertices[startIndex + runVertices.length]);

@@ -93,17 +93,27 @@ export function getBoundsSizePx({ west, south, east, north }: Bounds, zoom: numb
   return worldFraction * getWorldSizePx(zoom);
 }
 
-export function areBoundsOnScreen(bounds: Bounds, viewport: Viewport, marginPx = 0): boolean {
-  const lon = (bounds.west + bounds.east) / 2;
-  const top = toScreenPoint({ lat: bounds.north, lon }, viewport);
-  const bottom = toScreenPoint({ lat: bounds.south, lon }, viewport);
-  const halfWidthPx = ((bounds.east - lon) / 360) * getWorldSizePx(viewport.zoom);
-  return (
-    top.x + halfWidthPx >= -marginPx &&
-    bottom.y >= -marginPx &&
-    top.x - halfWidthPx <= viewport.widthPx + marginPx &&
-    top.y <= viewport.heightPx + marginPx
-  );
+/** The ground that the viewport shows, extended by `marginPx` on every side. */
+export function getViewBounds(viewport: Viewport, marginPx = 0): Bounds {
+  const { center, zoom, widthPx, heightPx } = viewport;
+  const halfWidthDeg = ((widthPx / 2 + marginPx) / getWorldSizePx(zoom)) * 360;
+  const halfHeightPx = heightPx / 2 + marginPx;
+  return {
+    west: center.lon - halfWidthDeg,
+    south: getOffsetPosition(viewport, { x: 0, y: halfHeightPx }).lat,
+    east: center.lon + halfWidthDeg,
+    north: getOffsetPosition(viewport, { x: 0, y: -halfHeightPx }).lat,
+  };
+}
+
+export function doBoundsIntersect(a: Bounds, b: Bounds): boolean {
+  if (a.south > b.north || b.south > a.north) return false;
+  const centerDistanceDeg = Math.abs(wrapLon((a.west + a.east - b.west - b.east) / 2));
+  return centerDistanceDeg <= (a.east - a.west + b.east - b.west) / 2;
+}
+
+export function isWithinBounds({ lat, lon }: Position, bounds: Bounds): boolean {
+  return doBoundsIntersect({ west: lon, south: lat, east: lon, north: lat }, bounds);
 }
 
 /** True once a moving camera is about to show content beyond what was drawn for `viewport`. */

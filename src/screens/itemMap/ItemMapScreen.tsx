@@ -2,9 +2,10 @@ import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { formatPosition } from '../../core/coordinates/formatPosition';
 import { CROSSING_WARNING } from '../../core/geo/crossings';
+import { getAreaBreakdownInSteps } from '../../core/items/areaBreakdown';
 import type { Item, Vertex } from '../../core/items/model';
 import { getPreviewVertices } from '../../core/map/itemDetail';
-import { listItemMarkers } from '../../core/map/itemMarkers';
+import { listCrossingMarkers, listPhotoMarkers } from '../../core/map/itemMarkers';
 import type { MapShape } from '../../core/map/scene';
 import { formatLength } from '../../core/units/format';
 import { formatCount } from '../../core/units/formatNumber';
@@ -22,6 +23,7 @@ import { createPhotoCaptioner } from '../widgets/photoCaptions';
 import { PhotoStrip } from '../widgets/photos/PhotoStrip';
 import { PhotoViewer } from '../widgets/photos/PhotoViewer';
 import { PremiumGate } from '../widgets/premium/PremiumGate';
+import { useDeferredResult } from '../widgets/useDeferredResult';
 import { useLoadedItem } from '../widgets/useLoadedItem';
 import { useSettings } from '../widgets/useSettings';
 
@@ -46,6 +48,19 @@ export function ItemMapScreen({ route }: ScreenProps<'ItemMap'>) {
   );
 }
 
+function useItemMarkers(item: Item, vertices: readonly Vertex[] | null) {
+  const { photos, hasCrossing, vertexCount } = item;
+  const measure = useMemo(
+    () => (vertices && hasCrossing ? () => getAreaBreakdownInSteps(vertices) : null),
+    [vertices, hasCrossing],
+  );
+  const crossings = useDeferredResult(measure, vertexCount).result?.crossings;
+  return useMemo(
+    () => [...listPhotoMarkers(photos, vertices ?? []), ...listCrossingMarkers(crossings ?? [])],
+    [photos, vertices, crossings],
+  );
+}
+
 function ItemMap({ item, vertices }: { item: Item; vertices: readonly Vertex[] | null }) {
   const [openPhotoId, setOpenPhotoId] = useState<string | null>(null);
   const shapes = useMemo((): MapShape[] => {
@@ -53,10 +68,7 @@ function ItemMap({ item, vertices }: { item: Item; vertices: readonly Vertex[] |
     const showsVertices = kind !== 'point';
     return [{ id, kind, color, showsVertices, vertices: vertices ?? getPreviewVertices(item) }];
   }, [item, vertices]);
-  const markers = useMemo(
-    () => (vertices ? listItemMarkers({ item, vertices }) : []),
-    [item, vertices],
-  );
+  const markers = useItemMarkers(item, vertices);
   const getCaption = useMemo(
     () => (vertices ? createPhotoCaptioner(item.photos, vertices) : undefined),
     [item, vertices],

@@ -2,7 +2,7 @@ import FileDown from 'lucide-react-native/icons/file-down';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import MapIcon from 'lucide-react-native/icons/map';
 import Trash from 'lucide-react-native/icons/trash';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { formatFileSize } from '../../../core/units/formatFileSize';
 import { Button } from '../../../ui/Button';
@@ -15,26 +15,14 @@ import { SwitchRow } from '../../../ui/SwitchRow';
 import { useServices } from '../../servicesContext';
 import { showError } from '../../widgets/showError';
 import { useAction } from '../../widgets/useAction';
+import { useLongAction } from '../../widgets/useLongAction';
 
 export function OfflineArchiveCard() {
   const { map } = useServices();
   const archive = useStore(map.state, (state) => state.archive);
-  const [progress, setProgress] = useState<number | null>(null);
-  const abortControllerRef = useRef<AbortController>(null);
   useEffect(() => void map.loadArchive().catch(showError), [map]);
 
-  const importArchive = useAction(async () => {
-    abortControllerRef.current = new AbortController();
-    const { signal } = abortControllerRef.current;
-    try {
-      await map.importArchive({ signal, onProgress: setProgress });
-    } catch (error) {
-      if (!signal.aborted) throw error;
-    } finally {
-      setProgress(null);
-    }
-  });
-
+  const importArchive = useLongAction((options) => map.importArchive(options));
   const removeArchive = useAction(async () => {
     const isConfirmed = await askConfirmation({
       title: 'Remove the offline map?',
@@ -45,15 +33,11 @@ export function OfflineArchiveCard() {
     if (isConfirmed) await map.removeArchive();
   });
 
-  if (progress !== null) {
+  if (importArchive.isBusy) {
     return (
       <Card>
-        <ProgressBar label="Copying the map" fraction={progress} />
-        <Button
-          label="Cancel"
-          variant="tonal"
-          onPress={() => abortControllerRef.current?.abort()}
-        />
+        <ProgressBar label="Importing the map" fraction={importArchive.fraction} />
+        <Button label="Cancel" variant="tonal" onPress={importArchive.cancel} />
       </Card>
     );
   }

@@ -6,7 +6,12 @@ import { resolvePress } from '../../../core/map/handles';
 import type { MapLabel } from '../../../core/map/labels';
 import { composeStyle, hasOwnBackground } from '../../../core/map/mapStyle';
 import type { MapScene } from '../../../core/map/scene';
-import { areBoundsOnScreen, getMetersPerPixel, type ScreenSize } from '../../../core/map/viewport';
+import {
+  doBoundsIntersect,
+  getMetersPerPixel,
+  getViewBounds,
+  type ScreenSize,
+} from '../../../core/map/viewport';
 import type { MapAnnotation, MapView } from '../../../ports/mapView';
 import { layout } from '../../../ui/Stack';
 import { useIsDark } from '../../../ui/theme';
@@ -77,7 +82,8 @@ export function SizedMap({ ref, scene, size, MapView, ...props }: SizedMapProps)
 
   function getNotice(): string | null {
     if (isUnavailable) return 'Map unavailable';
-    return coverage && !areBoundsOnScreen(coverage, viewport) ? 'Outside the offline map' : null;
+    const isCovered = !coverage || doBoundsIntersect(coverage, getViewBounds(viewport));
+    return isCovered ? null : 'Outside the offline map';
   }
 
   return (
