@@ -35,6 +35,13 @@ describe('moving a vertex', () => {
     expect(vertices[0]).toMatchObject({ id: first.id, lat: 44.9, source: 'map', accuracyM: null });
   });
 
+  test.each([
+    [0, 'previous'],
+    [2, 'next'],
+  ])('onto vertex %d, the %s one, is refused', (index, name) => {
+    expect(() => assertDistinctFromNeighbors(draft, 1, OUTLINE[index])).toThrow(name);
+  });
+
   test('to its own position changes nothing', () => {
     expect(moveVertex(draft, first.id, { ...first, source: 'manual' })).toBe(draft);
   });

@@ -39,6 +39,10 @@ test.each([
   expect(formatAreaMargin(803, 52_573, units)).toBe(expected);
 });
 
+test('the margin of an area in square kilometres is in hectares', () => {
+  expect(formatAreaMargin(6700, 2_000_000, 'metric')).toBe('± 0.67 ha (0.34%)');
+});
+
 test('a negative number that rounds to zero has no sign', () => {
   expect(formatNumber(-0.001)).toBe('0.00');
 });

@@ -6,6 +6,7 @@ import {
   LENGTH_UNITS_M,
   selectAreaUnit,
   selectLengthUnit,
+  selectMarginUnit,
   selectSecondAreaUnit,
   type AreaUnit,
   type LengthUnit,
@@ -76,9 +77,9 @@ function formatTwoSignificantDigits(value: number): string {
   return formatNumber(roundedValue, Math.max(0, Math.min(4, decimalCount)));
 }
 
-/** "± 800 sq m (1.5%)", in the unit of `areaM2`. A margin is an estimate, so it has two digits. */
+/** "± 800 sq m (1.5%)". A margin is an estimate, so it has two digits. */
 export function formatAreaMargin(marginM2: number, areaM2: number, units: UnitSystem): string {
-  const unit = selectAreaUnit(areaM2, units);
+  const unit = selectMarginUnit(areaM2, units);
   const margin = `± ${formatTwoSignificantDigits(marginM2 / AREA_UNITS_M2[unit])} ${unit}`;
   if (areaM2 <= 0) return margin;
   return `${margin} (${formatTwoSignificantDigits((100 * marginM2) / areaM2)}%)`;

@@ -41,3 +41,10 @@ export function selectSecondAreaUnit(areaM2: number, units: UnitSystem): AreaUni
   if (units === 'metric') return areaM2 < MIN_HECTARE_AREA_M2 ? null : 'ha';
   return selectAreaUnit(areaM2, units) === 'sq mi' ? 'acres' : null;
 }
+
+/** The area's own unit, unless a GPS margin would be a tiny fraction of that unit. */
+export function selectMarginUnit(areaM2: number, units: UnitSystem): AreaUnit {
+  const unit = selectAreaUnit(areaM2, units);
+  if (unit === 'sq km') return 'ha';
+  return unit === 'sq mi' ? 'acres' : unit;
+}

@@ -14,7 +14,6 @@ import { InfoTab } from './InfoTab';
 import { MapTab } from './MapTab';
 import { PointsTab } from './PointsTab';
 import { useEditSession, type EditTool } from './useEditSession';
-import { useMeasurement } from './useMeasurement';
 import { useSave } from './useSave';
 
 const TABS = [
@@ -22,6 +21,9 @@ const TABS = [
   { value: 'points', label: 'Points' },
   { value: 'info', label: 'Name & photos' },
 ] as const;
+
+/** From this window width on, the tabs fit in the header and leave more height to the map. */
+const MIN_SINGLE_ROW_WIDTH = 660;
 
 interface EditorProps {
   original: LoadedItem;
@@ -31,12 +33,11 @@ interface EditorProps {
 export function Editor({ original, initialTool }: EditorProps) {
   const session = useEditSession(original, initialTool);
   const { draft, selection } = session;
-  const measurement = useMeasurement(original, draft.vertices);
   const save = useSave(original.item, session);
   const [tab, setTab] = useState<(typeof TABS)[number]['value']>('map');
   const [isTypingCoordinates, setIsTypingCoordinates] = useState(false);
-  const { width, height } = useWindowDimensions();
-  const isLandscape = width > height;
+  const { width, fontScale } = useWindowDimensions();
+  const hasTabsInHeader = width >= MIN_SINGLE_ROW_WIDTH * fontScale;
 
   function typeCoordinates(index: number) {
     session.selectIndex(index);
@@ -50,7 +51,7 @@ export function Editor({ original, initialTool }: EditorProps) {
   }
 
   const tabBar = session.tool === 'select' && (
-    <View style={[styles.tabBar, !isLandscape && styles.tabBarBelowHeader]}>
+    <View style={[styles.tabBar, !hasTabsInHeader && styles.tabBarBelowHeader]}>
       <SegmentedControl label="What to edit" options={TABS} value={tab} onChange={setTab} />
     </View>
   );
@@ -61,7 +62,7 @@ export function Editor({ original, initialTool }: EditorProps) {
       isFullWidth
       actions={
         <>
-          {isLandscape && tabBar}
+          {hasTabsInHeader && tabBar}
           <IconButton
             icon={Undo}
             label="Undo"
@@ -84,14 +85,11 @@ export function Editor({ original, initialTool }: EditorProps) {
         </>
       }
     >
-      {!isLandscape && tabBar}
-      {tab === 'map' && (
-        <MapTab session={session} measurement={measurement} onTypeCoordinates={typeCoordinates} />
-      )}
+      {!hasTabsInHeader && tabBar}
+      {tab === 'map' && <MapTab session={session} onTypeCoordinates={typeCoordinates} />}
       {tab === 'points' && (
         <PointsTab
           session={session}
-          measurement={measurement}
           onTypeCoordinates={typeCoordinates}
           onShowOnMap={(index) => {
             session.selectIndex(index);

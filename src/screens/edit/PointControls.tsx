@@ -3,8 +3,7 @@ import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import Move from 'lucide-react-native/icons/move';
 import SquaresSubtract from 'lucide-react-native/icons/squares-subtract';
 import Trash from 'lucide-react-native/icons/trash';
-import { memo, useState, type RefObject } from 'react';
-import type { AreaBreakdown } from '../../core/items/areaBreakdown';
+import { useState, type RefObject } from 'react';
 import { Button } from '../../ui/Button';
 import { MenuSheet, type MenuOption } from '../../ui/MenuSheet';
 import { layout, Row } from '../../ui/Stack';
@@ -30,18 +29,11 @@ type MenuName = keyof typeof MENU_TITLES;
 
 interface PointControlsProps {
   session: EditSession;
-  breakdown: AreaBreakdown | null;
   mapRef: RefObject<MapPanelHandle | null>;
   onTypeCoordinates: (index: number) => void;
 }
 
-/** Memoized, because its parent renders at each step of a drag. */
-export const PointControls = memo(function PointControls({
-  session,
-  breakdown,
-  mapRef,
-  onTypeCoordinates,
-}: PointControlsProps) {
+export function PointControls({ session, mapRef, onTypeCoordinates }: PointControlsProps) {
   const { draft, selection } = session;
   const { units } = useSettings();
   const [openMenu, setOpenMenu] = useState<MenuName | null>(null);
@@ -53,7 +45,7 @@ export const PointControls = memo(function PointControls({
   }
 
   function getMenuOptions(menu: MenuName): MenuOption[] {
-    if (menu === 'exclusions') return getExclusionOptions(session, breakdown?.holes ?? [], units);
+    if (menu === 'exclusions') return getExclusionOptions(session, units);
     if (!selection) return [];
     if (menu === 'insert') return getInsertOptions(session, selection.vertex);
     if (menu === 'photo') return getPhotoOptions(session, selection.vertex);
@@ -105,4 +97,4 @@ export const PointControls = memo(function PointControls({
       )}
     </>
   );
-});
+}

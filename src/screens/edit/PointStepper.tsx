@@ -40,7 +40,7 @@ export function PointStepper({ draft, selection, onSelect }: PointStepperProps) 
         <Text variant="caption" tone="muted" style={layout.centeredText}>
           {selection
             ? formatPosition(selection.vertex, coordinateFormat)
-            : 'Tap mid-side to add one'}
+            : 'Tap a side’s middle to add one'}
         </Text>
       </Column>
       <IconButton

@@ -11,23 +11,16 @@ import { Text } from '../../ui/Text';
 import { createStylesHook, readableColumn, spacing } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useSettings } from '../widgets/useSettings';
-import { ShapeTotals } from './ShapeTotals';
+import { DraftTotals } from './DraftTotals';
 import type { EditSession } from './useEditSession';
-import type { DraftMeasurement } from './useMeasurement';
 
 interface PointsTabProps {
   session: EditSession;
-  measurement: DraftMeasurement;
   onTypeCoordinates: (index: number) => void;
   onShowOnMap: (index: number) => void;
 }
 
-export function PointsTab({
-  session,
-  measurement,
-  onTypeCoordinates,
-  onShowOnMap,
-}: PointsTabProps) {
+export function PointsTab({ session, onTypeCoordinates, onShowOnMap }: PointsTabProps) {
   const styles = useStyles();
   const { coordinateFormat } = useSettings();
   const { kind, vertices, photos } = session.draft;
@@ -78,7 +71,7 @@ export function PointsTab({
       />
       {kind !== 'point' && (
         <View style={styles.totals}>
-          <ShapeTotals kind={kind} totals={measurement.totals} isPending={measurement.isPending} />
+          <DraftTotals session={session} />
         </View>
       )}
     </>

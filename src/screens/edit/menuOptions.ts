@@ -6,7 +6,6 @@ import Images from 'lucide-react-native/icons/images';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import SquaresSubtract from 'lucide-react-native/icons/squares-subtract';
 import Trash from 'lucide-react-native/icons/trash';
-import type { AreaBreakdown } from '../../core/items/areaBreakdown';
 import type { Vertex } from '../../core/items/model';
 import type { UnitSystem } from '../../core/settings';
 import { formatArea } from '../../core/units/format';
@@ -45,11 +44,8 @@ export function getPhotoOptions({ photoCapture }: EditSession, vertex: Vertex): 
   ];
 }
 
-export function getExclusionOptions(
-  session: EditSession,
-  holes: AreaBreakdown['holes'],
-  units: UnitSystem,
-): MenuOption[] {
+export function getExclusionOptions(session: EditSession, units: UnitSystem): MenuOption[] {
+  const holes = session.measurement.breakdown?.holes ?? [];
   const listedHoles = holes.filter(
     ({ part }, index) => index < MAX_LISTED_HOLE_COUNT || part === session.selection?.vertex.part,
   );

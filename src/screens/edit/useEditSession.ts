@@ -1,4 +1,5 @@
 import { useMemo, useState } from 'react';
+import { createStore } from 'zustand/vanilla';
 import {
   addHole,
   createEditDraft,
@@ -11,6 +12,7 @@ import {
 } from '../../core/editing/editDraft';
 import { createHistory, recordChange, redoChange, undoChange } from '../../core/editing/history';
 import { createInsertion, type InsertionSide } from '../../core/editing/insertion';
+import type { DragStep } from '../../core/editing/vertexDrag';
 import type { LoadedItem, Vertex } from '../../core/items/model';
 import type { MapPointer } from '../../core/map/scene';
 import { formatCount } from '../../core/units/formatNumber';
@@ -19,6 +21,7 @@ import { usePhotoCapture } from '../widgets/photos/usePhotoCapture';
 import { useAction } from '../widgets/useAction';
 import { useSketch } from '../widgets/useSketch';
 import { useSnapping } from '../widgets/useSnapping';
+import { useMeasurement } from './useMeasurement';
 
 /** What a press on the map does: select a point, move the selected one, or draw an exclusion. */
 export type EditTool = 'select' | 'move' | 'exclusion';
@@ -37,6 +40,8 @@ export function useEditSession(original: LoadedItem, initialTool: EditTool) {
   const [history, setHistory] = useState(() => createHistory(originalDraft));
   const [tool, setTool] = useState(initialTool);
   const [selectedIndex, selectIndex] = useState(original.item.kind === 'point' ? 0 : null);
+  // Outside React state, so that a drag step renders only the map and the totals.
+  const [dragStepStore] = useState(() => createStore<DragStep | null>(() => null));
   const draft = history.present;
 
   function changeDraft(change: (draft: EditDraft) => EditDraft, mergeKey?: string) {
@@ -52,6 +57,7 @@ export function useEditSession(original: LoadedItem, initialTool: EditTool) {
     () => addHole(draft, sketch.positions),
     [draft, sketch.positions],
   );
+  const measurement = useMeasurement(original, draftWithSketch.vertices);
   const photoCapture = usePhotoCapture({
     photoCount: draft.photos.length,
     onPhotos: (photos) =>
@@ -109,6 +115,7 @@ export function useEditSession(original: LoadedItem, initialTool: EditTool) {
     /** Includes the exclusion that is being drawn. */
     draft: draftWithSketch,
     hasChanges: draftWithSketch !== originalDraft,
+    measurement,
     changeDraft,
     canUndo: tool === 'exclusion' ? sketch.positions.length > 0 : history.past.length > 0,
     canRedo: tool !== 'exclusion' && history.future.length > 0,
@@ -116,6 +123,7 @@ export function useEditSession(original: LoadedItem, initialTool: EditTool) {
     redoStep: () => setHistory(redoChange),
     selection: getSelection(draft, selectedIndex),
     selectIndex,
+    dragStepStore,
     movePoint,
     movePointToPointer,
     insertPoint,

@@ -3,7 +3,7 @@ import type { LoadedItem, Vertex } from '../../core/items/model';
 import { measureGeometryInSteps, type Measurement } from '../../core/items/summarize';
 import { useDeferredResult } from '../widgets/useDeferredResult';
 
-export interface DraftMeasurement extends Measurement {
+interface DraftMeasurement extends Measurement {
   /** True while the figures are still those from before the last change. */
   isPending: boolean;
 }

@@ -27,7 +27,7 @@ export function useSave(original: Item, { draft, hasChanges }: EditSession) {
       const stored = await items.getItem(original.id);
       const hasConflict = stored && stored.updatedAt !== original.updatedAt;
       if (hasConflict && !(await askConfirmation(OVERWRITE_QUESTION))) return;
-      await items.saveEdit(original.id, draft);
+      await items.saveEdit(original.id, draft, original);
     }
     allowLeaving();
     if (navigation.isFocused()) navigation.goBack();

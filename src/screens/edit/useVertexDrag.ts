@@ -1,20 +1,21 @@
-import { useRef, useState } from 'react';
-import { createVertexDrag, type DragStep } from '../../core/editing/vertexDrag';
-import type { Totals, Vertex } from '../../core/items/model';
+import { useRef } from 'react';
+import { useStore } from 'zustand';
+import { createVertexDrag } from '../../core/editing/vertexDrag';
+import type { Vertex } from '../../core/items/model';
 import type { MapPointer } from '../../core/map/scene';
 import type { DragHandle } from '../widgets/map/mapPanelProps';
 import { showError } from '../widgets/showError';
 import type { EditSession } from './useEditSession';
 
 /** Drags the selected vertex. The draft changes once, on release, so a drag is one undo step. */
-export function useVertexDrag(session: EditSession, totals: Totals) {
-  const { draft, selection, tool } = session;
-  const [step, setStep] = useState<DragStep | null>(null);
+export function useVertexDrag(session: EditSession) {
+  const { draft, selection, tool, dragStepStore } = session;
+  const step = useStore(dragStepStore);
   const moveToRef = useRef<ReturnType<typeof createVertexDrag>>(null);
 
   function dragVertex(vertex: Vertex, { position }: MapPointer) {
-    moveToRef.current ??= createVertexDrag(draft, vertex, totals);
-    setStep(moveToRef.current(position));
+    moveToRef.current ??= createVertexDrag(draft, vertex, session.measurement.totals);
+    dragStepStore.setState(moveToRef.current(position));
   }
 
   function dropVertex(vertex: Vertex, pointer: MapPointer) {
@@ -23,7 +24,7 @@ export function useVertexDrag(session: EditSession, totals: Totals) {
     session
       .movePointToPointer(vertex, pointer)
       .catch(showError)
-      .finally(() => setStep(null));
+      .finally(() => dragStepStore.setState(null));
   }
 
   const handle: DragHandle | null =
