@@ -26,8 +26,10 @@ export function createFileRepository(pool: pg.Pool, config: Config) {
   const { MAX_DEVICE_MB, MAX_DEVICE_FILES } = config;
 
   return {
-    /** Resolves after the commit. */
-    async putFile({ deviceId, itemId, path }: ExportKey, content: Buffer): Promise<void> {
+    /** Empties `chunks`, and resolves after the commit. */
+    async putFile({ deviceId, itemId, path }: ExportKey, chunks: Buffer[]): Promise<void> {
+      // Joined only once a connection is free: a copy that waits costs full garbage collections.
+      const content = { toPostgres: () => Buffer.concat(chunks.splice(0)) };
       const { rows } = await pool.query<{ isStored: boolean }>({
         name: 'put-export-file',
         text: 'SELECT put_export_file($1, $2, $3, $4, $5, $6) AS "isStored"',

@@ -19,7 +19,10 @@ export function createUploadBuffer(maxFileMb: number, maxBufferedBytes = MAX_BUF
 
   return {
     /** Reads the body of `request`, which counts as buffered until `consumeBody` settles. */
-    async readBody(request: IncomingMessage, consumeBody: (body: Buffer) => Promise<void>) {
+    async readBody(
+      request: IncomingMessage,
+      consumeBody: (chunks: Buffer[], sizeBytes: number) => Promise<void>,
+    ) {
       checkFileSize(Number(request.headers['content-length'] ?? 0));
       const chunks: Buffer[] = [];
       let sizeBytes = 0;
@@ -34,7 +37,7 @@ export function createUploadBuffer(maxFileMb: number, maxBufferedBytes = MAX_BUF
             throw new HttpError(503, 'Too many concurrent uploads', { 'retry-after': 5 });
           }
         }
-        await consumeBody(Buffer.concat(chunks.splice(0)));
+        await consumeBody(chunks, sizeBytes);
       } finally {
         bufferedBytes -= sizeBytes;
         // Discards the rest of a refused body, since many clients read no answer until it is sent.

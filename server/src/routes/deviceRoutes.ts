@@ -44,9 +44,9 @@ export const deviceRoutes: FastifyPluginCallback<RouteDependencies> = (
 
   server.put('/exports/*', async (request: FileRequest, reply) => {
     const key = await authorizeFile(request);
-    await uploadBuffer.readBody(request.raw, async (content) => {
-      await rateLimits.countUpload(request.ip, content.length);
-      await files.putFile(key, content);
+    await uploadBuffer.readBody(request.raw, async (chunks, sizeBytes) => {
+      await rateLimits.countUpload(request.ip, sizeBytes);
+      await files.putFile(key, chunks);
     });
     return reply.code(204).send();
   });
