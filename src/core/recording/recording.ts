@@ -117,6 +117,7 @@ export function createRecording({ item, vertices }: LoadedItem, target: LoadedTa
   return {
     vertices: track.vertices,
     getStatus: () => state.status,
+    isAtRest: () => state.filter.isAtRest,
     applyEvent,
     getUnstoredChange,
     markStored,

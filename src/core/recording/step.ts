@@ -133,7 +133,8 @@ function applyEvent(
   switch (event.type) {
     case 'fix': {
       if (state.status === 'paused') return unchanged;
-      const update = stepTrackFilter(state.filter, event.fix, event.spacing);
+      const options = { ...event.spacing, isRing: state.kind === 'area' };
+      const update = stepTrackFilter(state.filter, event.fix, options);
       return applyTrackUpdate(state, update, vertices.length);
     }
     case 'point':

@@ -10,7 +10,7 @@ import { useAppNavigation } from '../routes';
 import { useServices } from '../servicesContext';
 import { useGpsPoint } from '../widgets/location/useGpsPoint';
 import { useAction } from '../widgets/useAction';
-import { isLoopClosed, type RecorderStatus } from './recorderStatus';
+import type { RecorderStatus } from './recorderStatus';
 
 interface MainButtonsProps extends RecorderStatus {
   /** Null unless the user is drawing. */
@@ -19,12 +19,11 @@ interface MainButtonsProps extends RecorderStatus {
 }
 
 export function MainButtons(props: MainButtonsProps) {
-  const { recording, liveFix, isPaused, onAddAtCrosshair, onAverage } = props;
+  const { recording, liveFix, isPaused, isLoopClosed, onAddAtCrosshair, onAverage } = props;
   const { recorder } = useServices();
   const navigation = useAppNavigation();
   const getGpsPoint = useGpsPoint();
   const { missingPointCount } = recording;
-  const offersFinish = isLoopClosed(recording);
 
   const resume = useAction(recorder.resume);
   const addGpsPoint = useAction(async () => {
@@ -57,13 +56,13 @@ export function MainButtons(props: MainButtonsProps) {
       <Button
         {...getNextStep()}
         layout="large"
-        variant={offersFinish ? 'tonal' : 'primary'}
+        variant={isLoopClosed ? 'tonal' : 'primary'}
         style={styles.nextStep}
       />
       <Button
         label="Finish"
         layout="large"
-        variant={offersFinish ? 'primary' : 'tonal'}
+        variant={isLoopClosed ? 'primary' : 'tonal'}
         caption={missingPointCount > 0 ? formatMissingPoints(missingPointCount) : undefined}
         disabled={missingPointCount > 0}
         isBusy={finish.isBusy}

@@ -7,10 +7,10 @@ import { useServices } from '../servicesContext';
 import { LocationBanner } from '../widgets/location/LocationBanner';
 import { describeError } from '../widgets/showError';
 import { useAction } from '../widgets/useAction';
-import { isLoopClosed, type RecorderStatus } from './recorderStatus';
+import type { RecorderStatus } from './recorderStatus';
 
 /** Shows only the most urgent banner, so that the map keeps its room on a small phone. */
-export function RecorderBanners({ recording, liveFix }: RecorderStatus) {
+export function RecorderBanners({ recording, liveFix, isLoopClosed }: RecorderStatus) {
   const { recorder } = useServices();
   const writeError = useStore(recorder.state, (state) => state.writeError);
   const isForegroundOnly = useStore(recorder.state, (state) => state.isForegroundOnly);
@@ -30,13 +30,14 @@ export function RecorderBanners({ recording, liveFix }: RecorderStatus) {
     );
   }
   if (liveFix.access !== 'granted') return <LocationBanner access={liveFix.access} />;
-  if (isLoopClosed(recording)) {
-    const hasOvershoot = recording.closure?.vertexCount !== recording.vertexCount;
+  if (isLoopClosed) {
+    const { closure, vertexCount } = recording;
+    const hasOvershoot = closure !== null && closure.vertexCount < vertexCount;
     return (
       <Banner
         tone="primary"
         icon={Flag}
-        title={recording.closure?.isNearStart ? 'Back at the start' : 'The loop is closed'}
+        title={closure?.isNearStart === false ? 'The loop is closed' : 'Back at the start'}
         message={hasOvershoot ? 'Tap Finish. Overlap is left out.' : 'Tap Finish to save it.'}
       />
     );

@@ -13,7 +13,7 @@ import { MapPill } from '../widgets/location/MapPill';
 import { MapPanel } from '../widgets/map/MapPanel';
 import type { MapPanelHandle } from '../widgets/map/mapPanelProps';
 import { useSettings } from '../widgets/useSettings';
-import { isLoopClosed, type RecorderStatus } from './recorderStatus';
+import type { RecorderStatus } from './recorderStatus';
 import type { Drawing } from './useDrawing';
 
 function createShapes(recording: RecordingSnapshot, showsCorners: boolean): MapShape[] {
@@ -50,7 +50,7 @@ export function RecorderMap({ mapRef, drawing, breakdown, ...status }: RecorderM
   const { isActive: isDrawing, referenceShapes } = drawing;
   const isLastPointManual = (recording.vertices.at(-1)?.source ?? 'gps') !== 'gps';
   const showsCorners = !autoTrack || isDrawing || isLastPointManual;
-  const followsUser = liveFix.fix !== null && !isLastPointManual && !isLoopClosed(recording);
+  const followsUser = liveFix.fix !== null && !isLastPointManual && !status.isLoopClosed;
 
   const shapes = useMemo(
     () => [...(isDrawing ? referenceShapes : []), ...createShapes(recording, showsCorners)],

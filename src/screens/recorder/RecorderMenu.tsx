@@ -1,3 +1,4 @@
+import Compass from 'lucide-react-native/icons/compass';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Target from 'lucide-react-native/icons/target';
@@ -49,6 +50,13 @@ export function RecorderMenu(props: RecorderMenuProps) {
       description: 'Save where you are as a record of its own',
       disabled: !liveFix.fix,
       onSelect: props.onMarkPoint,
+    },
+    {
+      icon: Compass,
+      label: 'Guide me to the start',
+      description: 'The recording goes on meanwhile',
+      disabled: recording.addedCount === 0,
+      onSelect: () => navigation.navigate('Guide', { itemId: recording.itemId, vertexIndex: 0 }),
     },
     { icon: Trash, label: 'Discard', isDestructive: true, onSelect: discard.run },
   ];

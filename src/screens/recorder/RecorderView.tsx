@@ -14,6 +14,7 @@ import { RecorderTitle } from './RecorderTitle';
 import { RecordingFigures } from './RecordingFigures';
 import { ToolRow } from './ToolRow';
 import { useDrawing } from './useDrawing';
+import { useIsLoopClosed } from './useIsLoopClosed';
 
 export function RecorderView({ recording }: { recording: RecordingSnapshot }) {
   const liveFix = useLiveFix();
@@ -22,7 +23,8 @@ export function RecorderView({ recording }: { recording: RecordingSnapshot }) {
   const drawing = useDrawing(recording, isPaused);
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
   const breakdown = useMemo(() => recording.checkArea(), [recording]);
-  const status = { recording, liveFix, isPaused };
+  const isLoopClosed = useIsLoopClosed(recording, liveFix.fix);
+  const status = { recording, liveFix, isPaused, isLoopClosed };
 
   function addAtCrosshair() {
     const press = mapRef.current?.getCenterPress();

@@ -41,9 +41,12 @@ function getFirstStep(
 }
 
 export function RecordingFigures(props: RecordingFiguresProps) {
-  const { recording, liveFix, breakdown } = props;
+  const { recording, liveFix, breakdown, isDrawing } = props;
   const { units, coordinateFormat, autoTrack } = useSettings();
   const areaM2 = breakdown && getAreaM2(recording, breakdown);
+  // The line stays while the user draws, because a resized map would move under their finger.
+  const showsFirstStep =
+    recording.missingPointCount > 0 || (isDrawing && recording.areaMarginM2 === null);
 
   function getSecondFigure(): string | null {
     if (recording.target?.mode === 'exclusion') {
@@ -64,7 +67,7 @@ export function RecordingFigures(props: RecordingFiguresProps) {
   return (
     <Column gap="none">
       <ItemReadout areaM2={areaM2} lengthM={recording.lengthM} />
-      {recording.missingPointCount > 0 ? (
+      {showsFirstStep ? (
         <Text variant="captionStrong" style={styles.firstStep}>
           {getFirstStep(props, autoTrack)}
         </Text>

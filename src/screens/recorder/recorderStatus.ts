@@ -7,9 +7,5 @@ export interface RecorderStatus {
   liveFix: LiveFix;
   /** Also true for an interrupted recording, which waits for Resume in the same way. */
   isPaused: boolean;
-}
-
-/** An outline that is being extended starts out closed, which is no reason to offer Finish. */
-export function isLoopClosed({ closure, addedCount }: RecordingSnapshot): boolean {
-  return closure !== null && addedCount > 0;
+  isLoopClosed: boolean;
 }

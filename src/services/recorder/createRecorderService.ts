@@ -8,6 +8,7 @@ import type { Device } from '../../ports/device';
 import type { SettingsService } from '../settings/createSettingsService';
 import { createAutoTracking, type AutoTrackingDependencies } from './autoTracking';
 import { applyFixes, getTrackingMode } from './fixIntake';
+import { needsAlert } from './recorderState';
 import { createSessionQueue } from './sessionQueue';
 import { createSessions, type Session, type SessionDependencies } from './sessions';
 
@@ -52,10 +53,12 @@ export function createRecorderService(dependencies: Dependencies) {
     const currentSettings = settings.state.getState();
     return enqueue(async (session) => {
       if (!session || getTrackingMode(session, currentSettings) === 'off') return;
-      const wasClosed = Boolean(state.getState().recording?.closure);
+      const before = state.getState();
       applyFixes(session, fixes, currentSettings);
-      await commitSession(session);
-      if (!wasClosed && state.getState().recording?.closure) device.vibrate('alert');
+      // Most fixes change nothing, and then cost neither a write nor a render.
+      const hasRestChanged = session.recording.isAtRest() !== before.recording?.isAtRest;
+      if (session.recording.getUnstoredChange() || hasRestChanged) await commitSession(session);
+      if (needsAlert(before, state.getState())) device.vibrate('alert');
     });
   }
 
@@ -64,8 +67,8 @@ export function createRecorderService(dependencies: Dependencies) {
     enqueue(async (session) => {
       if (!session) setSession(await sessions.restoreSession());
     }).then(
-      () => state.setState({ isRestored: true }),
-      (cause: unknown) => state.setState({ isRestored: true, writeError: { cause } }),
+      () => state.setState({ restoreError: null }),
+      (cause: unknown) => state.setState({ restoreError: { cause } }),
     );
   }
 
@@ -93,7 +96,12 @@ export function createRecorderService(dependencies: Dependencies) {
       if (session) await commitSession(session);
     });
   });
-  device.watchForeground((isForeground) => isForeground && restoreRecording());
+  // While away, the user may have freed storage, or closed the tab that was recording.
+  device.watchForeground((isForeground) => {
+    if (!isForeground) return;
+    void enqueue(async (session) => session && commitSession(session));
+    restoreRecording();
+  });
   restoreRecording();
 
   return {

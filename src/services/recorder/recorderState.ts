@@ -1,4 +1,3 @@
-import type { StoreApi } from 'zustand/vanilla';
 import type { Recording, RecordingSummary } from '../../core/recording/recording';
 import type { LoadedTarget } from '../../core/recording/target';
 
@@ -17,12 +16,20 @@ export interface RecordingSnapshot extends RecordingSummary {
 
 export interface RecorderState {
   recording: RecordingSnapshot | null;
-  /** False until the store has been searched for an interrupted recording. */
-  isRestored: boolean;
+  /** Why an interrupted recording could not be read. It stays in the store for the next attempt. */
+  restoreError: { cause: unknown } | null;
   /** Why the latest changes are not stored. They stay in memory, and every event retries them. */
   writeError: { cause: unknown } | null;
   /** True when auto-track is on, but the platform refused to track with the screen off. */
   isForegroundOnly: boolean;
 }
 
-export type RecorderStore = StoreApi<RecorderState>;
+/** Whether fixes caused something that a user with the phone in a pocket should feel. */
+export function needsAlert(before: RecorderState, after: RecorderState): boolean {
+  const conditions = [
+    (state: RecorderState) => state.recording?.closure,
+    (state: RecorderState) => state.recording?.isAtVertexLimit,
+    (state: RecorderState) => state.writeError,
+  ];
+  return conditions.some((getCondition) => !getCondition(before) && getCondition(after));
+}

@@ -21,7 +21,7 @@ interface Dependencies {
 export function createSessionQueue({ unfinishedItems, onTaskEnd }: Dependencies) {
   const state = createStore<RecorderState>(() => ({
     recording: null,
-    isRestored: false,
+    restoreError: null,
     writeError: null,
     isForegroundOnly: false,
   }));
