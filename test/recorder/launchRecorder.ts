@@ -33,14 +33,17 @@ export async function launchRecorder(adapters) {
     ...services,
     adapters,
     gps,
+    location,
     recorder,
     vibrations,
     waitUntilIdle,
     getRecording: () => recorder.state.getState().recording,
     async emitFixes(fixes) {
       await waitUntilIdle();
-      fixes.forEach(gps.emitFix);
-      await waitUntilIdle();
+      for (const fix of fixes) {
+        gps.emitFix(fix);
+        await waitUntilIdle();
+      }
     },
     async enterForeground() {
       foregroundListeners.forEach((listener) => listener(true));

@@ -23,10 +23,7 @@ function getAreaM2({ areaM2, target, addedCount }: RecordingSnapshot, breakdown:
   return crossings.length > 0 || holes.length > 0 ? netM2 : areaM2;
 }
 
-function getFirstStep(
-  { recording, liveFix, isDrawing }: RecordingFiguresProps,
-  autoTrack: boolean,
-) {
+function getHint({ recording, liveFix, isDrawing }: RecordingFiguresProps, autoTrack: boolean) {
   if (isDrawing) return 'Tap the map, or move it under the crosshair.';
   if (!liveFix.canUseGps) return 'Type coordinates, or draw from the menu.';
   if (recording.target?.mode === 'exclusion') return 'Go round the part to leave out.';
@@ -44,20 +41,19 @@ export function RecordingFigures(props: RecordingFiguresProps) {
   const { recording, liveFix, breakdown, isDrawing } = props;
   const { units, coordinateFormat, autoTrack } = useSettings();
   const areaM2 = breakdown && getAreaM2(recording, breakdown);
-  // The line stays while the user draws, because a resized map would move under their finger.
-  const showsFirstStep =
-    recording.missingPointCount > 0 || (isDrawing && recording.areaMarginM2 === null);
+  const { areaMarginM2, missingPointCount, target, perimeterM, lengthM } = recording;
+  // Along the first side the margin exceeds the area and says nothing. While the user draws, the
+  // hint stays, because a resized map would move under their finger.
+  const showsHint =
+    missingPointCount > 0 || (areaMarginM2 === null ? isDrawing : areaMarginM2 >= (areaM2 ?? 0));
 
   function getSecondFigure(): string | null {
-    if (recording.target?.mode === 'exclusion') {
+    if (target?.mode === 'exclusion') {
       return `Net area ${formatArea(breakdown?.netM2 ?? 0, units)}`;
     }
-    if (recording.perimeterM !== null)
-      return `Perimeter ${formatLength(recording.perimeterM, units)}`;
-    const savedLengthM = recording.target?.item.lengthM;
-    return savedLengthM
-      ? `Whole path ${formatLength(savedLengthM + recording.lengthM, units)}`
-      : null;
+    if (perimeterM !== null) return `Perimeter ${formatLength(perimeterM, units)}`;
+    const savedLengthM = target?.item.lengthM;
+    return savedLengthM ? `Whole path ${formatLength(savedLengthM + lengthM, units)}` : null;
   }
 
   const captions = [
@@ -66,13 +62,13 @@ export function RecordingFigures(props: RecordingFiguresProps) {
   ];
   return (
     <Column gap="none">
-      <ItemReadout areaM2={areaM2} lengthM={recording.lengthM} />
-      {showsFirstStep ? (
-        <Text variant="captionStrong" style={styles.firstStep}>
-          {getFirstStep(props, autoTrack)}
+      <ItemReadout areaM2={areaM2} lengthM={lengthM} />
+      {showsHint ? (
+        <Text variant="captionStrong" style={styles.hint}>
+          {getHint(props, autoTrack)}
         </Text>
       ) : (
-        <AreaMargin areaM2={areaM2} areaMarginM2={recording.areaMarginM2} />
+        <AreaMargin areaM2={areaM2} areaMarginM2={areaMarginM2} />
       )}
       <Row wraps gap="none" style={styles.captions}>
         {captions.filter(Boolean).map((caption, index) => (
@@ -86,6 +82,6 @@ export function RecordingFigures(props: RecordingFiguresProps) {
 }
 
 const styles = StyleSheet.create({
-  firstStep: { paddingVertical: 2 },
+  hint: { paddingVertical: 2 },
   captions: { justifyContent: 'space-between', columnGap: spacing.md },
 });

@@ -1,5 +1,6 @@
 import { startRecording } from '../../../test/recorder/testRecorder';
 import { createSquareRoute, simulateFixes } from '../../../test/simulateFixes';
+import { createGpsPoint } from '../../core/recording/placedPoint';
 
 const WALK = simulateFixes([
   [0, 0],
@@ -79,6 +80,30 @@ describe('fixes', () => {
     await app.emitFixes(WALK.slice(10, 51));
 
     expect(app.getRecording().vertexCount).toBeGreaterThan(5);
+  });
+
+  test('a burst of fixes shares one write, and a tap keeps its position in the order', async () => {
+    const app = await startTracking();
+    jest.spyOn(app.unfinishedItems, 'updateTail');
+
+    WALK.slice(0, 50).forEach(app.gps.emitFix);
+    void app.recorder.addPoint(createGpsPoint(WALK[50]));
+    WALK.slice(51).forEach(app.gps.emitFix);
+    await app.waitUntilIdle();
+
+    expect(app.unfinishedItems.updateTail).toHaveBeenCalledTimes(3);
+    expect((await app.recorder.finish()).lengthM).toBeCloseTo(250, -1);
+  });
+
+  test('switching auto-track on starts from the fix on screen', async () => {
+    const app = await startRecording('path');
+    app.location.watchFixes();
+    await app.emitFixes([{ ...WALK[0], timestampMs: Date.now() }]);
+
+    await app.settings.updateSettings({ autoTrack: true });
+    await app.waitUntilIdle();
+
+    expect(app.getRecording().vertexCount).toBe(1);
   });
 
   test('a photographed point is never replaced by later fixes', async () => {

@@ -1,4 +1,5 @@
 import pLimit from 'p-limit';
+import { isStaleAge } from '../../core/recording/fixStatus';
 import type { Fix } from '../../core/tracking/fix';
 import type { Device } from '../../ports/device';
 import type { Location } from '../../ports/location';
@@ -9,7 +10,7 @@ import type { LocationService } from '../location/createLocationService';
 export type TrackingMode = 'on' | 'off' | 'inherited';
 
 export interface AutoTrackingDependencies {
-  location: Pick<LocationService, 'state' | 'watchFixes'>;
+  location: Pick<LocationService, 'state' | 'watchFixes' | 'getReading'>;
   backgroundLocation: Pick<
     Location,
     'startBackgroundTracking' | 'stopBackgroundTracking' | 'setBackgroundHandler'
@@ -53,10 +54,17 @@ export function createAutoTracking(
     void enqueue(switchBackground, isOn);
   }
 
+  /** Begins with the fix on screen, because browsers send no other while the user stands still. */
+  function startWatch(): Unsubscribe {
+    const reading = location.getReading();
+    if (reading && !isStaleAge(reading.ageS)) void onFixes([reading.fix]);
+    return location.watchFixes((fix) => void onFixes([fix]));
+  }
+
   function setMode(nextMode: TrackingMode): void {
     mode = nextMode;
     if (mode === 'on') {
-      stopWatch ??= location.watchFixes((fix) => void onFixes([fix]));
+      stopWatch ??= startWatch();
     } else {
       stopWatch?.();
       stopWatch = null;

@@ -23,7 +23,7 @@ interface Dependencies extends SessionDependencies, AutoTrackingDependencies {
 export function createRecorderService(dependencies: Dependencies) {
   const { items, settings, device } = dependencies;
   const sessions = createSessions(dependencies);
-  const { state, enqueue, setSession, commitSession } = createSessionQueue({
+  const { state, enqueue, enqueueFixes, setSession, commitSession } = createSessionQueue({
     unfinishedItems: dependencies.unfinishedItems,
     onTaskEnd: (session) =>
       autoTracking.setMode(getTrackingMode(session, settings.state.getState())),
@@ -51,10 +51,10 @@ export function createRecorderService(dependencies: Dependencies) {
 
   function recordFixes(fixes: Fix[]): Promise<void> {
     const currentSettings = settings.state.getState();
-    return enqueue(async (session) => {
-      if (!session || getTrackingMode(session, currentSettings) === 'off') return;
+    return enqueueFixes(fixes, async (session, batch) => {
+      if (getTrackingMode(session, currentSettings) === 'off') return;
       const before = state.getState();
-      applyFixes(session, fixes, currentSettings);
+      applyFixes(session, batch, currentSettings);
       // Most fixes change nothing, and then cost neither a write nor a render.
       const hasRestChanged = session.recording.isAtRest() !== before.recording?.isAtRest;
       if (session.recording.getUnstoredChange() || hasRestChanged) await commitSession(session);

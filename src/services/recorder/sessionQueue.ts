@@ -1,5 +1,6 @@
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
+import type { Fix } from '../../core/tracking/fix';
 import type { UnfinishedItemsService } from '../items/createUnfinishedItemsService';
 import type { RecorderState, RecordingSnapshot } from './recorderState';
 import type { Session } from './sessions';
@@ -27,8 +28,11 @@ export function createSessionQueue({ unfinishedItems, onTaskEnd }: Dependencies)
   }));
   const limit = pLimit(1);
   let currentSession: Session | null = null;
+  /** The fixes at the end of the queue, if their task has not started. */
+  let openBatch: { fixes: Fix[]; completion: Promise<void> } | null = null;
 
   function enqueue<Result>(task: (session: Session | null) => Promise<Result>): Promise<Result> {
+    openBatch = null;
     return limit(async () => {
       try {
         return await task(currentSession);
@@ -36,6 +40,23 @@ export function createSessionQueue({ unfinishedItems, onTaskEnd }: Dependencies)
         onTaskEnd(currentSession);
       }
     });
+  }
+
+  /** Fixes that wait with no tap between them share one task, so slow storage builds no backlog. */
+  function enqueueFixes(
+    fixes: readonly Fix[],
+    task: (session: Session, fixes: Fix[]) => Promise<void>,
+  ): Promise<void> {
+    if (!openBatch) {
+      const batchFixes: Fix[] = [];
+      const completion = enqueue(async (session) => {
+        if (openBatch?.fixes === batchFixes) openBatch = null;
+        if (session) await task(session, batchFixes);
+      });
+      openBatch = { fixes: batchFixes, completion };
+    }
+    for (const fix of fixes) openBatch.fixes.push(fix);
+    return openBatch.completion;
   }
 
   function setSession(session: Session | null): void {
@@ -58,5 +79,5 @@ export function createSessionQueue({ unfinishedItems, onTaskEnd }: Dependencies)
     return true;
   }
 
-  return { state, enqueue, setSession, commitSession };
+  return { state, enqueue, enqueueFixes, setSession, commitSession };
 }
