@@ -122,10 +122,10 @@ test('viewed tiles show without their server until the cache is cleared', async 
 
   await pressButton(app, 'Back');
   await pressButton(app, 'Settings');
-  await expect(getVisibleText(app, /Viewed maps: [1-9]\d* kB/)).toBeVisible();
+  await expect(getVisibleText(app, /^[1-9]\d* kB stored/)).toBeVisible();
   await pressButton(app, 'Clear viewed maps');
   await pressButton(app, 'Clear');
-  await expect(getVisibleText(app, 'Viewed maps: 0 kB')).toBeVisible();
+  await expect(getVisibleText(app, /^0 kB stored/)).toBeVisible();
   await openParcelMap(app);
   await expect(getVisibleText(app, 'Map unavailable')).toBeVisible();
   expect(await countMapPixels(app, [TILE_COLOR])).toEqual([0]);

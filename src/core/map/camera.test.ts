@@ -10,7 +10,7 @@ const field = { vertices: toVertices(createRectangle(0, 0, 300, 200)) };
 
 function getFocusViewport(scene, focus = 'shapes') {
   const fullScene = { shapes: [], markers: [], userLocation: null, ...scene };
-  return { ...getFocusCamera(fullScene, { focus, followZoom: 18, size }), ...size };
+  return { ...getFocusCamera(fullScene, { focus, size }), ...size };
 }
 
 describe('projection', () => {
@@ -54,6 +54,18 @@ describe('focus', () => {
     expect(getFocusViewport({ shapes: [field] }, 'user')).toEqual(
       getFocusViewport({ shapes: [field] }),
     );
+  });
+
+  test('"walk" zooms out to keep the whole field and the user in view', () => {
+    const [userLocation] = fromMeters([[-80, 40]]);
+    const fitted = getFocusViewport({ shapes: [field], userLocation }, 'walk');
+    const positions = [userLocation, ...field.vertices];
+    expect(positions.filter((position) => isInClearView(position, fitted))).toEqual(positions);
+  });
+
+  test('"walk" centres on the user once the shape is too large to fit', () => {
+    const [userLocation] = fromMeters([[20_000, 0]]);
+    expect(getFocusViewport({ shapes: [field], userLocation }, 'walk').center).toBe(userLocation);
   });
 
   test('"all" shows both the user and a distant marker', () => {

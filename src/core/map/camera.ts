@@ -18,9 +18,9 @@ import {
 
 /**
  * What the camera keeps in view until the user pans, zooms or edits, and again after Recentre:
- * the `shapes`, the `user`, or `all` of the markers and the user.
+ * the `shapes`, the `user`, the user's whole `walk` so far, or `all` of the markers and the user.
  */
-export type MapFocus = 'shapes' | 'user' | 'all';
+export type MapFocus = 'shapes' | 'user' | 'walk' | 'all';
 
 export interface CameraMove extends MapCamera {
   durationMs: number;
@@ -32,6 +32,8 @@ export const WALKING_ZOOM = 17;
 const EASE_DURATION_MS = 300;
 const MAX_EASED_ZOOM_CHANGE = 3;
 const MIN_CLOSE_UP_ZOOM = 10;
+/** A walk of over about 2 km across is followed, not fitted. */
+const MIN_WALK_ZOOM = 13;
 const MAX_FIT_ZOOM = 19.5;
 const FIT_PADDING_PX = CONTROLS_WIDTH_PX + 12;
 const WORLD_CAMERA: MapCamera = { center: { lat: 25, lon: 0 }, zoom: 0.5 };
@@ -64,13 +66,30 @@ export function isInClearView(position: Position, viewport: Viewport): boolean {
   return isOnScreen(toScreenPoint(position, viewport), viewport, -CONTROLS_WIDTH_PX);
 }
 
-/** Thin shapes are there for reference, so they count only when there is nothing else. */
-function getShapesBounds({ shapes }: MapScene): Bounds | null {
-  const mainShapes = shapes.filter(
-    (shape) => shape.lineStyle !== 'thin' && shape.vertices.length > 0,
+/** Thin shapes are there for reference, and the camera does not try to show them. */
+function listMainRuns({ shapes }: MapScene) {
+  return shapes
+    .filter((shape) => shape.lineStyle !== 'thin')
+    .flatMap((shape) => splitIntoRuns(shape.vertices));
+}
+
+function getShapesBounds(scene: MapScene): Bounds | null {
+  return (
+    getRunsBounds(listMainRuns(scene)) ??
+    getRunsBounds(scene.shapes.flatMap((shape) => splitIntoRuns(shape.vertices)))
   );
-  const fittedShapes = mainShapes.length > 0 ? mainShapes : shapes;
-  return getRunsBounds(fittedShapes.flatMap((shape) => splitIntoRuns(shape.vertices)));
+}
+
+function getWalkCamera(scene: MapScene, user: Position, size: ScreenSize): MapCamera {
+  const userBounds = { west: user.lon, south: user.lat, east: user.lon, north: user.lat };
+  const bounds = getRunsBounds([...listMainRuns(scene), { bounds: userBounds }]) ?? userBounds;
+  const { center, zoom } = fitCamera(bounds, size);
+  if (zoom < MIN_WALK_ZOOM) return { center: user, zoom: MIN_WALK_ZOOM };
+  return { center, zoom: Math.min(zoom, WALKING_ZOOM) };
+}
+
+export function followsUser(focus: MapFocus): boolean {
+  return focus === 'user' || focus === 'walk';
 }
 
 function getMarkersAndUserBounds({ markers, userLocation }: MapScene): Bounds | null {
@@ -81,11 +100,11 @@ function getMarkersAndUserBounds({ markers, userLocation }: MapScene): Bounds | 
 /** Falls back to whatever else the scene holds, and to the whole world when it is empty. */
 export function getFocusCamera(
   scene: MapScene,
-  { focus, followZoom, size }: { focus: MapFocus; followZoom: number; size: ScreenSize },
+  { focus, size, chosenZoom }: { focus: MapFocus; size: ScreenSize; chosenZoom?: number },
 ): MapCamera {
-  if (focus === 'user' && scene.userLocation) {
-    return { center: scene.userLocation, zoom: followZoom };
-  }
+  const user = scene.userLocation;
+  if (user && focus === 'walk' && chosenZoom === undefined) return getWalkCamera(scene, user, size);
+  if (user && followsUser(focus)) return { center: user, zoom: chosenZoom ?? WALKING_ZOOM };
   const bounds =
     focus === 'all'
       ? (getMarkersAndUserBounds(scene) ?? getShapesBounds(scene))

@@ -18,6 +18,7 @@ export const PIN_SIZE_PX = 48;
 
 /** Each label is a platform view, which costs far more than a feature in a layer. */
 const MAX_LABEL_COUNT = 40;
+const MAX_UNCROWDED_MARKER_COUNT = 8;
 const LABEL_MARGIN_PX = 48;
 const CHARACTER_WIDTH_PX = 7.5;
 const LINE_HEIGHT_PX = 19;
@@ -42,12 +43,16 @@ interface LabelCandidate extends ScreenSize {
 
 type Box = ScreenPoint & ScreenSize;
 
-function createMarkerCandidate(content: MapMarker, fontScale: number): LabelCandidate {
+function createMarkerCandidate(
+  content: MapMarker,
+  fontScale: number,
+  nameRows: number[],
+): LabelCandidate {
   if (content.kind === 'name') {
     const textWidthPx = content.label.length * CHARACTER_WIDTH_PX * fontScale;
     const widthPx = Math.min(MAX_NAME_WIDTH_PX, textWidthPx + 36);
     const heightPx = LINE_HEIGHT_PX * fontScale + 12;
-    const offsets = [-1, 1, -2, 2].map((row) => ({ x: 0, y: row * heightPx }));
+    const offsets = nameRows.map((row) => ({ x: 0, y: row * heightPx }));
     return { content, widthPx, heightPx, offsets };
   }
   // A pin's tip is at the bottom of its box.
@@ -104,8 +109,10 @@ export function layOutLabels(
   viewport: Viewport,
   { units, fontScale }: { units: UnitSystem; fontScale: number },
 ): MapLabel[] {
+  // Among many shapes, a name two rows from its own would seem to belong to another.
+  const nameRows = markers.length > MAX_UNCROWDED_MARKER_COUNT ? [-1, 1] : [-1, 1, -2, 2];
   const candidates = [
-    ...markers.map((marker) => createMarkerCandidate(marker, fontScale)),
+    ...markers.map((marker) => createMarkerCandidate(marker, fontScale, nameRows)),
     ...sides.map((side) => createSideCandidate(side, units, fontScale)),
   ];
   const labels: MapLabel[] = [];

@@ -135,7 +135,7 @@ export function splitIntoRuns(vertices: readonly ShapeVertex[]): Run[] {
   return runs;
 }
 
-export function getRunsBounds(runs: readonly Run[]): Bounds | null {
+export function getRunsBounds(runs: readonly Pick<Run, 'bounds'>[]): Bounds | null {
   // The centre keeps each step under 180 degrees, so that longitudes unwrap in the right direction.
   const diagonals = runs.flatMap(({ bounds }) => [
     { lat: bounds.south, lon: bounds.west },

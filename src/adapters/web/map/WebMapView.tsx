@@ -3,8 +3,8 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { toLonLat } from '../../../core/map/features';
 import { embedOverlays, type OverlayData } from '../../../core/map/mapStyle';
 import type { MapViewProps } from '../../../ports/mapView';
-import { createLibreMap, readCamera } from './mapLibre';
-import { watchSingleClicks } from './singleClicks';
+import { forwardMapEvents } from './mapEvents';
+import { createLibreMap } from './mapLibre';
 import { WebAnnotation } from './WebAnnotation';
 
 export { setUpMapLibre } from './mapLibre';
@@ -25,16 +25,7 @@ function useLibreMap(props: MapViewProps) {
       getProps().onTileEvent('error');
       return;
     }
-    newMap.on('movestart', (event) => event.originalEvent && getProps().onGestureStart());
-    newMap.on('wheel', () => getProps().onGestureStart());
-    newMap.on('move', () => getProps().onCameraMove(readCamera(newMap)));
-    newMap.on('moveend', () => getProps().onCameraIdle(readCamera(newMap)));
-    watchSingleClicks(newMap, (position) => getProps().onPress(position));
-    newMap.on('render', () => getProps().onTileEvent(newMap.loaded() ? 'settle' : 'request'));
-    newMap.on('error', (event) => {
-      if ('sourceId' in event) getProps().onTileEvent('error');
-      else console.warn('Map error', event.error);
-    });
+    forwardMapEvents(newMap, () => getProps());
     setMap(newMap);
     return () => newMap.remove();
   }, []);

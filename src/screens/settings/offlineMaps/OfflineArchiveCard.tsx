@@ -62,7 +62,7 @@ export function OfflineArchiveCard() {
           <SwitchRow
             icon={MapIcon}
             label="Open maps with it"
-            description="The button on each map switches between street, satellite and this one."
+            description="Within its region. Each map has a button to switch."
             value={archive.isDefault}
             onChange={(isDefault) => void map.setArchiveDefault(isDefault).catch(showError)}
           />

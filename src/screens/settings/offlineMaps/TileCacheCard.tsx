@@ -1,10 +1,13 @@
 import Layers from 'lucide-react-native/icons/layers';
 import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { formatFileSize } from '../../../core/units/formatFileSize';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
 import { askConfirmation } from '../../../ui/dialog';
 import { ListRow } from '../../../ui/ListRow';
+import { Text } from '../../../ui/Text';
+import { spacing } from '../../../ui/theme';
 import { useServices } from '../../servicesContext';
 import { showError } from '../../widgets/showError';
 import { useAction } from '../../widgets/useAction';
@@ -30,10 +33,8 @@ export function TileCacheCard() {
     <Card isList>
       <ListRow
         icon={Layers}
-        label={
-          sizeBytes === undefined ? 'Viewed maps' : `Viewed maps: ${formatFileSize(sizeBytes)}`
-        }
-        description="Look at a place before you go, and its map stays on this device."
+        label="Viewed maps"
+        description={sizeBytes === undefined ? 'Measuring…' : `${formatFileSize(sizeBytes)} stored`}
         trailing={
           <Button
             label="Clear"
@@ -45,6 +46,11 @@ export function TileCacheCard() {
           />
         }
       />
+      <Text variant="caption" tone="muted" style={styles.hint}>
+        Look at a place before you go, and its map stays on this device.
+      </Text>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ hint: { paddingBottom: spacing.md } });

@@ -1,5 +1,5 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { getScaleBar } from '../../../core/map/scaleBar';
 import { Icon } from '../../../ui/Icon';
@@ -17,7 +17,12 @@ interface MapCaptionsProps {
 }
 
 /** Everything over the map's left side: `children` and the notice above, scale and credit below. */
-export function MapCaptions({ metersPerPixel, credit, notice, children }: MapCaptionsProps) {
+export const MapCaptions = memo(function MapCaptions({
+  metersPerPixel,
+  credit,
+  notice,
+  children,
+}: MapCaptionsProps) {
   const styles = useStyles();
   const scaleBar = getScaleBar(metersPerPixel, useSettings().units);
   return (
@@ -48,7 +53,7 @@ export function MapCaptions({ metersPerPixel, credit, notice, children }: MapCap
       </View>
     </Column>
   );
-}
+});
 
 const useStyles = createStylesHook((colors) => ({
   captions: {

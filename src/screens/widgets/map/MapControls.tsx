@@ -6,9 +6,10 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import Satellite from 'lucide-react-native/icons/satellite';
 import Scan from 'lucide-react-native/icons/scan';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { BaseMap } from '../../../core/map/baseStyle';
-import type { MapFocus } from '../../../core/map/camera';
+import { followsUser, type MapFocus } from '../../../core/map/camera';
 import { IconButton } from '../../../ui/IconButton';
 import { Column } from '../../../ui/Stack';
 import { spacing } from '../../../ui/theme';
@@ -19,12 +20,12 @@ interface MapControlsProps {
   nextBaseMap: BaseMap;
   focus: MapFocus;
   isFollowing: boolean;
-  onBaseMapChange: () => void;
+  onBaseMapChange: (baseMap: BaseMap) => void;
   onRecenter: () => void;
   onZoom: (zoomDelta: number) => void;
 }
 
-export function MapControls(props: MapControlsProps) {
+export const MapControls = memo(function MapControls(props: MapControlsProps) {
   const { nextBaseMap, focus, isFollowing, onBaseMapChange, onRecenter, onZoom } = props;
   const locateIcon = isFollowing ? LocateFixed : Locate;
   return (
@@ -34,11 +35,11 @@ export function MapControls(props: MapControlsProps) {
           isFloating
           icon={BASE_MAP_ICONS[nextBaseMap]}
           label={`Show ${nextBaseMap} map`}
-          onPress={onBaseMapChange}
+          onPress={() => onBaseMapChange(nextBaseMap)}
         />
         <IconButton
           isFloating
-          icon={focus === 'user' ? locateIcon : Scan}
+          icon={followsUser(focus) ? locateIcon : Scan}
           tone={isFollowing ? 'primary' : 'text'}
           label="Recentre"
           onPress={onRecenter}
@@ -50,7 +51,7 @@ export function MapControls(props: MapControlsProps) {
       </Column>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // The two groups sit along the right edge, and side by side on a map too short for that.

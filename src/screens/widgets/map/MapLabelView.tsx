@@ -21,6 +21,18 @@ function Pin({ glyph }: { glyph: IconGlyph }) {
   );
 }
 
+/** Memoised by its text, because a drag step rebuilds every side but changes only two. */
+const SideLength = memo(function SideLength({ label }: { label: string }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.side}>
+      <Text variant="captionStrong" numberOfLines={1}>
+        {label}
+      </Text>
+    </View>
+  );
+});
+
 export const MapLabelView = memo(function MapLabelView({ content }: { content: LabelContent }) {
   const styles = useStyles();
   switch (content.kind) {
@@ -34,13 +46,7 @@ export const MapLabelView = memo(function MapLabelView({ content }: { content: L
         </View>
       );
     case 'side':
-      return (
-        <View style={styles.side}>
-          <Text variant="captionStrong" numberOfLines={1}>
-            {content.label}
-          </Text>
-        </View>
-      );
+      return <SideLength label={content.label} />;
     case 'crossing':
       return (
         <View accessible role="img" aria-label="Edges cross here" style={styles.crossing}>

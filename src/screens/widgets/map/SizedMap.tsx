@@ -1,4 +1,4 @@
-import { useEffect, useImperativeHandle, useMemo } from 'react';
+import { useCallback, useEffect, useImperativeHandle, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import type { Position } from '../../../core/geo/position';
 import { fitCamera, getCloseUpCamera, isInClearView } from '../../../core/map/camera';
@@ -6,12 +6,7 @@ import { resolvePress } from '../../../core/map/handles';
 import type { MapLabel } from '../../../core/map/labels';
 import { composeStyle, hasOwnBackground } from '../../../core/map/mapStyle';
 import type { MapScene } from '../../../core/map/scene';
-import {
-  doBoundsIntersect,
-  getMetersPerPixel,
-  getViewBounds,
-  type ScreenSize,
-} from '../../../core/map/viewport';
+import { getMetersPerPixel, type ScreenSize } from '../../../core/map/viewport';
 import type { MapAnnotation, MapView } from '../../../ports/mapView';
 import { layout } from '../../../ui/Stack';
 import { useIsDark } from '../../../ui/theme';
@@ -51,8 +46,9 @@ interface SizedMapProps extends Omit<MapPanelProps, keyof MapScene> {
 export function SizedMap({ ref, scene, size, MapView, ...props }: SizedMapProps) {
   const { focus = 'shapes', dragHandle, onViewportChange } = props;
   const scheme = useIsDark() ? 'dark' : 'light';
-  const { viewport, ...camera } = useMapCamera(scene, focus, size);
-  const { baseStyle, isUnavailable, coverage, ...baseMap } = useBaseMap(scheme);
+  const { viewport, changeZoom, ...camera } = useMapCamera(scene, focus, size);
+  const { baseStyle, isUnavailable, retryLoading, ...baseMap } = useBaseMap(scheme, viewport);
+  const [hasDrawn, setHasDrawn] = useState(false);
   const composedStyle = useMemo(
     () => composeStyle(baseStyle?.style ?? null, scheme),
     [baseStyle, scheme],
@@ -82,12 +78,23 @@ export function SizedMap({ ref, scene, size, MapView, ...props }: SizedMapProps)
 
   function getNotice(): string | null {
     if (isUnavailable) return 'Map unavailable';
-    const isCovered = !coverage || doBoundsIntersect(coverage, getViewBounds(viewport));
-    return isCovered ? null : 'Outside the offline map';
+    return baseMap.isOutsideArchive ? 'Outside the offline map' : null;
   }
 
+  const handleZoom = useCallback(
+    (zoomDelta: number) => {
+      changeZoom(zoomDelta);
+      retryLoading();
+    },
+    [changeZoom, retryLoading],
+  );
+
   return (
-    <View testID="map" aria-busy={baseMap.isLoading} style={layout.fill}>
+    <View
+      testID="map"
+      aria-busy={!isUnavailable && (baseMap.isLoading || !hasDrawn)}
+      style={layout.fill}
+    >
       {MapView && (
         <MapView
           composedStyle={composedStyle}
@@ -98,11 +105,12 @@ export function SizedMap({ ref, scene, size, MapView, ...props }: SizedMapProps)
           retryCount={baseMap.tileRetryCount}
           onGestureStart={() => {
             camera.stopTracking();
-            baseMap.retryLoading();
+            retryLoading();
           }}
           onCameraMove={camera.handleCameraMove}
           onCameraIdle={camera.handleCameraIdle}
           onPress={(position) => props.onPress?.(pressAt(position))}
+          onFirstDraw={() => setHasDrawn(true)}
           onTileEvent={baseMap.reportTileEvent}
         />
       )}
@@ -121,12 +129,9 @@ export function SizedMap({ ref, scene, size, MapView, ...props }: SizedMapProps)
         nextBaseMap={baseMap.nextBaseMap}
         focus={focus}
         isFollowing={camera.isFollowing}
-        onBaseMapChange={baseMap.showNextBaseMap}
+        onBaseMapChange={baseMap.chooseBaseMap}
         onRecenter={camera.resumeTracking}
-        onZoom={(zoomDelta) => {
-          camera.changeZoom(zoomDelta);
-          baseMap.retryLoading();
-        }}
+        onZoom={handleZoom}
       />
     </View>
   );

@@ -1,33 +1,34 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { useStore } from 'zustand';
 import type { BaseMap, BaseStyle, ColorScheme } from '../../../core/map/baseStyle';
+import { doBoundsIntersect, getViewBounds, type Viewport } from '../../../core/map/viewport';
 import { useServices } from '../../servicesContext';
 import { showError } from '../showError';
 import { useSettings } from '../useSettings';
 import { useTileStatus } from './useTileStatus';
 
 /** The choice lasts for one map; Settings holds the default. */
-function useBaseMapChoice() {
+function useBaseMapChoice(viewport: Viewport) {
   const { map } = useServices();
   const { mapStyle } = useSettings();
   const { archive, isArchiveKnown } = useStore(map.state);
   const [chosenMap, setChosenMap] = useState<BaseMap>();
 
   const options: BaseMap[] = archive ? ['street', 'satellite', 'offline'] : ['street', 'satellite'];
-  const baseMap = chosenMap ?? (archive?.isDefault ? 'offline' : mapStyle);
+  const isCovered = archive !== null && doBoundsIntersect(archive.bounds, getViewBounds(viewport));
+  const baseMap = chosenMap ?? (isCovered && archive.isDefault ? 'offline' : mapStyle);
   const nextBaseMap = options[options.indexOf(baseMap) + 1] ?? 'street';
   return {
     baseMap: isArchiveKnown ? baseMap : null,
-    /** The region that has tiles, where it is known to be limited. */
-    coverage: baseMap === 'offline' ? archive?.bounds : undefined,
+    isOutsideArchive: baseMap === 'offline' && !isCovered,
     nextBaseMap,
-    showNextBaseMap: () => setChosenMap(nextBaseMap),
+    chooseBaseMap: setChosenMap,
   };
 }
 
-export function useBaseMap(scheme: ColorScheme) {
+export function useBaseMap(scheme: ColorScheme, viewport: Viewport) {
   const { map } = useServices();
-  const { baseMap, ...choice } = useBaseMapChoice();
+  const { baseMap, ...choice } = useBaseMapChoice(viewport);
   const { tileStatus, reportTileEvent } = useTileStatus();
   /** Undefined until the first style has loaded, and null after one has failed. */
   const [baseStyle, setBaseStyle] = useState<BaseStyle | null>();
@@ -48,15 +49,18 @@ export function useBaseMap(scheme: ColorScheme) {
     };
   }, [map, baseMap, scheme, styleRetryCount, reportTileEvent]);
 
-  async function retryFailedLoads(): Promise<void> {
-    if (baseStyle === null) setStyleRetryCount((count) => count + 1);
-    if (tileStatus === 'failed' && (await map.network.isOnline())) {
+  const hasStyleFailed = baseStyle === null;
+  const haveTilesFailed = tileStatus === 'failed';
+  const retryLoading = useCallback(() => {
+    if (hasStyleFailed) setStyleRetryCount((count) => count + 1);
+    if (!haveTilesFailed) return;
+    map.network.isOnline().then((isOnline) => {
+      if (!isOnline) return;
       reportTileEvent('retry');
       setTileRetryCount((count) => count + 1);
-    }
-  }
+    }, showError);
+  }, [map, hasStyleFailed, haveTilesFailed, reportTileEvent]);
 
-  const retryLoading = () => void retryFailedLoads().catch(showError);
   const handleConnectivity = useEffectEvent((isOnline: boolean) => isOnline && retryLoading());
   useEffect(() => map.network.watchConnectivity((isOnline) => handleConnectivity(isOnline)), [map]);
 
@@ -64,7 +68,7 @@ export function useBaseMap(scheme: ColorScheme) {
     ...choice,
     baseStyle: baseStyle ?? null,
     isLoading: baseStyle === undefined || tileStatus === 'loading',
-    isUnavailable: baseStyle === null || tileStatus === 'failed' || tileStatus === 'delayed',
+    isUnavailable: hasStyleFailed || haveTilesFailed || tileStatus === 'delayed',
     tileRetryCount,
     reportTileEvent,
     retryLoading,

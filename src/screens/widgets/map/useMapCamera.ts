@@ -1,9 +1,9 @@
-import { useMemo, useRef, useState } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import {
+  followsUser,
   getFocusCamera,
   isSameCamera,
   planCameraMove,
-  WALKING_ZOOM,
   type CameraMove,
   type MapFocus,
 } from '../../../core/map/camera';
@@ -18,28 +18,47 @@ import {
 /** Tracks `focus` until the user takes over. */
 export function useMapCamera(scene: MapScene, focus: MapFocus, size: ScreenSize) {
   const [isTracking, setIsTracking] = useState(true);
-  const [followZoom, setFollowZoom] = useState(WALKING_ZOOM);
-  const getTrackedCamera = () => getFocusCamera(scene, { focus, followZoom, size });
-  const [initialCamera] = useState(getTrackedCamera);
+  const [chosenZoom, setChosenZoom] = useState<number>();
+  const [initialCamera] = useState(() => getFocusCamera(scene, { focus, size }));
   const [cameraMove, setCameraMove] = useState<CameraMove | null>(null);
   // The state lags behind a moving camera, so that a pan does not render at every frame.
   const [camera, setCamera] = useState(initialCamera);
   const liveCameraRef = useRef(initialCamera);
   const viewport = useMemo(() => ({ ...camera, ...size }), [camera, size]);
-  const isFollowing = isTracking && focus === 'user' && scene.userLocation !== null;
+  const isFollowing = isTracking && followsUser(focus) && scene.userLocation !== null;
 
   const trackedCamera = useMemo(
-    () => (isTracking ? getFocusCamera(scene, { focus, followZoom, size }) : null),
-    [isTracking, scene, focus, followZoom, size],
+    () => (isTracking ? getFocusCamera(scene, { focus, size, chosenZoom }) : null),
+    [isTracking, scene, focus, size, chosenZoom],
   );
   if (trackedCamera && !isSameCamera(trackedCamera, cameraMove ?? initialCamera)) {
     setCameraMove(planCameraMove(viewport, trackedCamera));
   }
 
-  function moveCamera(target: MapCamera): void {
-    setIsTracking(false);
-    setCameraMove(planCameraMove(viewport, target));
-  }
+  const moveCamera = useCallback(
+    (target: MapCamera) => {
+      setIsTracking(false);
+      setCameraMove(planCameraMove({ ...liveCameraRef.current, ...size }, target));
+    },
+    [size],
+  );
+
+  const resumeTracking = useCallback(() => {
+    // Recording where the user left the camera makes the next render plan the way back.
+    setCameraMove({ ...liveCameraRef.current, durationMs: 0 });
+    setChosenZoom(undefined);
+    setIsTracking(true);
+  }, []);
+
+  const changeZoom = useCallback(
+    (zoomDelta: number) => {
+      const { center } = liveCameraRef.current;
+      const zoom = clampZoom(liveCameraRef.current.zoom + zoomDelta);
+      if (isFollowing) setChosenZoom(zoom);
+      else moveCamera({ center, zoom });
+    },
+    [isFollowing, moveCamera],
+  );
 
   return {
     initialCamera,
@@ -47,19 +66,10 @@ export function useMapCamera(scene: MapScene, focus: MapFocus, size: ScreenSize)
     viewport,
     isFollowing,
     moveCamera,
+    resumeTracking,
+    changeZoom,
     getLiveViewport: () => ({ ...liveCameraRef.current, ...size }),
     stopTracking: () => setIsTracking(false),
-
-    resumeTracking: () => {
-      setIsTracking(true);
-      setCameraMove(planCameraMove(viewport, getTrackedCamera()));
-    },
-
-    changeZoom: (zoomDelta: number) => {
-      const { center, zoom } = liveCameraRef.current;
-      if (isFollowing) setFollowZoom(clampZoom(followZoom + zoomDelta));
-      else moveCamera({ center, zoom: clampZoom(zoom + zoomDelta) });
-    },
 
     handleCameraMove: (liveCamera: MapCamera) => {
       liveCameraRef.current = liveCamera;
