@@ -20,7 +20,6 @@ export interface ParsedItem {
 
 /** These bound the work for a file that the app did not write; they exceed the app's own limits. */
 const MAX_ROW_COUNT = 100_000;
-const MAX_ROW_LENGTH = 65_536;
 const MAX_PHOTO_COUNT = 200;
 const MAX_CELL_LENGTH = 120;
 
