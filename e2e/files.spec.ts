@@ -73,8 +73,6 @@ test('export: each format downloads, and imports again with the same name and ar
     files.push([download.suggestedFilename(), await readFile(await download.path())]);
   }
 
-  await pressButton(app, 'Close');
-
   await dropFiles(app, files);
   await expect(app.getByRole('checkbox', { name: `${name}, 48,192.29 sq m` })).toHaveCount(5);
   await pressButton(app, 'Import 5 records');

@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet } from 'react-native';
 import type { ImportPreview } from '../../core/formats/importPreview';
 import { formatCount } from '../../core/units/formatNumber';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
+import { ScreenList } from '../../ui/ScreenList';
 import { Column, layout, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { readableColumn, spacing } from '../../ui/theme';
@@ -20,9 +20,8 @@ interface CandidateListProps {
 
 export function CandidateList({ preview, selection }: CandidateListProps) {
   return (
-    <FlashList
+    <ScreenList
       data={preview.candidates}
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={<ListHeader preview={preview} selection={selection} />}
       renderItem={({ item }) => (
         <CandidateRow

@@ -39,6 +39,10 @@ type Role = keyof typeof COLUMN_PATTERNS;
 /** The index of the column that has each role, or -1. */
 export type Columns = Record<Role, number>;
 
+/** These bound the work of trying every possible header row. */
+const MAX_TESTED_COLUMN_COUNT = 6;
+const MAX_TESTED_CELL_COUNT = 50;
+
 const WKT_PATTERN = /^(SRID=\d+;)?((MULTI)?(POINT|LINESTRING|POLYGON)|GEOMETRYCOLLECTION)[ ZM]*\(/i;
 
 /** Accounting number formats write -10.5 as (10.5) or 10.5-. */
@@ -69,13 +73,25 @@ export function findNamedAxisColumns(header: readonly string[]): number[] {
   return lat === undefined || lon === undefined || lat === lon ? [] : [lat, lon];
 }
 
+function sampleNumericCells(rows: readonly string[][], index: number): string[] {
+  const cells: string[] = [];
+  for (const row of rows) {
+    const cell = row[index] ?? '';
+    if (/[\d\u0660-\u0669\u06f0-\u06f9\uff10-\uff19]/.test(cell)) cells.push(cell.trim());
+    if (cells.length === MAX_TESTED_CELL_COUNT) break;
+  }
+  return cells;
+}
+
 export function findColumns(header: readonly string[], sampleRows: readonly string[][]): Columns {
   const keys = header.map(normalizeKey);
   function findColumn(role: Role): number {
     const testCell = CELL_TESTS[role];
-    const fitsRole = (index: number) =>
-      !testCell || sampleRows.some((row) => testCell(row[index]?.trim() ?? ''));
-    return findKeyIndexes(keys, COLUMN_PATTERNS[role]).find(fitsRole) ?? -1;
+    const indexes = findKeyIndexes(keys, COLUMN_PATTERNS[role]).slice(0, MAX_TESTED_COLUMN_COUNT);
+    return (
+      indexes.find((index) => !testCell || sampleNumericCells(sampleRows, index).some(testCell)) ??
+      -1
+    );
   }
   const roles = Object.keys(COLUMN_PATTERNS) as Role[];
   const columns = Object.fromEntries(roles.map((role) => [role, findColumn(role)])) as Columns;

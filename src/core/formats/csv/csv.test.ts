@@ -108,6 +108,10 @@ describe('reading a table', () => {
     ]);
   });
 
+  test('reads a table whose only column is WKT', async () => {
+    expect((await importFile('wkt\nPOINT(10 45)\nPOINT(11 46)')).items).toHaveLength(2);
+  });
+
   test('reads a WKT polygon', async () => {
     const ring = [...PARCEL, PARCEL[0]].map(([lat, lon]) => `${lon} ${lat} 0`);
     const { item } = await importFile(`WKT,name\n"MULTIPOLYGON Z (((${ring})))",Parcel`);

@@ -38,6 +38,8 @@ function* generateCandidates(text: string): Generator<Candidate> {
     }).data;
     for (const [headerIndex, row] of rows.slice(0, MAX_HEADER_INDEX + 1).entries()) {
       const header = row.slice(0, MAX_COLUMN_COUNT).map((cell) => cell.slice(0, MAX_HEADER_LENGTH));
+      // A row of WKT is data, although "POINT" is also a plausible column name.
+      if (/\(-?[\d.]+ -?\d/.test(header.join(' '))) continue;
       const sampleRows = rows.slice(headerIndex + 1);
       yield {
         delimiter,
