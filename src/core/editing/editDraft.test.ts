@@ -2,6 +2,7 @@ import { createRectangle, parseMeters, toVertices } from '../../../test/shapes';
 import { getDistanceM } from '../geo/distance';
 import {
   addHole,
+  assertDistinctFromNeighbors,
   assertSavable,
   deleteVertices,
   getDeletedVertices,
