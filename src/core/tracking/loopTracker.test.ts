@@ -52,6 +52,13 @@ test('ground that is enclosed after passing the start is kept', () => {
   expect(measureSimpleRing(ring).areaM2).toBeCloseTo(64 * 60 + 44 * 40 + 40 * 4, -2);
 });
 
+test('poor accuracy does not close a loop that passes 30 m from the start', () => {
+  const { ring } = trackRoute(parseRoute('0,0 100,0 100,100 0,100 0,30 -40,30 -40,0 0,0'), {
+    accuracyM: 25,
+  });
+  expect(measureSimpleRing(ring).areaM2).toBeCloseTo(100 * 100 + 40 * 30, -2);
+});
+
 test('a pinned vertex in the overshoot is not trimmed', () => {
   const { tracker, vertices } = trackRoute([...SQUARE, [25, 0]]);
   tracker.removeLast();

@@ -4,8 +4,10 @@ import { getAccuracyM } from './fixQuality';
 import { findCrossedEdge } from './knots';
 
 const START: PlanePoint = { x: 0, y: 0 };
+/** Two passes are over the same ground within this many accuracy radii, between these limits. */
+const TOLERANCE_ACCURACY_RATIO = 3;
 const MIN_TOLERANCE_M = 8;
-const TOLERANCE_ACCURACY_RATIO = 2.5;
+const MAX_TOLERANCE_M = 20;
 /** Keeps the far side of a small plot from counting as its start. */
 const MAX_RADIUS_EXTENT_RATIO = 0.35;
 /** How many edges before and after the last match are searched for the retraced edge. */
@@ -68,10 +70,7 @@ export function createLoopTracker(): LoopTracker {
       lap: null,
     };
     prefixes.push(prefix);
-    if (last) {
-      const accuracyM = Math.max(getAccuracyM(startVertex), getAccuracyM(vertex));
-      updateLap(last, prefix, Math.max(MIN_TOLERANCE_M, TOLERANCE_ACCURACY_RATIO * accuracyM));
-    }
+    if (last) updateLap(last, prefix, getToleranceM(startVertex, vertex));
   }
 
   function updateLap(last: Prefix, next: Prefix, toleranceM: number): void {
@@ -127,6 +126,11 @@ export function createLoopTracker(): LoopTracker {
   }
 
   return { append, removeLast, getClosure };
+}
+
+function getToleranceM(a: Vertex, b: Vertex): number {
+  const toleranceM = TOLERANCE_ACCURACY_RATIO * Math.max(getAccuracyM(a), getAccuracyM(b));
+  return Math.min(MAX_TOLERANCE_M, Math.max(MIN_TOLERANCE_M, toleranceM));
 }
 
 /** Lowers `vertexCount` until the ring's end crosses neither its beginning nor itself. */
