@@ -4,6 +4,14 @@ import { pressButton, renderApp } from '../../../test/renderApp';
 
 const STAND = { kind: 'point', name: 'Stand', parts: [[[45.001, 10.001]]] };
 
+function createFixEmitter({ location }) {
+  const defaults = { accuracyM: 4, altitudeM: null, speedMps: null, headingDeg: null };
+  return (lat, lon, fields) =>
+    act(async () =>
+      location.emitFix({ lat, lon, timestampMs: Date.now(), ...defaults, ...fields }),
+    );
+}
+
 async function openGuide(sample = STAND) {
   const compassListeners = new Set();
   const compass = {
@@ -21,12 +29,7 @@ async function openGuide(sample = STAND) {
   await navigateTo('Guide', { itemId: items[0].id, vertexIndex: 0 });
   await screen.findByText('Waiting for GPS');
 
-  function emitFix(lat, lon, fields) {
-    const defaults = { accuracyM: 4, altitudeM: null, speedMps: null, headingDeg: null };
-    return act(async () =>
-      adapters.location.emitFix({ lat, lon, timestampMs: Date.now(), ...defaults, ...fields }),
-    );
-  }
+  const emitFix = createFixEmitter(adapters);
   function emitHeading(headingDeg, fields) {
     const reading = { headingDeg, reference: 'true', needsCalibration: false, ...fields };
     return act(async () => compassListeners.forEach((listener) => listener(reading)));
@@ -78,4 +81,18 @@ test('leaving stops the compass and the GPS', async () => {
   const { adapters, compassListeners } = await openGuide();
   await pressButton('Back');
   expect([compassListeners.size, adapters.location.getObserverCount()]).toEqual([0, 0]);
+});
+
+test('leads to the start of an unfinished recording', async () => {
+  const { adapters } = await renderApp({ settings: { units: 'metric' } });
+  const emitFix = createFixEmitter(adapters);
+  await pressButton('New Path');
+  await screen.findByRole('button', { name: 'Add GPS point' });
+  await emitFix(45.001, 10.001);
+  await pressButton('Add GPS point');
+  await pressButton('More');
+  await pressButton('Guide me to the start');
+  await screen.findByLabelText(/^Arrow/);
+  await emitFix(45, 10);
+  expect(screen.getByText('136.26 m')).toBeOnTheScreen();
 });
