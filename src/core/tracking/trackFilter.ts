@@ -51,7 +51,7 @@ export interface TrackUpdate {
 }
 
 export function createTrackFilter(): TrackFilter {
-  const sampler = createPointSampler(null);
+  const sampler = createPointSampler();
   return {
     isAtRest: false,
     gate: createFixGate(),
