@@ -64,6 +64,8 @@ export default {
     {
       displayName: 'node',
       testEnvironment: 'node',
+      // A global lookup in Jest's sandbox is slow, and numeric code makes millions.
+      sandboxInjectedGlobals: ['Math'],
       testMatch: ['<rootDir>/{src,dev,server,test}/**/*.test.ts'],
       testPathIgnorePatterns: ['/node_modules/', '<rootDir>/src/adapters/native/'],
       transform: { '\\.(tsx?|m?js)$': '@swc/jest' },
