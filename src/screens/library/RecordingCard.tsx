@@ -10,6 +10,7 @@ import { layout, Row } from '../../ui/Stack';
 import { useAppNavigation } from '../routes';
 import { useServices } from '../servicesContext';
 import { askDiscardRecording } from '../widgets/askDiscardRecording';
+import { describeError } from '../widgets/showError';
 import { useAction } from '../widgets/useAction';
 import { useSettings } from '../widgets/useSettings';
 
@@ -18,7 +19,7 @@ export function RecordingCard() {
   const { recorder } = useServices();
   const navigation = useAppNavigation();
   const settings = useSettings();
-  const { recording, writeError } = useStore(recorder.state);
+  const { recording, writeError, restoreError } = useStore(recorder.state);
 
   const openRecorder = () => navigation.navigate('Recorder');
   const resume = useAction(async () => {
@@ -29,7 +30,17 @@ export function RecordingCard() {
     if (recording && (await askDiscardRecording(recording))) await recorder.discard();
   });
 
-  if (!recording) return null;
+  if (!recording) {
+    return (
+      restoreError && (
+        <Banner
+          tone="danger"
+          title="An unfinished recording could not be opened"
+          message={describeError(restoreError.cause)}
+        />
+      )
+    );
+  }
   const message = [
     recording.name,
     formatCount(recording.vertexCount, 'point'),
