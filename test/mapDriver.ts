@@ -14,6 +14,7 @@ export async function mountMap() {
   const panel = await screen.findByTestId('map-panel');
   await act(async () => fireEvent(panel, 'layout', { nativeEvent: { layout } }));
   await waitFor(getMapProps);
+  await emitMapEvent('onReady');
 }
 
 /** Calls one of the renderer's callbacks, such as `onGestureStart`. */

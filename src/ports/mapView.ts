@@ -28,8 +28,8 @@ export interface MapViewProps {
   onCameraMove: (camera: MapCamera) => void;
   onCameraIdle: (camera: MapCamera) => void;
   onPress: (position: Position) => void;
-  /** Called once a frame with all of its shapes has been drawn. */
-  onFirstDraw: () => void;
+  /** Called when the shapes first show. It never waits for tiles. */
+  onReady: () => void;
   /** `settle` means that every requested tile has loaded or failed. */
   onTileEvent: (event: 'request' | 'settle' | 'error') => void;
 }

@@ -7,6 +7,7 @@ import {
   toPositions,
   toVertices,
 } from '../../../test/shapes';
+import { measureSimpleRing } from '../geo/edgeSums';
 import { getSegmentDistanceM } from '../geo/localPlane';
 import { drawShapes } from './drawShapes';
 import { resolvePress } from './handles';
@@ -38,6 +39,15 @@ describe('lines and fills', () => {
     const rings = getCoordinates(draw('area', toVertices(OUTLINE, HOLE)), 'fill');
     const toClosedRing = (ring) => [...ring, ring[0]].map(({ lat, lon }) => [lon, lat]);
     expect(rings).toEqual([OUTLINE, HOLE].map(toClosedRing));
+  });
+
+  test('a bow-tie is filled as two triangles', () => {
+    const { features } = draw('area', toVertices(parseMeters('-40,-40 40,40 40,-40 -40,40')));
+    const lobeAreasM2 = features.features
+      .filter(({ properties }) => properties.role === 'fill')
+      .map(({ geometry }) => geometry.coordinates[0].map(([lon, lat]) => ({ lat, lon })))
+      .map((ring) => measureSimpleRing(ring).areaM2);
+    expect(lobeAreasM2).toEqual([expect.closeTo(1600, 0), expect.closeTo(1600, 0)]);
   });
 
   test('an area of two points is a line with no fill', () => {

@@ -2,8 +2,15 @@ import type { Feature, FeatureCollection } from 'geojson';
 import type { Position } from '../geo/position';
 import { splitIntoParts } from '../items/parts';
 import { findLongEdges, type ScreenEdge } from './edges';
-import { collectFeatures, createFeature, toLineCoordinates, toLonLat } from './features';
+import {
+  collectFeatures,
+  createFeature,
+  toLineCoordinates,
+  toLonLat,
+  type FeatureRole,
+} from './features';
 import { listHandles } from './handles';
+import { splitIntoLobes } from './lobes';
 import { getRunsBounds, splitIntoRuns, type Run } from './runs';
 import type { MapHit, MapShape } from './scene';
 import {
@@ -53,6 +60,12 @@ function tracePart(runs: readonly Run[], isArea: boolean, viewport: Viewport) {
   return { stretches, gaps, ring: [...ring, start] };
 }
 
+function listPolygons([outline, ...holeRings]: (Position[] | null)[]): Position[][][] {
+  if (!outline) return [];
+  const holes = holeRings.filter((ring) => ring !== null);
+  return holes.length > 0 ? [[outline, ...holes]] : splitIntoLobes(outline).map((lobe) => [lobe]);
+}
+
 function drawOutline(shape: MapShape, runs: readonly Run[], viewport: Viewport): Feature[] {
   const { kind, color, lineStyle = 'solid' } = shape;
   const origin = runs[0]?.first;
@@ -67,18 +80,23 @@ function drawOutline(shape: MapShape, runs: readonly Run[], viewport: Viewport):
   const crossesAntimeridian = bounds.west <= -180 || bounds.east >= 180;
   const toCoordinates = (line: Position[]) =>
     crossesAntimeridian ? toLineCoordinates(line, origin.lon) : line.map(toLonLat);
-  const isFilled = Boolean(parts[0]?.ring) && lineStyle !== 'thin';
-  const rings = isFilled ? parts.map((part) => part.ring ?? []) : [];
-  const layers = [
-    { role: 'fill', type: 'Polygon', lines: rings },
-    { role: lineStyle, type: 'MultiLineString', lines: parts.flatMap((part) => part.stretches) },
-    { role: 'dashed', type: 'MultiLineString', lines: parts.flatMap((part) => part.gaps) },
-  ] as const;
-
-  return layers.flatMap(({ role, type, lines }) => {
+  const drawLines = (
+    role: FeatureRole,
+    type: 'Polygon' | 'MultiLineString',
+    lines: Position[][],
+  ) => {
     const coordinates = lines.filter((line) => line.length >= 2).map(toCoordinates);
     return coordinates.length > 0 ? [createFeature(role, { type, coordinates }, color)] : [];
-  });
+  };
+  const polygons = lineStyle === 'thin' ? [] : listPolygons(parts.map((part) => part.ring));
+  const stretches = parts.flatMap((part) => part.stretches);
+  const gaps = parts.flatMap((part) => part.gaps);
+
+  return [
+    ...polygons.flatMap((rings) => drawLines('fill', 'Polygon', rings)),
+    ...drawLines(lineStyle, 'MultiLineString', stretches),
+    ...drawLines('dashed', 'MultiLineString', gaps),
+  ];
 }
 
 function drawHandles(handles: readonly MapHit[], color: string): Feature[] {

@@ -5,7 +5,7 @@ import { simplifyPositions } from '../geo/simplify';
 import type { ShapeVertex } from './scene';
 import { getMetersPerPixel } from './viewport';
 
-const MAX_RUN_LENGTH = 256;
+const MAX_RUN_LENGTH = 128;
 const LINE_TOLERANCE_PX = 0.75;
 const COARSE_VERTEX_COUNT = 4;
 

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { formatPosition } from '../../core/coordinates/formatPosition';
 import { CROSSING_WARNING } from '../../core/geo/crossings';
@@ -23,29 +23,30 @@ import { createPhotoCaptioner } from '../widgets/photoCaptions';
 import { PhotoStrip } from '../widgets/photos/PhotoStrip';
 import { PhotoViewer } from '../widgets/photos/PhotoViewer';
 import { PremiumGate } from '../widgets/premium/PremiumGate';
+import { showError } from '../widgets/showError';
 import { useDeferredResult } from '../widgets/useDeferredResult';
-import { useLoadedItem } from '../widgets/useLoadedItem';
 import { useSettings } from '../widgets/useSettings';
 
 export function ItemMapScreen({ route }: ScreenProps<'ItemMap'>) {
-  const { itemId } = route.params;
-  const state = useLoadedItem(itemId);
-  // The listed Item has a preview, so the map starts while the vertices are still being read.
-  const listedItem = useStore(useServices().items.state, ({ items }) =>
-    items.find(({ id }) => id === itemId),
-  );
-  const item = state.status === 'ready' ? state.item : state.status === 'loading' && listedItem;
+  const { items, isComplete } = useStore(useServices().items.state);
+  const item = items.find(({ id }) => id === route.params.itemId);
+  const fallback = <ItemFallback state={{ status: isComplete ? 'missing' : 'loading' }} />;
   return (
-    <Screen title={item ? item.name : 'Map'} isFullWidth>
-      <PremiumGate>
-        {item ? (
-          <ItemMap item={item} vertices={state.status === 'ready' ? state.vertices : null} />
-        ) : (
-          <ItemFallback state={state} />
-        )}
-      </PremiumGate>
+    <Screen title={item?.name ?? 'Map'} isFullWidth>
+      <PremiumGate>{item ? <ItemMap item={item} /> : fallback}</PremiumGate>
     </Screen>
   );
+}
+
+/** Reading a long track would delay the map's start, so it waits until the preview shows. */
+function useVertices({ id, updatedAt }: Item, isMapReady: boolean) {
+  const { items } = useServices();
+  const [vertices, setVertices] = useState<readonly Vertex[] | null>(null);
+  useEffect(() => {
+    if (!isMapReady) return;
+    items.loadItem(id).then((loadedItem) => setVertices(loadedItem?.vertices ?? null), showError);
+  }, [items, id, updatedAt, isMapReady]);
+  return vertices;
 }
 
 function useItemMarkers(item: Item, vertices: readonly Vertex[] | null) {
@@ -61,11 +62,13 @@ function useItemMarkers(item: Item, vertices: readonly Vertex[] | null) {
   );
 }
 
-function ItemMap({ item, vertices }: { item: Item; vertices: readonly Vertex[] | null }) {
+function ItemMap({ item }: { item: Item }) {
+  const [isMapReady, setIsMapReady] = useState(false);
+  const vertices = useVertices(item, isMapReady);
   const [openPhotoId, setOpenPhotoId] = useState<string | null>(null);
   const shapes = useMemo((): MapShape[] => {
     const { id, kind, color } = item;
-    const showsVertices = kind !== 'point';
+    const showsVertices = kind !== 'point' && vertices !== null;
     return [{ id, kind, color, showsVertices, vertices: vertices ?? getPreviewVertices(item) }];
   }, [item, vertices]);
   const markers = useItemMarkers(item, vertices);
@@ -75,7 +78,12 @@ function ItemMap({ item, vertices }: { item: Item; vertices: readonly Vertex[] |
   );
 
   const map = (
-    <MapPanel shapes={shapes} markers={markers} onMarkerPress={({ id }) => setOpenPhotoId(id)} />
+    <MapPanel
+      shapes={shapes}
+      markers={markers}
+      onReady={() => setIsMapReady(true)}
+      onMarkerPress={({ id }) => setOpenPhotoId(id)}
+    />
   );
   return (
     <>

@@ -46,6 +46,7 @@ async function renderMap(overrides = {}) {
     onGestureStart: jest.fn(),
     onCameraIdle: jest.fn(),
     onPress: jest.fn(),
+    onReady: jest.fn(),
     onTileEvent: jest.fn(),
     ...overrides,
   };

@@ -93,10 +93,10 @@ export function NativeMapView(props: MapViewProps) {
       onRegionDidChange={(event) => props.onCameraIdle(toCamera(event.nativeEvent))}
       onDidFinishRenderingFrame={() => onTileEvent('request')}
       onDidFinishRenderingFrameFully={() => onTileEvent('settle')}
-      onDidFinishRenderingMapFully={props.onFirstDraw}
       onDidFinishLoadingStyle={() => {
         markStyleLoaded();
         setIsReady(true);
+        props.onReady();
       }}
       onDidFailLoadingMap={() => {
         markStyleLoaded();

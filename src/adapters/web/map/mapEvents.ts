@@ -27,9 +27,11 @@ export function forwardMapEvents(map: LibreMap, getProps: () => MapViewProps): v
   map.on('moveend', () => getProps().onCameraIdle(readCamera(map)));
   watchSingleClicks(map, (position) => getProps().onPress(position));
   forwardTileEvents(map, getProps);
-  const firstDrawSubscription = map.on('render', () => {
-    if (!map.loaded()) return;
-    firstDrawSubscription.unsubscribe();
-    getProps().onFirstDraw();
+  const readySubscription = map.on('render', () => {
+    const { overlays } = getProps().composedStyle;
+    if (!overlays.every(({ sourceId }) => map.getSource(sourceId) && map.isSourceLoaded(sourceId)))
+      return;
+    readySubscription.unsubscribe();
+    getProps().onReady();
   });
 }

@@ -110,7 +110,10 @@ export function SizedMap({ ref, scene, size, MapView, ...props }: SizedMapProps)
           onCameraMove={camera.handleCameraMove}
           onCameraIdle={camera.handleCameraIdle}
           onPress={(position) => props.onPress?.(pressAt(position))}
-          onFirstDraw={() => setHasDrawn(true)}
+          onReady={() => {
+            setHasDrawn(true);
+            props.onReady?.();
+          }}
           onTileEvent={baseMap.reportTileEvent}
         />
       )}

@@ -37,6 +37,8 @@ export interface MapPanelProps {
   hasCrosshair?: boolean;
   onPress?: (press: MapPress) => void;
   onMarkerPress?: (marker: MapMarker) => void;
+  /** Called when the shapes first show. */
+  onReady?: () => void;
   onViewportChange?: (viewport: Viewport) => void;
   /** Drawn over the map's top left corner, such as an accuracy pill. */
   children?: ReactNode;
