@@ -26,12 +26,15 @@ const POINTS_PER_CHECKPOINT = 500;
 const MAX_PLAUSIBLE_LENGTH_M = 1e8;
 
 export function countPoints(features: readonly Feature[]): number {
-  const sumLengths = (sum: number, part: FilePoint[]) => sum + part.length;
-  return features.reduce(
-    (sum, { points, lines, polygons }) =>
-      sum + points.length + lines.reduce(sumLengths, 0) + polygons.flat().reduce(sumLengths, 0),
-    0,
-  );
+  let pointCount = 0;
+  const addPart = (part: FilePoint[]) => (pointCount += part.length);
+  const addPolygon = (rings: FilePoint[][]) => rings.forEach(addPart);
+  for (const { points, lines, polygons } of features) {
+    addPart(points);
+    lines.forEach(addPart);
+    polygons.forEach(addPolygon);
+  }
+  return pointCount;
 }
 
 function toPlausibleLengthM(lengthM: number | null = null): number | null {

@@ -40,5 +40,6 @@ export const PROJECTED_REASON =
   'Export the file again as WGS 84 (EPSG:4326).';
 
 export function createFeature(fields: Partial<Feature>): Feature {
-  return { name: '', notes: '', points: [], lines: [], polygons: [], ...fields };
+  const { name = '', notes = '', points = [], lines = [], polygons = [] } = fields;
+  return { name, notes, points, lines, polygons };
 }

@@ -28,7 +28,8 @@ export function createPlainRowReader(layout: Layout, content: FileContent): RowR
   return (row) => {
     const point = readPoint(row);
     if (!point.ok) return `${point.error}.`;
-    content.features.push(createFeature({ ...readAttributes(row), points: [point.value] }));
+    const { name, notes } = readAttributes(row);
+    content.features.push(createFeature({ name, notes, points: [point.value] }));
   };
 }
 
