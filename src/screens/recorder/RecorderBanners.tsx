@@ -1,4 +1,3 @@
-import Flag from 'lucide-react-native/icons/flag';
 import { useStore } from 'zustand';
 import { VERTEX_LIMIT_MESSAGE } from '../../core/recording/step';
 import { Banner } from '../../ui/Banner';
@@ -10,7 +9,7 @@ import { useAction } from '../widgets/useAction';
 import type { RecorderStatus } from './recorderStatus';
 
 /** Shows only the most urgent banner, so that the map keeps its room on a small phone. */
-export function RecorderBanners({ recording, liveFix, isLoopClosed }: RecorderStatus) {
+export function RecorderBanners({ recording, liveFix }: RecorderStatus) {
   const { recorder } = useServices();
   const writeError = useStore(recorder.state, (state) => state.writeError);
   const isForegroundOnly = useStore(recorder.state, (state) => state.isForegroundOnly);
@@ -30,18 +29,6 @@ export function RecorderBanners({ recording, liveFix, isLoopClosed }: RecorderSt
     );
   }
   if (liveFix.access !== 'granted') return <LocationBanner access={liveFix.access} />;
-  if (isLoopClosed) {
-    const { closure, vertexCount } = recording;
-    const hasOvershoot = closure !== null && closure.vertexCount < vertexCount;
-    return (
-      <Banner
-        tone="primary"
-        icon={Flag}
-        title={closure?.isNearStart === false ? 'The loop is closed' : 'Back at the start'}
-        message={hasOvershoot ? 'Tap Finish. Overlap is left out.' : 'Tap Finish to save it.'}
-      />
-    );
-  }
   if (!isForegroundOnly) return null;
   return (
     <Banner

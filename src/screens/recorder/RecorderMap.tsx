@@ -1,11 +1,9 @@
-import CirclePause from 'lucide-react-native/icons/circle-pause';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useMemo, type Ref } from 'react';
 import { CROSSING_WARNING } from '../../core/geo/crossings';
 import { HOLE_PROBLEM_MESSAGES, type AreaBreakdown } from '../../core/items/areaBreakdown';
 import { listCrossingMarkers } from '../../core/map/itemMarkers';
 import type { MapShape } from '../../core/map/scene';
-import { rateAccuracy } from '../../core/recording/fixStatus';
 import { getLeadingVertices } from '../../core/recording/target';
 import type { RecordingSnapshot } from '../../services/recorder/recorderState';
 import { AccuracyPill } from '../widgets/location/AccuracyPill';
@@ -15,6 +13,7 @@ import type { MapPanelHandle } from '../widgets/map/mapPanelProps';
 import { useSettings } from '../widgets/useSettings';
 import type { RecorderStatus } from './recorderStatus';
 import type { Drawing } from './useDrawing';
+import { WalkNotice } from './WalkNotice';
 
 function createShapes(recording: RecordingSnapshot, showsCorners: boolean): MapShape[] {
   const { itemId, kind, color, vertices, closure, target } = recording;
@@ -50,7 +49,8 @@ export function RecorderMap({ mapRef, drawing, breakdown, ...status }: RecorderM
   const { isActive: isDrawing, referenceShapes } = drawing;
   const isLastPointManual = (recording.vertices.at(-1)?.source ?? 'gps') !== 'gps';
   const showsCorners = !autoTrack || isDrawing || isLastPointManual;
-  const followsUser = liveFix.fix !== null && !isLastPointManual && !status.isLoopClosed;
+  const followsUser = liveFix.fix !== null && !isLastPointManual;
+  const userFocus = recording.kind === 'area' ? 'walk' : 'user';
 
   const shapes = useMemo(
     () => [...(isDrawing ? referenceShapes : []), ...createShapes(recording, showsCorners)],
@@ -68,28 +68,15 @@ export function RecorderMap({ mapRef, drawing, breakdown, ...status }: RecorderM
       shapes={shapes}
       markers={markers}
       userLocation={liveFix.fix}
-      focus={followsUser ? 'user' : 'shapes'}
+      focus={followsUser ? userFocus : 'shapes'}
       hasCrosshair={isDrawing}
       onPress={isDrawing ? drawing.addPress : undefined}
     >
       <AccuracyPill {...liveFix} />
-      {autoTrack && <AutoTrackNotice {...status} />}
+      <WalkNotice {...status} />
       {warnings.map((warning) => (
         <MapPill key={warning} role="alert" icon={TriangleAlert} tone="warning" label={warning} />
       ))}
     </MapPanel>
-  );
-}
-
-/** Says why fixes are arriving and points are not. */
-function AutoTrackNotice({ recording, liveFix, isPaused }: RecorderStatus) {
-  if (isPaused || !liveFix.fix || liveFix.staleAgeS !== null) return null;
-  if (rateAccuracy(liveFix.fix) === 'Poor') {
-    const label = 'Auto-track waits for better GPS';
-    return <MapPill role="status" icon={CirclePause} tone="warning" label={label} />;
-  }
-  if (!recording.isAtRest) return null;
-  return (
-    <MapPill role="status" icon={CirclePause} tone="muted" label="Standing still: refining point" />
   );
 }

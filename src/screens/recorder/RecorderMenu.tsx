@@ -33,7 +33,7 @@ export function RecorderMenu(props: RecorderMenuProps) {
     {
       icon: PenLine,
       label: 'Draw on the map',
-      description: 'Place the points that you cannot reach',
+      description: 'For points you cannot reach',
       disabled: isPaused,
       onSelect: props.onDraw,
     },
@@ -47,7 +47,7 @@ export function RecorderMenu(props: RecorderMenuProps) {
     {
       icon: MapPin,
       label: 'Mark a point',
-      description: 'Save where you are as a record of its own',
+      description: 'Save this spot as its own record',
       disabled: !liveFix.fix,
       onSelect: props.onMarkPoint,
     },

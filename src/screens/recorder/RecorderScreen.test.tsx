@@ -39,7 +39,7 @@ test('tapped corners and the return to the start lead to Details', async () => {
     await pressButton('Add GPS point');
   }
   await app.emitFix(PARCEL[0]);
-  expect(await screen.findByText('Back at the start')).toBeOnTheScreen();
+  expect(await screen.findByText('Back at the start: tap Finish')).toBeOnTheScreen();
   expect(app.adapters.device.vibrate).toHaveBeenLastCalledWith('alert');
 
   await pressButton('Finish');
@@ -57,7 +57,7 @@ test('an auto-tracked overshoot is said to be left out', async () => {
 
   await act(() => adapters.location.emitBackgroundFixes(fixes));
 
-  expect(screen.getByText('Tap Finish. Overlap is left out.')).toBeOnTheScreen();
+  expect(screen.getByText('Loop closed: overlap left out')).toBeOnTheScreen();
 });
 
 test.each([

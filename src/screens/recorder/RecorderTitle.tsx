@@ -12,6 +12,8 @@ import { Touchable } from '../../ui/Touchable';
 import { useSettings } from '../widgets/useSettings';
 import type { RecorderStatus } from './recorderStatus';
 
+const POINT_NOUNS = { extend: 'new point', exclusion: 'exclusion point' };
+
 function describeActivity({ liveFix, isPaused }: RecorderStatus, autoTrack: boolean) {
   const { fix, staleAgeS } = liveFix;
   if (isPaused) return { icon: Pause, tone: 'warning', label: 'Paused' } as const;
@@ -36,7 +38,7 @@ export function RecorderTitle({ onRename, ...status }: RecorderStatus & { onRena
       <Row gap="xs">
         <Icon glyph={icon} tone={tone} size={14} />
         <Text variant="captionStrong" tone={tone} style={styles.text}>
-          {`${label} · ${formatCount(addedCount, target ? 'new point' : 'point')}`}
+          {`${label} · ${formatCount(addedCount, target ? POINT_NOUNS[target.mode] : 'point')}`}
         </Text>
       </Row>
       {/* An overlay, because screen readers skip a heading that is inside a button. */}

@@ -1,5 +1,6 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { useMemo, useRef, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import type { RecordingSnapshot } from '../../services/recorder/recorderState';
 import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
@@ -16,6 +17,9 @@ import { ToolRow } from './ToolRow';
 import { useDrawing } from './useDrawing';
 import { useIsLoopClosed } from './useIsLoopClosed';
 
+/** In a shorter window the figure comes first, and the tools scroll below it. */
+const MIN_HEIGHT_FOR_DOCKED_TOOLS = 380;
+
 export function RecorderView({ recording }: { recording: RecordingSnapshot }) {
   const liveFix = useLiveFix();
   const mapRef = useRef<MapPanelHandle>(null);
@@ -25,6 +29,9 @@ export function RecorderView({ recording }: { recording: RecordingSnapshot }) {
   const breakdown = useMemo(() => recording.checkArea(), [recording]);
   const isLoopClosed = useIsLoopClosed(recording, liveFix.fix);
   const status = { recording, liveFix, isPaused, isLoopClosed };
+  const { height, fontScale } = useWindowDimensions();
+  const isShortWindow = height / fontScale < MIN_HEIGHT_FOR_DOCKED_TOOLS;
+  const toolRow = <ToolRow {...status} drawing={drawing} onOpenSheet={setOpenSheet} />;
 
   function addAtCrosshair() {
     const press = mapRef.current?.getCenterPress();
@@ -44,7 +51,7 @@ export function RecorderView({ recording }: { recording: RecordingSnapshot }) {
         map={<RecorderMap {...status} mapRef={mapRef} drawing={drawing} breakdown={breakdown} />}
         footer={
           <>
-            <ToolRow {...status} drawing={drawing} onOpenSheet={setOpenSheet} />
+            {!isShortWindow && toolRow}
             <MainButtons
               {...status}
               onAddAtCrosshair={drawing.isActive ? addAtCrosshair : null}
@@ -53,8 +60,10 @@ export function RecorderView({ recording }: { recording: RecordingSnapshot }) {
           </>
         }
       >
-        <RecorderBanners {...status} />
+        {!isShortWindow && <RecorderBanners {...status} />}
         <RecordingFigures {...status} breakdown={breakdown} isDrawing={drawing.isActive} />
+        {isShortWindow && <RecorderBanners {...status} />}
+        {isShortWindow && toolRow}
       </SplitLayout>
       <RecorderSheets
         {...status}

@@ -9,13 +9,13 @@ import type { LiveFix } from './useLiveFix';
 const PROBLEMS = {
   undetermined: {
     title: 'Enable location',
-    message: 'GPS needs your permission. Tap to allow it.',
+    message: 'Tap to let the app use GPS.',
   },
   denied: {
     title: 'Enable location',
-    message: 'GPS is not allowed. Tap to change that in settings.',
+    message: 'Tap to allow GPS in settings.',
   },
-  disabled: { title: 'Enable location', message: 'Location is switched off. Tap to turn it on.' },
+  disabled: { title: 'Enable location', message: 'It is switched off. Tap to turn it on.' },
   unavailable: { title: 'Enable location', message: 'GPS did not answer. Tap to check settings.' },
   approximate: {
     title: 'Enable precise location',

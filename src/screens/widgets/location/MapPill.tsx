@@ -15,7 +15,7 @@ interface MapPillProps {
 export function MapPill({ icon, tone, label, role }: MapPillProps) {
   const styles = useStyles();
   return (
-    <View role={role} style={styles.pill}>
+    <View role={role} style={[styles.pill, tone === 'onPrimary' && styles.filledPill]}>
       <Icon glyph={icon} tone={tone} size={18} />
       <Text variant="captionStrong" tone={tone} maxFontSizeMultiplier={1.4} style={styles.label}>
         {label}
@@ -39,5 +39,6 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.divider,
     pointerEvents: 'none',
   },
+  filledPill: { backgroundColor: colors.primary },
   label: { flexShrink: 1 },
 }));
