@@ -124,7 +124,7 @@ export function createRecorderService(dependencies: Dependencies) {
         setSession(await sessions.startTargetSession({ itemId, mode }));
       }),
 
-    async addPoint(point: PlacedPoint): Promise<void> {
+    addPoint: async (point: PlacedPoint) => {
       if (await commitEvent({ type: 'point', point })) device.vibrate('tap');
     },
 
