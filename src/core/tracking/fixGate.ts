@@ -108,10 +108,13 @@ function restartTrack(gate: FixGate, accepted: Fix[]): GateResult {
   return { ...acceptFixes({ ...gate, acceptedCount: 0, history: [] }, accepted), isRestart: true };
 }
 
+/** False for invalid coordinates, and for (0, 0), which receivers report without a position. */
+export function hasPosition(fix: Fix): boolean {
+  return isValidPosition(fix) && !(fix.lat === 0 && fix.lon === 0);
+}
+
 function isUsable(fix: Fix): boolean {
-  // Receivers report (0, 0) when they have no position.
-  const isPlaceholder = fix.lat === 0 && fix.lon === 0;
-  return isValidPosition(fix) && !isPlaceholder && getAccuracyM(fix) <= MAX_ACCURACY_M;
+  return hasPosition(fix) && getAccuracyM(fix) <= MAX_ACCURACY_M;
 }
 
 /** True when `to` is out of reach from `from` for a user who travels at about `speedMps`. */
