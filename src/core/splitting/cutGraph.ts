@@ -1,3 +1,4 @@
+import { splitIntoBatches } from '../batches';
 import { interpolatePosition } from '../geo/distance';
 import type { PlanePoint } from '../geo/localPlane';
 import type { Position } from '../geo/position';
@@ -25,6 +26,8 @@ interface Cut {
   route: GraphNode[];
   contacts: Set<GraphNode>;
 }
+
+const NODES_PER_STEP = 5000;
 
 export function createNode(position: Position, { x, y }: PlanePoint): GraphNode {
   return { x, y, position, successors: [] };
@@ -105,7 +108,12 @@ function findLeftmostSuccessor(previous: GraphNode, node: GraphNode): GraphNode 
 
 /** The boundaries of the graph's faces: outlines run counterclockwise and holes clockwise. */
 export function* traceLoops(nodes: readonly GraphNode[]): Steps<GraphNode[][]> {
-  const untracedEdges = new Map(nodes.map((node) => [node, new Set(node.successors)]));
+  const untracedEdges = new Map<GraphNode, Set<GraphNode>>();
+  for (const batch of splitIntoBatches(nodes, NODES_PER_STEP)) {
+    for (const node of batch) untracedEdges.set(node, new Set(node.successors));
+    yield;
+  }
+
   const loops: GraphNode[][] = [];
   for (const [first, successors] of untracedEdges) {
     for (const second of successors) {

@@ -109,6 +109,7 @@ function* createPiece(polygon: readonly GraphNode[][]): Steps<Piece> {
       return position.part === part ? position : { ...position, part };
     }),
   );
+  yield;
   const { netM2 } = yield* getAreaBreakdownInSteps(vertices);
   return { vertices, areaM2: netM2 };
 }
@@ -133,6 +134,7 @@ export function* splitAreaInSteps(
   const isClockwise = getLoopAreaM2(outline) < 0;
   if (isClockwise) outline.reverse();
   for (const hole of holes) if (getLoopAreaM2(hole) > 0) hole.reverse();
+  yield;
 
   const line = linePositions.map(toNode);
   const segments = toSegments(line).filter(([a, b]) => !isSamePosition(a.position, b.position));
