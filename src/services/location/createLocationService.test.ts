@@ -40,6 +40,13 @@ test('the watch starts on return from the settings where access was granted', as
   expect(gps.getObserverCount()).toBe(1);
 });
 
+test('a (0, 0) placeholder does not replace the last fix', async () => {
+  const { gps, location } = await startWatch();
+  gps.emitFix({ lat: 45, lon: 10, timestampMs: 1000 });
+  gps.emitFix({ lat: 0, lon: 0, timestampMs: 2000 });
+  expect(location.getReading().fix).toMatchObject({ lat: 45, lon: 10 });
+});
+
 test('losing access forgets the last fix', async () => {
   const { gps, location } = await startWatch();
   gps.emitFix({ lat: 45, lon: 10, timestampMs: Date.now() });

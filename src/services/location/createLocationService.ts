@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import type { Fix } from '../../core/tracking/fix';
+import { hasPosition } from '../../core/tracking/fixGate';
 import type { Device } from '../../ports/device';
 import type { Location, LocationAccess } from '../../ports/location';
 import type { Unsubscribe } from '../../ports/unsubscribe';
@@ -27,6 +28,7 @@ export function createLocationService({ location, device }: Dependencies) {
   let fixTakenAtMs = 0;
 
   function publishFix(fix: Fix): void {
+    if (!hasPosition(fix)) return;
     // GPS time can run ahead of the device's clock, and the fix must age all the same.
     fixTakenAtMs = Math.min(fix.timestampMs, Date.now());
     state.setState({ fix });
