@@ -1,7 +1,7 @@
 import { getBounds } from '../geo/bounds';
 import { getDistanceM } from '../geo/distance';
 import { sumEdges } from '../geo/edgeSums';
-import { getAreaMarginM2 } from '../tracking/areaMargin';
+import { getAreaMarginInSteps } from '../tracking/areaMargin';
 import { runSteps, type Steps } from '../steps';
 import { getAreaBreakdownInSteps, type AreaBreakdown } from './areaBreakdown';
 import type { GeometrySummary, ItemKind, Totals, Vertex } from './model';
@@ -39,7 +39,7 @@ export function* summarizeGeometryInSteps(
 ): Steps<GeometrySummary> {
   const { totals, breakdown } = yield* measureGeometryInSteps(kind, vertices);
   yield;
-  const areaMarginM2 = kind === 'area' ? getAreaMarginM2(vertices) : null;
+  const areaMarginM2 = kind === 'area' ? yield* getAreaMarginInSteps(vertices) : null;
   yield;
   return {
     ...totals,
