@@ -1,5 +1,5 @@
 const PLATFORM_LIBRARIES =
-  'node_modules/(expo|@expo|react-native|@react-native|@maplibre|maplibre)';
+  'node_modules/(expo|@expo|react-native|@react-native|@maplibre/maplibre-react-native|maplibre)';
 const REACT = 'node_modules/(@types/)?react(-dom)?/';
 
 /** Forbids imports from `layer` into any layer of src/ that is not in `allowedLayers`. */
