@@ -6,6 +6,7 @@ import {
   assertSavable,
   deleteVertices,
   getDeletedVertices,
+  insertVertex,
   moveVertex,
 } from './editDraft';
 import { createInsertion } from './insertion';
@@ -91,6 +92,24 @@ describe('deleting', () => {
     expect(() => getDeletedVertices(draft, draft.vertices[3])).toThrow(
       'An area needs at least 3 different points.',
     );
+  });
+});
+
+describe('an edge without a GPS signal stays marked', () => {
+  const draft = createDraft(
+    'path',
+    OUTLINE.map((position, index) => ({ ...position, followsGap: index === 2 })),
+  );
+  const listGapFlags = ({ vertices }) => vertices.map((vertex) => vertex.followsGap);
+
+  test('after its last vertex is deleted', () => {
+    expect(listGapFlags(deleteVertices(draft, [draft.vertices[2]]))).toEqual([false, false, true]);
+  });
+
+  test('on both sides of an inserted vertex', () => {
+    const { index, vertex } = createInsertion(draft, draft.vertices[2], 'before');
+    const gapFlags = listGapFlags(insertVertex(draft, index, vertex));
+    expect(gapFlags).toEqual([false, false, true, true, false]);
   });
 });
 

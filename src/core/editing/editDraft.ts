@@ -41,9 +41,12 @@ export function assertDistinctFromNeighbors(
     throw new UserError('This point is the same as the next one.');
 }
 
+/** Both halves of an edge without a GPS signal stay marked as gaps. */
 export function insertVertex(draft: EditDraft, index: number, vertex: Vertex): EditDraft {
   const vertices = draft.vertices.slice();
-  vertices.splice(index, 0, vertex);
+  const next = vertices[index];
+  const followsGap = next?.part === vertex.part && next.followsGap;
+  vertices.splice(index, 0, { ...vertex, followsGap });
   return { ...draft, vertices };
 }
 
@@ -57,13 +60,29 @@ export function addHole(draft: EditDraft, corners: readonly Position[]): EditDra
   return { ...draft, vertices: draft.vertices.concat(hole) };
 }
 
+/** An edge that replaces one without a GPS signal is a gap too, so the margin still covers it. */
+function omitVertices(line: readonly Vertex[], omittedIds: ReadonlySet<string>): Vertex[] {
+  const keptVertices: Vertex[] = [];
+  let hasGap = false;
+  for (const vertex of line) {
+    hasGap ||= vertex.followsGap;
+    if (omittedIds.has(vertex.id)) continue;
+    const followsGap = hasGap && keptVertices.length > 0;
+    keptVertices.push(vertex.followsGap === followsGap ? vertex : { ...vertex, followsGap });
+    hasGap = false;
+  }
+  return keptVertices;
+}
+
 /** Moves the photos of `deletedVertices` to the whole Item, and renumbers the remaining parts. */
 export function deleteVertices(draft: EditDraft, deletedVertices: readonly Vertex[]): EditDraft {
   const deletedIds = new Set(deletedVertices.map(({ id }) => id));
-  const parts = splitIntoParts(draft.vertices.filter(({ id }) => !deletedIds.has(id)));
-  const vertices = parts.flatMap((partVertices, part) =>
-    partVertices.map((vertex) => (vertex.part === part ? vertex : { ...vertex, part })),
-  );
+  const vertices = splitIntoParts(draft.vertices)
+    .map((line) => omitVertices(line, deletedIds))
+    .filter((line) => line.length > 0)
+    .flatMap((line, part) =>
+      line.map((vertex) => (vertex.part === part ? vertex : { ...vertex, part })),
+    );
   return { ...draft, vertices, photos: detachPhotos(draft.photos, deletedIds) };
 }
 

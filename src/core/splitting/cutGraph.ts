@@ -18,6 +18,8 @@ import {
 export interface GraphNode extends PlanePoint {
   position: Position;
   successors: GraphNode[];
+  /** The edges without a GPS signal that the node lies on, each by the ID of its last vertex. */
+  gapIds: string[];
 }
 
 /** The rings and the line (`route`), each with the nodes that they share (`contacts`) inserted. */
@@ -29,8 +31,12 @@ interface Cut {
 
 const NODES_PER_STEP = 5000;
 
-export function createNode(position: Position, { x, y }: PlanePoint): GraphNode {
-  return { x, y, position, successors: [] };
+export function createNode(position: Position, { x, y }: PlanePoint, gapIds: string[]): GraphNode {
+  return { x, y, position, successors: [], gapIds };
+}
+
+export function getSharedGapIds(a: GraphNode, b: GraphNode): string[] {
+  return a.gapIds.filter((gapId) => b.gapIds.includes(gapId));
 }
 
 /** Adds a node wherever `segment` crosses `ring`, and adds the nodes that it meets to `contacts`. */
@@ -44,7 +50,8 @@ function insertContacts(ring: GraphNode[], segment: Segment, contacts: GraphNode
       if (fraction !== null && !isTouching(start, segment)) {
         // A position on the geodesic itself leaves the ring's area unchanged.
         const position = interpolatePosition(start.position, end.position, fraction);
-        const node = createNode(position, getPointAlong([start, end], fraction));
+        const point = getPointAlong([start, end], fraction);
+        const node = createNode(position, point, getSharedGapIds(start, end));
         contacts.push(node);
         nodes.push(node);
       }

@@ -8,6 +8,7 @@ import {
   toPositions,
   toVertices,
 } from '../../../test/shapes';
+import { getDistanceM } from '../geo/distance';
 import { getAreaBreakdown } from '../items/areaBreakdown';
 import { runSteps } from '../steps';
 import { splitAreaInSteps } from './splitArea';
@@ -64,6 +65,32 @@ test.each([
   ['across a bow-tie', [parseMeters('0,0 20,20 20,0 0,20')], '5,-5 5,25', 'invalidArea'],
 ])('a line %s is refused', (_, rings, line, problem) => {
   expect(splitRings(rings, parseMeters(line))).toMatchObject({ pieces: [], problem });
+});
+
+describe('an edge without a GPS signal', () => {
+  function markGap(ring, endIndex) {
+    return ring.map((position, index) => ({ ...position, followsGap: index === endIndex }));
+  }
+
+  function sumGapLengthM({ vertices }) {
+    return vertices.reduce(
+      (sumM, vertex, index) =>
+        vertex.followsGap ? sumM + getDistanceM(vertices[index - 1], vertex) : sumM,
+      0,
+    );
+  }
+
+  const hole = markGap(createRectangle(10, 5, 12, 15), 1);
+
+  test.each([
+    ['crosses it', [markGap(SQUARE, 1)], '5,-5 5,25', [15, 5]],
+    ['crosses it in a clockwise ring', [markGap([...SQUARE].reverse(), 1)], '5,-5 5,25', [15, 5]],
+    ['ends at its last vertex', [markGap(SQUARE, 2)], '0,10 20,20', [20, 0]],
+    ['passes its hole', [SQUARE, hole], '5,-5 5,25', [2, 0]],
+  ])('stays marked, and no other edge is, when the line %s', (_, rings, line, expectedM) => {
+    const { pieces } = splitRings(rings, parseMeters(line));
+    expect(pieces.map(sumGapLengthM)).toEqual(expectedM.map((lengthM) => expect.closeTo(lengthM)));
+  });
 });
 
 test('a line through hundreds of spikes is refused', () => {

@@ -7,7 +7,14 @@ import { createVertex } from '../items/createVertex';
 import { MAX_VERTEX_COUNT, type Vertex } from '../items/model';
 import { splitIntoParts } from '../items/parts';
 import type { Steps } from '../steps';
-import { createNode, intersectLine, linkGraph, traceLoops, type GraphNode } from './cutGraph';
+import {
+  createNode,
+  getSharedGapIds,
+  intersectLine,
+  linkGraph,
+  traceLoops,
+  type GraphNode,
+} from './cutGraph';
 import {
   findIntersection,
   getPlaneDistanceM,
@@ -92,6 +99,14 @@ function* groupLoops(loops: readonly GraphNode[][]): Steps<GraphNode[][][]> {
   return polygons;
 }
 
+/** The IDs of the gaps that end or start at `ring[index]`. */
+function listGapIds(ring: readonly Vertex[], index: number): string[] {
+  return ring
+    .slice(index, index + 2)
+    .filter((vertex) => vertex.followsGap)
+    .map((vertex) => vertex.id);
+}
+
 function isVertex(position: Position): position is Vertex {
   return 'id' in position;
 }
@@ -101,12 +116,16 @@ function* createPiece(polygon: readonly GraphNode[][]): Steps<Piece> {
   const recordedAt = new Date().toISOString();
   const usedIds = new Set<string>();
   const vertices = polygon.flatMap((loop, part) =>
-    loop.map(({ position }) => {
+    loop.map((node, index) => {
+      const { position } = node;
+      const previous = loop[index - 1];
+      const followsGap = !!previous && getSharedGapIds(previous, node).length > 0;
       if (!isVertex(position) || usedIds.has(position.id)) {
-        return createVertex({ source: 'map', recordedAt, ...position, part });
+        return createVertex({ source: 'map', recordedAt, ...position, part, followsGap });
       }
       usedIds.add(position.id);
-      return position.part === part ? position : { ...position, part };
+      const isUnchanged = position.part === part && position.followsGap === followsGap;
+      return isUnchanged ? position : { ...position, part, followsGap };
     }),
   );
   yield;
@@ -127,8 +146,11 @@ export function* splitAreaInSteps(
   linePositions: readonly Position[],
 ): Steps<Split> {
   const project = createEqualAreaProjection(vertices);
-  const toNode = (position: Position) => createNode(position, project(position));
-  const rings = splitIntoParts(vertices).map((ring) => removeRepeats(ring).map(toNode));
+  const rings = splitIntoParts(vertices).map((part) =>
+    removeRepeats(part).map((vertex, index, ring) =>
+      createNode(vertex, project(vertex), listGapIds(ring, index)),
+    ),
+  );
   yield;
   const [outline = [], ...holes] = rings;
   const isClockwise = getLoopAreaM2(outline) < 0;
@@ -136,7 +158,7 @@ export function* splitAreaInSteps(
   for (const hole of holes) if (getLoopAreaM2(hole) > 0) hole.reverse();
   yield;
 
-  const line = linePositions.map(toNode);
+  const line = linePositions.map((position) => createNode(position, project(position), []));
   const segments = toSegments(line).filter(([a, b]) => !isSamePosition(a.position, b.position));
   const [firstSegment, lastSegment] = [segments[0], segments.at(-1)];
   if (!firstSegment || !lastSegment) return refuseSplit('missesArea');
