@@ -17,6 +17,7 @@ import { isOnScreen, toScreenPoint } from './viewport';
 const viewport = { center: ORIGIN, zoom: 17, widthPx: 390, heightPx: 500 };
 const OUTLINE = createRectangle(-50, -50, 50, 50);
 const HOLE = createRectangle(-20, -20, 20, 20);
+const BOW_TIE = parseMeters('-40,-40 40,40 40,-40 -40,40');
 
 function draw(kind, vertices, options = {}, view = viewport) {
   return drawShapes([{ id: 'shape', kind, color: '#E05E00', vertices, ...options }], view);
@@ -24,6 +25,14 @@ function draw(kind, vertices, options = {}, view = viewport) {
 
 function getCoordinates({ features }, role) {
   return features.features.find((each) => each.properties.role === role)?.geometry.coordinates;
+}
+
+/** The area of each ring of each filled polygon, rounded. */
+function listFilledAreasM2(vertices) {
+  const measureRing = (ring) => measureSimpleRing(ring.map(([lon, lat]) => ({ lat, lon }))).areaM2;
+  return draw('area', vertices)
+    .features.features.filter(({ properties }) => properties.role === 'fill')
+    .map(({ geometry }) => geometry.coordinates.map(measureRing).map(Math.round));
 }
 
 function createWindingTrack(vertexCount) {
@@ -42,12 +51,18 @@ describe('lines and fills', () => {
   });
 
   test('a bow-tie is filled as two triangles', () => {
-    const { features } = draw('area', toVertices(parseMeters('-40,-40 40,40 40,-40 -40,40')));
-    const lobeAreasM2 = features.features
-      .filter(({ properties }) => properties.role === 'fill')
-      .map(({ geometry }) => geometry.coordinates[0].map(([lon, lat]) => ({ lat, lon })))
-      .map((ring) => measureSimpleRing(ring).areaM2);
-    expect(lobeAreasM2).toEqual([expect.closeTo(1600, 0), expect.closeTo(1600, 0)]);
+    expect(listFilledAreasM2(toVertices(BOW_TIE))).toEqual([[1600], [1600]]);
+  });
+
+  test('a hole is cut out of the lobe that contains it', () => {
+    const vertices = toVertices(BOW_TIE, createRectangle(20, -5, 30, 5));
+    expect(listFilledAreasM2(vertices)).toEqual([[1600, 100], [1600]]);
+  });
+
+  test('a ring of many corners is filled between each pair of crossings', () => {
+    const zigzag = Array.from({ length: 30 }, (_, index) => [5 + 10 * index, index % 2 ? 8 : -8]);
+    const ring = fromMeters([[0, 0], ...zigzag, [300, 0]]);
+    expect(listFilledAreasM2(toVertices(ring))).toEqual(Array(30).fill([40]));
   });
 
   test('an area of two points is a line with no fill', () => {

@@ -63,7 +63,7 @@ function tracePart(runs: readonly Run[], isArea: boolean, viewport: Viewport) {
 function listPolygons([outline, ...holeRings]: (Position[] | null)[]): Position[][][] {
   if (!outline) return [];
   const holes = holeRings.filter((ring) => ring !== null);
-  return holes.length > 0 ? [[outline, ...holes]] : splitIntoLobes(outline).map((lobe) => [lobe]);
+  return splitIntoLobes(outline, holes);
 }
 
 function drawOutline(shape: MapShape, runs: readonly Run[], viewport: Viewport): Feature[] {
