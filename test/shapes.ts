@@ -1,6 +1,8 @@
 import { getDestination } from '../src/core/geo/distance';
 import { createLocalPlane } from '../src/core/geo/localPlane';
+import { overlayRings } from '../src/core/geo/overlay/overlayRings';
 import { createVertex } from '../src/core/items/createVertex';
+import { runSteps } from '../src/core/steps';
 
 export const ORIGIN = { lat: 45, lon: 10 };
 
@@ -40,4 +42,8 @@ export function toVertices(...parts) {
   return parts.flatMap((positions, part) =>
     positions.map((position) => createVertex({ source: 'manual', ...position, part })),
   );
+}
+
+export function findCrossings(ring) {
+  return runSteps(overlayRings([ring])).crossings;
 }

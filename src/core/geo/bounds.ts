@@ -1,3 +1,4 @@
+import { getDistanceM } from './distance';
 import type { Bounds, Position } from './position';
 import { unwrapLon, wrapLon } from './unwrap';
 
@@ -23,6 +24,10 @@ export function getBounds(positions: readonly Position[]): Bounds | null {
 
 export function getBoundsCenter({ west, south, east, north }: Bounds): Position {
   return { lat: (south + north) / 2, lon: wrapLon((west + east) / 2) };
+}
+
+export function getBoundsDiagonalM({ west, south, east, north }: Bounds): number {
+  return getDistanceM({ lat: south, lon: west }, { lat: north, lon: east });
 }
 
 /** `position` itself if it is inside `bounds`, and otherwise the adjacent position on their edge. */

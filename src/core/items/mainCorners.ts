@@ -1,5 +1,4 @@
-import { getBounds } from '../geo/bounds';
-import { getDistanceM } from '../geo/distance';
+import { getBounds, getBoundsDiagonalM } from '../geo/bounds';
 import type { Position } from '../geo/position';
 import { simplifyPositions } from '../geo/simplify';
 
@@ -14,8 +13,7 @@ const TOLERANCE_DIAGONAL_FRACTION = 0.012;
 export function findMainCorners<T extends Position>(part: readonly T[], isRing: boolean): T[] {
   const bounds = part.length > MAX_UNSIMPLIFIED_COUNT ? getBounds(part) : null;
   if (!bounds) return [...part];
-  const { west, south, east, north } = bounds;
-  const diagonalM = getDistanceM({ lat: south, lon: west }, { lat: north, lon: east });
+  const diagonalM = getBoundsDiagonalM(bounds);
   const corners = simplifyPositions(isRing ? [...part, ...part.slice(0, 1)] : part, {
     maxCount: MAX_MAIN_CORNER_COUNT,
     toleranceM: Math.max(MIN_TOLERANCE_M, diagonalM * TOLERANCE_DIAGONAL_FRACTION),

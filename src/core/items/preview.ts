@@ -1,5 +1,4 @@
-import { getBounds } from '../geo/bounds';
-import { getDistanceM } from '../geo/distance';
+import { getBounds, getBoundsDiagonalM } from '../geo/bounds';
 import type { Position } from '../geo/position';
 import { simplifyPositions } from '../geo/simplify';
 
@@ -21,8 +20,7 @@ function selectParts(parts: readonly Part[]): Part[] {
 function simplifyPart(part: Part, maxCount: number): Part {
   const bounds = part.length > maxCount ? getBounds(part) : null;
   if (!bounds) return part;
-  const { west, south, east, north } = bounds;
-  const diagonalM = getDistanceM({ lat: south, lon: west }, { lat: north, lon: east });
+  const diagonalM = getBoundsDiagonalM(bounds);
   return simplifyPositions(part, { maxCount, toleranceM: diagonalM * TOLERANCE_FRACTION });
 }
 

@@ -4,9 +4,9 @@ import { RADIANS_PER_DEGREE } from '../geo/ellipsoid';
 import type { Bounds } from '../geo/position';
 import type { LoadedItem } from '../items/model';
 import { splitIntoParts } from '../items/parts';
+import { getScaleBar } from '../map/scaleBar';
 import type { UnitSystem } from '../settings';
 import { formatLength } from '../units/format';
-import { getSmallLengthUnit, LENGTH_UNITS_M, selectLengthUnit } from '../units/units';
 import type { Corner } from './corners';
 
 const FRAME = { width: 700, height: 400, padding: 44 };
@@ -14,18 +14,6 @@ const MAX_SCALE_BAR_WIDTH = 150;
 const BADGE_DIAMETER = 19;
 const LABEL_OFFSET = 13;
 const LABEL_WIDTH = 52;
-
-/** The longest bar that fits and stands for 1, 2 or 5 times a power of ten. */
-function createScaleBar(metersPerUnit: number, units: UnitSystem) {
-  const maxLengthM = MAX_SCALE_BAR_WIDTH * metersPerUnit;
-  const largeUnit = selectLengthUnit(maxLengthM, units);
-  const unit = maxLengthM >= LENGTH_UNITS_M[largeUnit] ? largeUnit : getSmallLengthUnit(units);
-  const maxLength = maxLengthM / LENGTH_UNITS_M[unit];
-  const magnitude = 10 ** Math.floor(Math.log10(maxLength));
-  const length = magnitude * ([5, 2].find((factor) => factor * magnitude <= maxLength) ?? 1);
-  const width = (length * LENGTH_UNITS_M[unit]) / metersPerUnit;
-  return { width, halfWidth: width / 2, label: `${Number(length.toPrecision(1))} ${unit}` };
-}
 
 function isClearOf(point: DrawingPoint, others: DrawingPoint[], minDistance: number): boolean {
   return others.every(({ x, y }) => Math.hypot(x - point.x, y - point.y) >= minDistance);
@@ -45,6 +33,7 @@ export function createPlan(
   { bounds, corners, units }: { bounds: Bounds; corners: Corner[]; units: UnitSystem },
 ) {
   const { toPoint, toPathData, metersPerUnit } = fitDrawing(bounds, FRAME);
+  const { label, widthPx } = getScaleBar(metersPerUnit, units, MAX_SCALE_BAR_WIDTH);
   const parts = splitIntoParts(vertices);
   const outwardTurnsDeg = parts.map((part) => (getSignedAreaM2(sumRingEdges(part)) > 0 ? 90 : -90));
   const dots = corners.map(({ vertex, number }) => ({ ...toPoint(vertex), number }));
@@ -71,6 +60,6 @@ export function createPlan(
       sideLabels.filter((label) => isClearOf(label, dots, LABEL_WIDTH / 2)),
       LABEL_WIDTH,
     ),
-    scaleBar: createScaleBar(metersPerUnit, units),
+    scaleBar: { label, width: widthPx, halfWidth: widthPx / 2 },
   };
 }

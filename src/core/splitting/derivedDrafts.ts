@@ -2,16 +2,12 @@ import { isSamePosition } from '../geo/position';
 import { ITEM_COLORS } from '../items/colors';
 import type { ItemDraft } from '../items/draft';
 import { getMissingPointCount, MINIMUM_POINTS_MESSAGES } from '../items/minimumPoints';
-import { MAX_NAME_LENGTH, type Item, type LoadedItem, type Vertex } from '../items/model';
-import { truncateText } from '../items/names';
+import type { Item, LoadedItem, Vertex } from '../items/model';
+import { addNameSuffix } from '../items/names';
 import { detachOrphanedPhotos } from '../items/photos';
 import { createLoopTracker } from '../tracking/loopTracker';
 import { UserError } from '../userError';
 import type { Piece } from './splitArea';
-
-function addSuffix(name: string, suffix: string): string {
-  return truncateText(name, MAX_NAME_LENGTH - suffix.length) + suffix;
-}
 
 export function getPieceColor(pieceIndex: number): string {
   return (ITEM_COLORS[pieceIndex % ITEM_COLORS.length] ?? ITEM_COLORS[0]).hex;
@@ -27,7 +23,7 @@ export function createPieceDrafts(item: Item, pieces: readonly Piece[]): ItemDra
     const vertexIds = new Set(vertices.map((vertex) => vertex.id));
     return {
       kind: 'area',
-      name: addSuffix(item.name, ` part ${index + 1}`),
+      name: addNameSuffix(item.name, ` part ${index + 1}`),
       notes: item.notes,
       color: getPieceColor(index),
       vertices,
@@ -52,7 +48,7 @@ export function createAreaDraftFromPath({ item, vertices }: LoadedItem): ItemDra
   if (getMissingPointCount('area', ring) > 0) throw new UserError(MINIMUM_POINTS_MESSAGES.area);
   return {
     kind: 'area',
-    name: addSuffix(item.name, ' area'),
+    name: addNameSuffix(item.name, ' area'),
     notes: item.notes,
     vertices: ring,
     photos: detachOrphanedPhotos(item.photos, ring),

@@ -24,7 +24,7 @@ export function formatLengthIn(lengthM: number, unit: LengthUnit, decimalCount =
   return `${formatNumber(lengthM / LENGTH_UNITS_M[unit], decimalCount)} ${unit}`;
 }
 
-export function formatAreaIn(areaM2: number, unit: AreaUnit): string {
+function formatAreaIn(areaM2: number, unit: AreaUnit): string {
   return `${formatNumber(areaM2 / AREA_UNITS_M2[unit])} ${unit}`;
 }
 
