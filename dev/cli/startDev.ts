@@ -32,7 +32,7 @@ if (process.env.DATABASE_URL) {
 
 const expoCli = createRequire(import.meta.url).resolve('expo/bin/cli');
 const expoArguments = commandArguments.filter((argument) => argument !== '--offline');
-startNode([expoCli, 'start', 'dev', '--dev-client', ...expoArguments], 'inherit').on(
+startNode([expoCli, 'start', 'dev', '--dev-client', '--web', ...expoArguments], 'inherit').on(
   'exit',
   (code) => process.exit(code ?? 0),
 );
