@@ -22,8 +22,12 @@ import type {
 import { Subject } from 'rxjs';
 import { openDocumentTable, type SqliteConnection } from './documentTable';
 
-/** FULL makes a commit survive power loss; secure_delete overwrites deleted coordinates. */
-const PRAGMAS = 'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA secure_delete = ON';
+/**
+ * FULL makes a commit survive power loss. secure_delete overwrites deleted coordinates, which a
+ * WAL file, unlike a truncated journal, would keep.
+ */
+const PRAGMAS =
+  'PRAGMA journal_mode = TRUNCATE; PRAGMA synchronous = FULL; PRAGMA secure_delete = ON';
 
 async function createInstance<T>(
   connection: SqliteConnection,
