@@ -1,5 +1,6 @@
 import * as ExpoLocation from 'expo-location';
 import { defineTask } from 'expo-task-manager';
+import { Platform } from 'react-native';
 import type { Fix } from '../../core/tracking/fix';
 import { toFix } from './toFix';
 
@@ -7,6 +8,8 @@ type BatchHandler = (fixes: Fix[]) => Promise<void>;
 
 /** The platform stores this name across launches and updates. */
 const TASK_NAME = 'auto-track';
+/** Short, because the vibration for a closed loop waits for the batch. */
+const ANDROID_BATCH_INTERVAL_MS = 3000;
 
 const TASK_OPTIONS: ExpoLocation.LocationTaskOptions = {
   // Android takes both intervals from this preset; every other preset skips 25 m or more.
@@ -16,6 +19,8 @@ const TASK_OPTIONS: ExpoLocation.LocationTaskOptions = {
   // Defaults to true on iOS, which stops updates at rest and never resumes them.
   pausesUpdatesAutomatically: false,
   showsBackgroundLocationIndicator: true,
+  // Android delivers each background batch as a system job, and jobs pile up while the phone dozes.
+  deferredUpdatesInterval: Platform.OS === 'android' ? ANDROID_BATCH_INTERVAL_MS : 0,
   foregroundService: {
     notificationTitle: 'Auto-track is on',
     notificationBody: 'Recording continues with the screen off.',
