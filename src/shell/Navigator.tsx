@@ -47,7 +47,8 @@ export function Navigator({ navigationRef, overlay }: NavigatorProps) {
     >
       <BottomSheetModalProvider>
         <Stack.Navigator
-          screenOptions={{ headerShown: false }}
+          // From iOS 26 a swipe anywhere goes back, which competes with panning a map.
+          screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
           screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
         >
           {disclaimerAccepted ? (
