@@ -24,6 +24,9 @@ describe('parseCoordinate', () => {
     '37-30S',
     '37d30m0sS',
     `37 deg 30' 0.00" S`,
+    '37 deg 30 min 0 sec S',
+    '373000S',
+    '3730.000 S',
     '－３７．５',
     '-٣٧٫٥',
     '-3.75E+01',
@@ -66,6 +69,9 @@ describe('parsePosition', () => {
     '41,25 -8,625',
     '41.25\t-8.625',
     '(41.25; -8.625)',
+    '[41.25, -8.625],',
+    '411500N,0083730W',
+    '41,2500N 8,62500W',
     '41 15 -8 37.5',
     `41°15'00.0"N 8°37'30.0"W`,
     'N41.25W8.625',
@@ -78,6 +84,7 @@ describe('parsePosition', () => {
     'https://www.google.com/maps/search/?api=1&query=41.25%2C-8.625',
     'https://www.google.com/maps/place/Gate/@40,-9,9z/data=!4m6!8m2!3d41.25!4d-8.625',
     `https://www.google.com/maps/place/41%C2%B015'00.0%22N+8%C2%B037'30.0%22W/@40,-9,9z`,
+    'I am at https://maps.google.com/?q=41.25,-8.625. Come over',
     'Dropped pin https://maps.apple.com/?ll=41.25,-8.625&q=Gate',
     'https://www.openstreetmap.org/#map=17/41.25/-8.625',
   ])('reads %s', (text) => {
@@ -106,6 +113,8 @@ describe('parsePosition', () => {
     ['-105.27, 40.01', 'Latitude must be between'],
     ['https://maps.app.goo.gl/AbCdEf', 'no coordinates'],
     ['geo:0,0?q=Main+Street', 'no coordinates'],
+    ['https://yandex.ru/maps/?ll=37.61,55.75', 'no coordinates'],
+    ['https://www.google.com/maps/dir/Porto/Braga/@41.35,-8.5,11z', 'no coordinates'],
     ['61U 448251 5411932', 'UTM'],
     ['31P 448251 5411932', 'UTM'],
     ['31U DQ 4825 119', 'MGRS'],
@@ -115,9 +124,12 @@ describe('parsePosition', () => {
 });
 
 describe('parsePastedPosition', () => {
-  test.each(['41,25', '37 30', 'N48 12,345', '95', 'abc'])('leaves %s to the field', (text) => {
-    expect(parsePastedPosition(text)).toBeNull();
-  });
+  test.each(['41,25', '37 30', '45 30 10', '48 12,345', '41,25,', 'N48 12,345', '95', 'abc'])(
+    'leaves %s to the field',
+    (text) => {
+      expect(parsePastedPosition(text)).toBeNull();
+    },
+  );
 
   test('returns both coordinates of a pair', () => {
     expect(parsePastedPosition('45, 10')).toEqual(closeToPosition(45, 10));

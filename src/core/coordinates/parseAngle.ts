@@ -17,11 +17,18 @@ const ANGLE_PATTERN = new RegExp(
     ' ?([NSEW])?$',
   ].join(''),
 );
+/** Aviation and NMEA omit the separators, as in 391837N and 12350.683W. */
+const PACKED_LAT_PATTERN = /(?<![\d.]|\d,)(\d\d)(\d\d)(\d\d)?(?=(?:\.\d+)? ?[NS])/g;
+const PACKED_LON_PATTERN = /(?<![\d.]|\d,)(\d{3})(\d\d)(\d\d)?(?=(?:\.\d+)? ?[EW])/g;
+
+function separateComponents(_: string, degrees: string, minutes: string, seconds = ''): string {
+  return `${degrees} ${minutes} ${seconds}`.trimEnd();
+}
 
 /** Replaces typographic variants, words and non-Latin digits with one upper-case notation. */
 export function normalizeNotation(text: string): string {
   return text
-    .replace(/[º˚]/g, '°')
+    .replace(/[º˚*]/g, '°')
     .replace(/[′’‘´`]/g, "'")
     .replace(/[″”“]|''/g, '"')
     .normalize('NFKC')
@@ -29,13 +36,18 @@ export function normalizeNotation(text: string): string {
     .replace(/[\u2010-\u2015\u2212]/g, '-')
     .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16))
     .replace(/\u066b/g, '.')
+    .replace(/[\u060c\u3001]/g, ',')
     .replace(/\s+/g, ' ')
     .replace(/(\d) ?m( ?[\d.,]+) ?s/g, `$1'$2"`)
     .toUpperCase()
     .replace(/(\d) ?(?:DEGREES|DEG|D)(?![A-Z])/g, '$1°')
+    .replace(/MINUTES|MIN/g, "'")
+    .replace(/SECONDS|SEC/g, '"')
     .replace(/NORTH|SOUTH|EAST|WEST/g, (word) => word.charAt(0))
-    .replace(/LAT(?:ITUDE)?(?: ?[:=])?/g, 'LAT')
-    .replace(/(?:LONGITUDE|LONG|LON|LNG)(?: ?[:=])?/g, 'LON')
+    .replace(PACKED_LAT_PATTERN, separateComponents)
+    .replace(PACKED_LON_PATTERN, separateComponents)
+    .replace(/LAT(?:ITUDE|\.)?(?: ?[:=])?/g, 'LAT')
+    .replace(/(?:LONGITUDE|LONG?\.?|LNG)(?: ?[:=])?/g, 'LON')
     .trim();
 }
 

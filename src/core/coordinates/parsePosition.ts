@@ -1,17 +1,23 @@
 import type { Position } from '../geo/position';
 import { parseGridReference } from './gridReference';
 import { findLink, findPairCandidates } from './mapLink';
-import { normalizeNotation, parseAngle, type Angle } from './parseAngle';
+import { normalizeNotation, parseAngle, type Angle, type Axis } from './parseAngle';
 import { checkRange, MAX_COORDINATE_TEXT_LENGTH } from './parseCoordinate';
 import type { ParseResult } from './parseResult';
 
 /** Least ambiguous first, since commas and spaces also occur inside one coordinate. */
 const PAIR_SEPARATORS = [/[;/|]|, | ,/g, / /g, /,/g, /(?=[NSEW])|(?<=[NSEW])/g];
+/** Brackets and punctuation that are copied along with a pair. */
+const ENCLOSURE_PATTERN = /^[([@]|[)\].,;]+$/g;
 
 const NOT_A_PAIR = 'Enter a latitude and a longitude, such as 40.015, -105.27';
 const AMBIGUOUS_PAIR = 'Put a semicolon between the latitude and the longitude';
 const LINK_WITHOUT_POSITION =
-  'This link holds no coordinates. Open it in your maps app and copy them from there';
+  'This link holds no coordinates that the app can read. Open it and copy them from there';
+
+function normalizePair(text: string): string {
+  return normalizeNotation(text).replace(ENCLOSURE_PATTERN, '');
+}
 
 function findAnglePairs(notation: string, separator: RegExp): [Angle, Angle][] {
   const pairs: [Angle, Angle][] = [];
@@ -24,30 +30,33 @@ function findAnglePairs(notation: string, separator: RegExp): [Angle, Angle][] {
   return balancedPairs.length > 0 ? balancedPairs : pairs;
 }
 
-function toPosition([first, second]: [Angle, Angle]): ParseResult<Position> {
-  const isLonFirst = first.axis === 'lon' || second.axis === 'lat';
+function toPosition([first, second]: [Angle, Angle], firstAxis: Axis): ParseResult<Position> {
+  const isLonFirst = second.axis ? second.axis === 'lat' : (first.axis ?? firstAxis) === 'lon';
   const lat = checkRange((isLonFirst ? second : first).degrees, 'lat');
   const lon = checkRange((isLonFirst ? first : second).degrees, 'lon');
   if (!lat.ok) return lat;
   return lon.ok ? { ok: true, value: { lat: lat.value, lon: lon.value } } : lon;
 }
 
-function parsePair(text: string): ParseResult<Position> {
+function parsePair(text: string, firstAxis: Axis): ParseResult<Position> {
   if (text.length > MAX_COORDINATE_TEXT_LENGTH) return { ok: false, error: NOT_A_PAIR };
-  const notation = normalizeNotation(text.replace(/^\((.*)\)$/, '$1'));
+  const notation = normalizePair(text);
   for (const separator of PAIR_SEPARATORS) {
     const [pair, otherPair] = findAnglePairs(notation, separator);
     if (otherPair) return { ok: false, error: AMBIGUOUS_PAIR };
-    if (pair) return toPosition(pair);
+    if (pair) return toPosition(pair, firstAxis);
   }
   return { ok: false, error: NOT_A_PAIR };
 }
 
-/** Parses a whole position: a latitude and longitude pair, UTM, MGRS, or a map link. */
-export function parsePosition(text: string): ParseResult<Position> {
+/**
+ * Parses a whole position: a pair of angles, UTM, MGRS, or a map link. `firstAxis` is the order of
+ * a pair that has no hemisphere letters or labels.
+ */
+export function parsePosition(text: string, firstAxis: Axis = 'lat'): ParseResult<Position> {
   const link = findLink(text);
-  if (!link) return parseGridReference(text.trim()) ?? parsePair(text.trim());
-  const results = findPairCandidates(link).map(parsePair);
+  if (!link) return parseGridReference(text.trim()) ?? parsePair(text.trim(), firstAxis);
+  const results = findPairCandidates(link).map((pair) => parsePair(pair, 'lat'));
   return results.find((result) => result.ok) ?? { ok: false, error: LINK_WITHOUT_POSITION };
 }
 
@@ -57,6 +66,6 @@ export function parsePosition(text: string): ParseResult<Position> {
  */
 export function parsePastedPosition(latitudeText: string): ParseResult<Position> | null {
   const result = parsePosition(latitudeText);
-  if (!result.ok) return result.error === NOT_A_PAIR ? null : result;
-  return parseAngle(normalizeNotation(latitudeText)) ? null : result;
+  if (!result.ok && result.error === NOT_A_PAIR) return null;
+  return parseAngle(normalizePair(latitudeText)) ? null : result;
 }
