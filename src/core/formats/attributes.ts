@@ -6,6 +6,7 @@ const NAME_PATTERNS = [
   /^(title|label|item|nom|nombre|nome|naam|navn|namn|nazwa|naziv|bezeichnung|название|名称)$/,
   /^((field|plot|parcel|site|place|point|waypoint|feature|track|trail|schlag) ?name|production ?place)$/,
   /^(waypoint|point|field|plot|parcel|site|station|ident)$/,
+  / name$|^(place|city)$/,
 ];
 const NOTES_PATTERNS = [
   /^(description|desc|notes?)$/,

@@ -18,7 +18,7 @@ const OTHER_ARCHIVES = [
     pattern: /^(xl\/|content\.xml$)/,
     message: 'This is a spreadsheet. Save it as "CSV UTF-8" first.',
   },
-  { pattern: /^manifest\.json$/, message: 'This looks like a backup. Restore it in Settings.' },
+  { pattern: /^backup\.json$/, message: 'This looks like a backup. Restore it in Settings.' },
   { pattern: /\.(kmz|zip)$/i, message: 'This archive holds another archive. Unzip it first.' },
 ];
 

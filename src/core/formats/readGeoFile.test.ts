@@ -2,6 +2,7 @@ import { strToU8, zipSync } from 'fflate';
 import { PARCEL } from '../../../test/fieldCases';
 import { importFile } from '../../../test/geoFiles';
 import { toKml, toKmlPolygon } from '../../../test/geoSamples';
+import { MANIFEST_PATH } from '../backup/backupFormat';
 import { createCheckpoint } from '../longTask';
 import { MAX_TEXT_BYTES } from './limits';
 import { readGeoFile } from './readGeoFile';
@@ -42,6 +43,7 @@ test.each([
   ['a web page', '<!DOCTYPE html><html><br></html>', 'web page'],
   ['a PDF', '%PDF-1.7', 'This is a PDF'],
   ['a zipped shapefile', toZip({ 'fields.shp': '' }), 'shapefile'],
+  ['a backup', toZip({ [MANIFEST_PATH]: '' }), 'Restore it in Settings'],
   ['a workbook', toZip({ 'xl/workbook.xml': '' }), 'spreadsheet'],
 ])('names the cause for %s', async (_, content, expectedMessage) => {
   await expect(importFile(content)).rejects.toThrow(expectedMessage);

@@ -5,6 +5,8 @@ const VALID_UTC_TIME_PATTERN =
   /^\d{4}-(?!02-29|02-30)(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|30)T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d(?:\.\d{3})?Z$/;
 const TIME_PATTERN =
   /^(\d{4})[-/](\d\d)[-/](\d\d)(?:[T ](\d\d?):(\d\d)(?::(\d\d)(?:[.,](\d+))?)?)? ?(?:Z|UTC|GMT|([+-]\d\d):?(\d\d)?)?$/i;
+const UNIX_SECONDS_PATTERN = /^\d{10}(\.\d+)?$/;
+const UNIX_MILLISECONDS_PATTERN = /^\d{13}$/;
 
 /** Returns null for empty text and NaN for text that is not a number. */
 export function parseOptionalNumber(text = ''): number | null {
@@ -15,10 +17,12 @@ export function parseOptionalNumber(text = ''): number | null {
   return trimmedText === '' ? null : parseDecimal(trimmedText);
 }
 
-/** Converts a year-first time to ISO 8601 in UTC. A time without an offset is taken as UTC. */
+/** Converts a Unix or year-first time to ISO 8601 in UTC. No offset means UTC. */
 export function parseTime(text: string): string | null {
   if (VALID_UTC_TIME_PATTERN.test(text))
     return text.includes('.') ? text : text.replace('Z', '.000Z');
+  if (UNIX_SECONDS_PATTERN.test(text)) return new Date(Number(text) * 1000).toISOString();
+  if (UNIX_MILLISECONDS_PATTERN.test(text)) return new Date(Number(text)).toISOString();
   const match = TIME_PATTERN.exec(text);
   if (!match) return null;
   const [, year, month, day, hour = '', minute = '00', second = '00', fraction = ''] = match;

@@ -3,17 +3,22 @@ import { parseCoordinate } from '../../coordinates/parseCoordinate';
 import { parsePastedPosition } from '../../coordinates/parsePosition';
 import { findKeyIndexes, normalizeKey } from '../attributes';
 
+/** Names a column of pairs whose longitude comes first. */
+export const LON_FIRST_PATTERN = /\b((long?|lng|longitude) ?lat(itude)?|x ?y)\b/;
+
 /** Each list is in order of preference, and matches the output of `normalizeKey`. */
 const COLUMN_PATTERNS = {
   lat: [
     /^(lat|latitude)$/,
     /\b((gps)?lat(t?itud(e|ine)?|dd)?\d*|breite(ngrad)?|breedtegraad|breddegrad|szerokosc)\b|широта|[纬緯]度/,
-    /^((point|gps|coord) ?)?y( ?coord(inate)?| wgs ?84)?$|northing|hochwert/,
+    /^((point|gps|coord|utm) ?)?y( ?coord(inate)?| wgs ?84)?$|northing|utm n(orth)?$|hochwert/,
+    /lat(itude)?$/,
   ],
   lon: [
     /^(lon|lng|long|longitude)$/,
     /\b((gps)?(long?|lng)(t?itud(e|ine)?|dd)?\d*|lae?nge(ngrad)?|lengtegraad|l(æ|e)ngdegrad|długosc)\b|долгота|[经経經]度/,
-    /^((point|gps|coord) ?)?x( ?coord(inate)?| wgs ?84)?$|easting|rechtswert/,
+    /^((point|gps|coord|utm) ?)?x( ?coord(inate)?| wgs ?84)?$|easting|utm e(ast)?$|rechtswert/,
+    /(long?|lng|longitude)$/,
   ],
   latHemisphere: [/^(n ?s|(gps ?)?lat(itude)? ?(ref|dir|direction|hem|hemisphere|ns))$/],
   lonHemisphere: [/^(e ?w|(gps ?)?long?(itude)? ?(ref|dir|direction|hem|hemisphere|ew))$/],
@@ -23,6 +28,7 @@ const COLUMN_PATTERNS = {
   lonSeconds: [/^long?(itude)? ?(s|sec|seconds)$/],
   position: [
     /\b([ck]oord[a-z]*|position|location|gps|lat(itude)? ?(long?|lng|longitude)|utm|mgrs)\b/,
+    LON_FIRST_PATTERN,
   ],
   wkt: [/wkt|geo|shape|polygon|point|boundary|location|coordinates/],
   altitude: [/^(gps ?)?(altitude?|alt|elevation|elev|ele|hoe?he)\b/, /^(z|height)( m| ft)?$/],

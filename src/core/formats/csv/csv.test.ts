@@ -15,10 +15,12 @@ describe('reading a table', () => {
     ['semicolons and decimal commas', 'Name;Breite;Länge\r\nGate;45,5;-10,25\r\n'],
     ['tabs and CR line ends', 'NAME\tLONGITUDE\tLATITUDE\rGate\t-10.25\t45.5\r'],
     ['spaces as the delimiter', 'name lat lon\nGate 45.5 -10.25'],
+    ['aligned columns', 'name    lat     lon\n  Gate  45.5  -10.25'],
     ['quoted decimal commas', 'name,lat,lon\nGate,"45,5","-10,25"'],
     ['title rows', 'sep=;\nLatitude, longitude of gates\n\nname;lat;lon\nGate;45.5;-10.25\n;;\n'],
     ['a space before quotes', 'id, notes, name, lat, lon\n1, "a, b", Gate, 45.5, -10.25'],
     ['decorated headers', 'Site Name,GPS_Lat (°),decimalLongitude\nGate,45.5,-10.25'],
+    ['headers without word breaks', 'STOP_NAME,DECIMALLATITUDE,INTPTLONG\nGate,45.5,-10.25'],
     ['X and Y', 'X,Y,name\n-10.25,45.5,Gate'],
     ['projected columns beside degrees', 'x,y,name,lat,lon\n554787,6258009,Gate,45.5,-10.25'],
     ['DMS cells', `name,lat,lon\nGate,45°30'0"N,10°15'0"W`],
@@ -35,6 +37,7 @@ describe('reading a table', () => {
       'name,lat,lon,geom\nGate,45.5,-10.25,POINT (554787 6258009)',
     ],
     ['a column of pairs', 'name,location\nGate,"45.5, -10.25"'],
+    ['a column of longitude-first pairs', 'name;Position (lon, lat)\nGate;-10.25, 45.5'],
     ['a WKT column', 'WKT;name\nPOINT (-10.25 45.5);Gate'],
   ])('accepts %s', async (_, table) => {
     expect(await importFile(table)).toMatchObject({
@@ -50,6 +53,7 @@ describe('reading a table', () => {
     ['no rows', 'name,lat,lon\n', 'no usable points'],
     ['a misspelled kind', 'item,kind,seq,lat,lon\nA,aera,0,45,10', 'kind "aera"'],
     ['projected coordinates', 'Easting,Northing\n554787,6258009', 'projected'],
+    ['UTM columns', 'UTM-Zone,UTM-East,UTM-North\n32,554787,6258009', 'projected'],
     ['swapped columns', 'lat,lon\n-105.27,40.01', 'swapped'],
     ['unquoted decimal commas', 'lat,lon\n45,5,10,25', 'more cells than the header'],
     ['an unclosed quote', 'name,lat,lon\nA,45,10\n"B,46,10\nC,47,10', 'Row 3'],
@@ -70,6 +74,16 @@ describe('reading a table', () => {
     ['lat,lon,alt\n45.5,10,12 m', 12],
   ])('reads the altitude of %j', async (table, expectedM) => {
     expect((await importFile(table)).vertices[0].altitudeM).toBeCloseTo(expectedM);
+  });
+
+  test('keeps a comma and quotes in a name of a tab-separated table', async () => {
+    const { names } = await importFile('name\tlat\tlon\nGate, "north"\t45\t10');
+    expect(names).toEqual(['Gate, "north"']);
+  });
+
+  test.each(['1647004457', '1647004457000'])('reads the Unix time %s', async (time) => {
+    const { vertices } = await importFile(`lat,lon,time\n45,10,${time}`);
+    expect(vertices[0].recordedAt).toBe('2022-03-11T13:14:17.000Z');
   });
 
   test('reports an ambiguous date instead of guessing it', async () => {

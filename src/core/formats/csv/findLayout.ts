@@ -4,6 +4,7 @@ import { truncateText } from '../../items/names';
 import { UserError } from '../../userError';
 import { PROJECTED_REASON } from '../feature';
 import { findColumns, findNamedAxisColumns, hasAxisColumns, type Columns } from './columns';
+import { removePadding } from './parseRows';
 
 export interface Layout {
   delimiter: string;
@@ -31,7 +32,7 @@ const NO_COLUMNS_MESSAGE =
 function* generateCandidates(text: string): Generator<Candidate> {
   const sample = text.slice(0, SAMPLE_LENGTH);
   for (const delimiter of DELIMITERS) {
-    const rows = Papa.parse<string[]>(sample, {
+    const rows = Papa.parse<string[]>(removePadding(sample, delimiter), {
       delimiter,
       newline: '\n',
       preview: SAMPLE_ROW_COUNT,

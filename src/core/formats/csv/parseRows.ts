@@ -5,6 +5,12 @@ import { assertPointCount } from '../limits';
 
 const CHUNK_LENGTH = 256 * 1024;
 
+/** Removes the spaces that would hide an opening quote from the parser, or make empty cells. */
+export function removePadding(text: string, delimiter: string): string {
+  if (delimiter === ' ') return text.replace(/ {2,}/g, ' ').replace(/^ /gm, '');
+  return text.replace(new RegExp(`([${delimiter}]) +"(?!")`, 'g'), '$1"');
+}
+
 /** Splits `text`, whose line ends are LF, into rows of cells. */
 export function parseRows(
   text: string,

@@ -1,7 +1,7 @@
 import { scaleCheckpoint, type Checkpoint } from '../../longTask';
 import type { Feature, FileContent } from '../feature';
 import { findLayout, type Layout } from './findLayout';
-import { parseRows } from './parseRows';
+import { parseRows, removePadding } from './parseRows';
 import { createPlainRowReader, createRecordRowReader, createWktRowReader } from './rowReaders';
 
 const ROWS_PER_CHECKPOINT = 200;
@@ -22,9 +22,8 @@ function isSinglePoint({ points, lines, polygons }: Feature): boolean {
 
 /** Reads the app's own CSV, a table of points, or a table with a WKT column. */
 export async function readCsv(csv: string, checkpoint: Checkpoint): Promise<FileContent> {
-  // The parser recognizes an opening quote only directly after a delimiter.
-  const text = csv.replace(/([,;]) +"(?!")/g, '$1"');
-  const layout = findLayout(text);
+  const layout = findLayout(csv);
+  const text = removePadding(csv, layout.delimiter);
   const rows = await parseRows(text, layout.delimiter, scaleCheckpoint(checkpoint, 0, 0.2));
   const content: FileContent = { features: [], notices: [] };
   const readRow = selectRowReader(layout)(layout, content);

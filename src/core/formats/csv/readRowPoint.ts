@@ -7,7 +7,7 @@ import { LENGTH_UNITS_M } from '../../units/units';
 import { normalizeKey } from '../attributes';
 import type { FilePoint } from '../feature';
 import { parseOptionalNumber } from '../values';
-import { hasAxisColumns, normalizeSign } from './columns';
+import { hasAxisColumns, LON_FIRST_PATTERN, normalizeSign } from './columns';
 import type { Layout } from './findLayout';
 
 type Row = readonly string[];
@@ -42,9 +42,14 @@ function createAxisReader({ columns, header }: Layout, axis: Axis) {
   };
 }
 
+function createPairReader({ columns, header }: Layout) {
+  const isLonFirst = LON_FIRST_PATTERN.test(normalizeKey(getCell(header, columns.position)));
+  return (row: Row) => parsePosition(getCell(row, columns.position), isLonFirst ? 'lon' : 'lat');
+}
+
 function createPositionReader(layout: Layout): (row: Row) => ParseResult<Position> {
   const { columns } = layout;
-  if (!hasAxisColumns(columns)) return (row) => parsePosition(getCell(row, columns.position));
+  if (!hasAxisColumns(columns)) return createPairReader(layout);
   const readLat = createAxisReader(layout, 'lat');
   const readLon = createAxisReader(layout, 'lon');
   return (row) => {

@@ -18,9 +18,11 @@ describe('reading', () => {
   test.each([
     ['a bare geometry', POINT],
     ['an array of features', [toFeature(POINT, null)]],
+    ['an array of collections', [{ type: 'FeatureCollection', features: [toFeature(POINT)] }]],
     ['a GeometryCollection', { type: 'GeometryCollection', geometries: [POINT] }],
     ['numbers stored as text', { type: 'Point', coordinates: ['10', '45.0'] }],
     ['ETRS89', { ...POINT, crs: toCrs('urn:ogc:def:crs:EPSG::4258') }],
+    ["Esri's name for WGS 84", { ...POINT, crs: toCrs('GCS_WGS_1984') }],
     ['a longitude beyond -180', { type: 'Point', coordinates: [-350, 45] }],
   ])('accepts %s', async (_, document) => {
     expect((await importJson(document)).vertices).toMatchObject([{ lat: 45, lon: 10 }]);

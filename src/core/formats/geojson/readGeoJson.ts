@@ -5,10 +5,10 @@ import { createFeature, type Feature, type FileContent } from '../feature';
 import { assertPointCount } from '../limits';
 import { collectGeoJsonGeometry, toObject, type JsonObject } from './readGeoJsonGeometry';
 
-/** CRS84, and the EPSG codes of WGS 84 and of national systems within about 2 m of it. */
+/** CRS84, WGS_1984, and the EPSG codes of WGS 84 and of national systems within about 2 m of it. */
 const WGS84_COMPATIBLE_CODES = [
-  83, 84, 4326, 4979, 4258, 4937, 4269, 4152, 4759, 6318, 4617, 4283, 7844, 4167, 4674, 4686, 4171,
-  4619, 6706, 4612, 6668, 4490, 4737, 4148,
+  83, 84, 1984, 4326, 4979, 4258, 4937, 4269, 4152, 4759, 6318, 4617, 4283, 7844, 4167, 4674, 4686,
+  4171, 4619, 6706, 4612, 6668, 4490, 4737, 4148,
 ];
 
 function parseJson(text: string): unknown {
@@ -24,7 +24,8 @@ function assertWgs84({ crs }: JsonObject): void {
   const { name, code } = toObject(toObject(crs).properties);
   const identifier = name ?? code;
   if (typeof identifier !== 'string' && typeof identifier !== 'number') return;
-  const crsCode = /\d{1,6}$/.exec(String(identifier))?.[0];
+  // A compound name lists the horizontal system first.
+  const crsCode = /\d{4,6}|\d\d$/.exec(String(identifier))?.[0];
   if (!crsCode || WGS84_COMPATIBLE_CODES.includes(Number(crsCode))) return;
   throw new UserError(
     `This file uses projected or local coordinates (EPSG:${crsCode}). ` +
@@ -32,9 +33,7 @@ function assertWgs84({ crs }: JsonObject): void {
   );
 }
 
-function listFeatures(document: unknown): unknown[] {
-  if (Array.isArray(document)) return document;
-  const root = toObject(document);
+function listFeatures(root: JsonObject): unknown[] {
   if (root.type === 'Topology' || (root.spatialReference && !root.type)) {
     const format = root.type ? 'TopoJSON' : 'Esri JSON';
     throw new UserError(`This file is ${format}. Export it again as GeoJSON.`);
@@ -60,7 +59,7 @@ function findTimes(properties: JsonObject): unknown {
 }
 
 export async function readGeoJson(text: string, checkpoint: Checkpoint): Promise<FileContent> {
-  const sources = listFeatures(parseJson(text));
+  const sources = [parseJson(text)].flat().map(toObject).flatMap(listFeatures);
   assertPointCount(sources.length);
   const readEntries = createEntryReader();
   const features: Feature[] = [];

@@ -4,9 +4,6 @@ import { parseOptionalNumber } from '../values';
 
 export type JsonObject = Record<string, unknown>;
 
-/** Numeric times below this are Unix seconds, and the rest are milliseconds. */
-const MAX_UNIX_SECONDS = 1e11;
-
 export function toObject(value: unknown): JsonObject {
   return typeof value === 'object' && value !== null ? (value as JsonObject) : {};
 }
@@ -20,18 +17,13 @@ function toNumber(value: unknown): number | null {
   return typeof value === 'string' ? parseOptionalNumber(value) : null;
 }
 
-function toTimeText(value: unknown): string {
-  if (typeof value !== 'number') return typeof value === 'string' ? value : '';
-  return new Date(value < MAX_UNIX_SECONDS ? value * 1000 : value).toJSON() ?? String(value);
-}
-
 function readPoint(position: unknown, time: unknown): FilePoint {
   const values = toArray(position);
   return {
     lat: toNumber(values[1]) ?? NaN,
     lon: toNumber(values[0]) ?? NaN,
     altitudeM: toNumber(values[2]),
-    time: toTimeText(time),
+    time: typeof time === 'string' || typeof time === 'number' ? String(time) : '',
   };
 }
 

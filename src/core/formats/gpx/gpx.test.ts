@@ -65,3 +65,10 @@ test('leaves out characters that XML forbids', async () => {
   const point = createLoadedItem('point', [[[45, 10]]], { name: 'A\x07B\ud800C' });
   expect(String(await exportFile([point], 'gpx'))).toContain('<name>ABC</name>');
 });
+
+test("reports that a Garmin route's calculated roads are not read", async () => {
+  const roads =
+    '<extensions><gpxx:RoutePointExtension><gpxx:rpt lat="45.5" lon="11"/></gpxx:RoutePointExtension></extensions>';
+  const gpx = `<gpx><rte><rtept lat="45" lon="10">${roads}</rtept><rtept lat="46" lon="10"/></rte></gpx>`;
+  expect((await importFile(gpx)).notices).toEqual([expect.stringContaining('straight lines')]);
+});

@@ -5,12 +5,15 @@ import {
   type FileContent,
   type FilePoint,
   type Geometry,
+  type Notice,
 } from '../feature';
 import { parseOptionalNumber } from '../values';
 import { getChildText, parseXml, type XmlElement } from '../xml/parseXml';
 import { AREA_TRACK_TYPE } from './areaTrackType';
 
 const POINT_TAG_PATTERN = /<(?:\w+:)?(?:wpt|trkpt|rtept)\s[^<>]*>/gi;
+const CALCULATED_ROUTE_REASON =
+  'Its stops are joined by straight lines. To follow the roads, export it as a track.';
 
 /** The XML parser drops an attribute with a space beside its `=`, or none after its value. */
 function normalizePointAttributes(xml: string): string {
@@ -44,8 +47,10 @@ function readFeature(element: XmlElement, geometry: Partial<Geometry>): Feature 
 /** Reads the waypoints, routes and tracks of GPX 1.0 or 1.1. */
 export async function readGpx(xml: string, checkpoint: Checkpoint): Promise<FileContent> {
   const features: Feature[] = [];
+  const notices: Notice[] = [];
   const pendingPoints: FilePoint[] = [];
   const pendingSegments: FilePoint[][] = [];
+  let hasCalculatedRoute = false;
 
   function closeSegment(): void {
     if (pendingPoints.length > 0) pendingSegments.push(pendingPoints.splice(0));
@@ -58,6 +63,10 @@ export async function readGpx(xml: string, checkpoint: Checkpoint): Promise<File
       case 'rtept':
         pendingPoints.push(readPoint(element));
         return true;
+      // Garmin's extension for the roads that it calculated between two route points.
+      case 'rpt':
+        hasCalculatedRoute = true;
+        return true;
       case 'trkseg':
         closeSegment();
         return true;
@@ -66,7 +75,12 @@ export async function readGpx(xml: string, checkpoint: Checkpoint): Promise<File
         closeSegment();
         const lines = pendingSegments.splice(0);
         const isArea = getChildText(element, 'type') === AREA_TRACK_TYPE;
-        features.push(readFeature(element, isArea ? { polygons: [lines] } : { lines }));
+        const feature = readFeature(element, isArea ? { polygons: [lines] } : { lines });
+        features.push(feature);
+        if (hasCalculatedRoute) {
+          notices.push({ subject: feature.name || 'Route', reason: CALCULATED_ROUTE_REASON });
+        }
+        hasCalculatedRoute = false;
         return true;
       }
       case 'wpt':
@@ -78,5 +92,5 @@ export async function readGpx(xml: string, checkpoint: Checkpoint): Promise<File
   }
 
   await parseXml(normalizePointAttributes(xml), consumeElement, checkpoint);
-  return { features, notices: [] };
+  return { features, notices };
 }

@@ -14,6 +14,16 @@ test('subtracts a hole within a MultiGeometry', async () => {
   expect(item.areaM2).toBeCloseTo(48_192.29, 2);
 });
 
+test('reads a polygon without outerBoundaryIs', async () => {
+  const polygon = toKmlPolygon(PARCEL).replace(/<\/?outerBoundaryIs>/g, '');
+  expect((await importFile(toKml({ Parcel: polygon }))).item.areaM2).toBeCloseTo(52_573.43, 2);
+});
+
+test('reads placemarks under the element name that a schema declares', async () => {
+  const kml = `<kml><Schema parent="Placemark" name="Well"/><Well><name>A</name>${POINT}</Well></kml>`;
+  expect((await importFile(kml)).names).toEqual(['A']);
+});
+
 test.each([
   '\n\t10.5,45.5,0\n\t11.5,46.5,0\n',
   '10.5, 45.5 11.5 , 46.5',

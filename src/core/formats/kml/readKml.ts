@@ -34,6 +34,7 @@ export async function readKml(
 ): Promise<FileContent> {
   const content: FileContent = { features: [], notices: [] };
   const readEntries = createEntryReader();
+  const placemarkNames = new Set(['placemark']);
 
   function readPlacemark(placemark: XmlElement): Feature {
     const attributes = readEntries(readExtendedData(placemark));
@@ -45,6 +46,12 @@ export async function readKml(
     const time = getChildText(findChild(placemark, 'timestamp'), 'when');
     for (const point of feature.points) point.time = time;
     return feature;
+  }
+
+  /** Before KML 2.2, a schema with a parent declared an element to use in place of Placemark. */
+  function registerSchema(schema: XmlElement): void {
+    const getField = (name: string) => schema.attributes[name] ?? getChildText(schema, name);
+    if (getField('parent')) placemarkNames.add(getField('name').toLowerCase());
   }
 
   function isSiblingLink(link: XmlElement): boolean {
@@ -59,10 +66,14 @@ export async function readKml(
   }
 
   function consumeElement(element: XmlElement, parent: XmlElement): boolean {
+    if (placemarkNames.has(element.name)) {
+      // With a targetId, it is a tour's change to another placemark.
+      if (!element.attributes.targetId) content.features.push(readPlacemark(element));
+      return true;
+    }
     switch (element.name) {
-      case 'placemark':
-        // With a targetId, it is a tour's change to another placemark.
-        if (!element.attributes.targetId) content.features.push(readPlacemark(element));
+      case 'schema':
+        registerSchema(element);
         return true;
       case 'networklink':
         if (!isSiblingLink(element)) reportSkipped(element, 'Network link', LINK_REASON);

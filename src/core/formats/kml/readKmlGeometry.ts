@@ -58,14 +58,17 @@ function readTrack(track: XmlElement): FilePoint[] {
   });
 }
 
-/** KML allows one outer ring. Further ones occur in real files, and become polygons too. */
-function readPolygons(polygon: XmlElement): FilePoint[][][] {
-  const readRings = (boundaryName: string) =>
-    findDescendants(polygon, boundaryName)
-      .flatMap((boundary) => findDescendants(boundary, 'linearring'))
-      .map(readCoordinates);
-  const [outline = [], ...otherOutlines] = readRings('outerboundaryis');
-  return [[outline, ...readRings('innerboundaryis')], ...otherOutlines.map((ring) => [ring])];
+/** Real files omit outerBoundaryIs, or have several outer rings, which each become a polygon. */
+function readPolygons({ children }: XmlElement): FilePoint[][][] {
+  const outlines: FilePoint[][] = [];
+  const holes: FilePoint[][] = [];
+  for (const child of children) {
+    const rings = child.name === 'linearring' ? [child] : findDescendants(child, 'linearring');
+    const target = child.name === 'innerboundaryis' ? holes : outlines;
+    for (const ring of rings) target.push(readCoordinates(ring));
+  }
+  const [outline = [], ...otherOutlines] = outlines;
+  return [[outline, ...holes], ...otherOutlines.map((ring) => [ring])];
 }
 
 /** Adds the geometries among the children of `parent` to `geometry`. */
