@@ -1,3 +1,4 @@
+import * as z from 'zod/mini';
 import { PARCEL, POND } from '../../../test/fieldCases';
 import { createLoadedItem, importFile } from '../../../test/geoFiles';
 import { toKml, toKmlCoordinates, toKmlPolygon } from '../../../test/geoSamples';
@@ -41,6 +42,12 @@ test('keeps repeated points and jumps', async () => {
     [45, 10],
   ];
   expect((await importFile(toKml({ Trail: toKmlLine(positions) }))).vertices).toHaveLength(4);
+});
+
+test('gives every vertex its own UUID, also across imports of one file', async () => {
+  const kml = toKml({ Parcel: PARCEL_POLYGON });
+  const vertices = [...(await importFile(kml)).vertices, ...(await importFile(kml)).vertices];
+  expect(new Set(vertices.map(({ id }) => z.uuid().parse(id))).size).toBe(8);
 });
 
 test('splits a path over the vertex limit without losing length', async () => {

@@ -1,17 +1,15 @@
 import { splitIntoBatches } from '../batches';
-import { wrapLon } from '../geo/unwrap';
-import { createVertex } from '../items/createVertex';
 import type { ItemDraft } from '../items/draft';
 import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH, type ItemKind, type Vertex } from '../items/model';
 import { truncateText } from '../items/names';
 import type { Checkpoint } from '../longTask';
 import { UserError } from '../userError';
+import { createVertexConverter } from './createVertexConverter';
 import type { Feature, FileContent, FilePoint, Notice } from './feature';
 import { joinTableRows } from './joinTableRows';
 import { assertPointCount } from './limits';
 import { formatNotice, groupNotices } from './notices';
 import { validateShapes, type ReportProblem, type Shape } from './validateShapes';
-import { parseTime } from './values';
 
 interface DraftOptions {
   /** Names the features that have no name. */
@@ -22,8 +20,6 @@ interface DraftOptions {
 }
 
 const POINTS_PER_CHECKPOINT = 500;
-/** Garmin units write 1e25 for an unknown altitude. */
-const MAX_PLAUSIBLE_LENGTH_M = 1e8;
 
 export function countPoints(features: readonly Feature[]): number {
   let pointCount = 0;
@@ -37,34 +33,10 @@ export function countPoints(features: readonly Feature[]): number {
   return pointCount;
 }
 
-function toPlausibleLengthM(lengthM: number | null = null): number | null {
-  return lengthM !== null && Math.abs(lengthM) < MAX_PLAUSIBLE_LENGTH_M ? lengthM : null;
-}
-
-function toVertex(point: FilePoint, part: number, report: ReportProblem): Vertex {
-  const recordedAt = point.time ? parseTime(point.time) : null;
-  const altitudeM = toPlausibleLengthM(point.altitudeM);
-  if (point.time && !recordedAt) report('Times not written like 2024-03-31 14:05 were left out.');
-  if (altitudeM !== point.altitudeM) report('Altitudes that are not usable numbers were left out.');
-  const accuracyM = toPlausibleLengthM(point.accuracyM);
-  return createVertex({
-    lat: point.lat,
-    lon: wrapLon(point.lon),
-    part,
-    altitudeM,
-    accuracyM,
-    recordedAt,
-    source: 'import',
-  });
-}
-
 /** A name is one line, with accents composed as a keyboard types them, so that search finds it. */
 function cleanName(name: string): string {
-  const fragments = name.normalize('NFC').split(/[^ -~\u00a1-\uffff]+/);
-  return fragments
-    .map((fragment) => fragment.trim())
-    .join(' ')
-    .trim();
+  const lines = name.normalize('NFC').split(/[^ -~\u00a1-\uffff]/);
+  return lines.flatMap((line) => line.trim() || []).join(' ');
 }
 
 function getDetails(name: string, notes: string, shapeIndex: number, report: ReportProblem) {
@@ -93,13 +65,14 @@ export async function createDrafts(
     truncateText(cleanName(fileName.replace(/\.\w+$/, '')), MAX_NAME_LENGTH - 10) || 'Imported';
   const drafts: ItemDraft[] = [];
   const notices = [...content.notices];
+  const convertPoint = createVertexConverter();
   let convertedCount = 0;
 
   async function createVertices({ parts }: Shape, report: ReportProblem): Promise<Vertex[]> {
     const vertices: Vertex[] = [];
     for (const [part, points] of parts.entries()) {
       for (const batch of splitIntoBatches(points, POINTS_PER_CHECKPOINT)) {
-        for (const point of batch) vertices.push(toVertex(point, part, report));
+        for (const point of batch) vertices.push(convertPoint(point, part, report));
         convertedCount += batch.length;
         await checkpoint(Math.min(1, convertedCount / pointCount));
       }
