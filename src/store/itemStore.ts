@@ -1,7 +1,7 @@
 import type { Item, LoadedItem } from '../core/items/model';
 import { createCollection, type RunExclusive } from './collection';
 import { compareNewestFirst, getSortKey, type ItemDocument } from './itemDocument';
-import { runItemTransaction, type ItemTransaction } from './itemTransaction';
+import { runItemTransaction, type TransactionTask } from './itemTransaction';
 import type { Table } from './table';
 import { CHUNK_BATCH_SIZE, createVertexChunks, getChunkIds, getChunkOwnerId } from './vertexChunks';
 import type { ChunkDocument } from './vertexChunks';
@@ -18,7 +18,7 @@ export function createItemStore(
   const documents = createCollection(itemTable, runExclusive);
 
   /** Atomic and durable. `task` must not call the store other than through its argument. */
-  function runTransaction<Result>(task: (transaction: ItemTransaction) => Promise<Result>) {
+  function runTransaction<Result>(task: TransactionTask<Result>) {
     return runExclusive(() => runItemTransaction(itemTable, chunks, task));
   }
 

@@ -6,10 +6,14 @@ import { EMPTY_LAYOUT, planLayout, type LayoutPlan, type VertexChunks } from './
 /** Reads see the state before the transaction. Each Item can be written once. */
 export interface ItemTransaction {
   getItem(itemId: string): Promise<Item | null>;
+  /** The Items that exist among `itemIds`, in one database call. */
+  getItems(itemIds: string[]): Promise<Item[]>;
   /** The vertices from `startIndex` (default 0) to the end. */
   getVertices(itemId: string, startIndex?: number): Promise<Vertex[]>;
   /** Replaces the Item's fields and keeps its vertices. */
   putItem(item: Item): Promise<void>;
+  /** Inserts an Item with a new id, which needs no read. */
+  addLoadedItem(loadedItem: LoadedItem): void;
   /** Inserts or replaces the Item and all its vertices. */
   putLoadedItem(loadedItem: LoadedItem): Promise<void>;
   /** Keeps the first `keepCount` vertices and appends; the cost is independent of `keepCount`. */
@@ -19,11 +23,13 @@ export interface ItemTransaction {
   yieldToEventLoop: () => Promise<void>;
 }
 
+export type TransactionTask<Result> = (transaction: ItemTransaction) => Promise<Result> | Result;
+
 /** Runs `task`, then commits all its Item writes at once. The caller holds the database lock. */
 export async function runItemTransaction<Result>(
   table: Table<ItemDocument>,
   chunks: VertexChunks,
-  task: (transaction: ItemTransaction) => Promise<Result>,
+  task: TransactionTask<Result>,
 ): Promise<Result> {
   const documents = new Map<string, Stored<ItemDocument> | undefined>();
   const writes: Write<ItemDocument>[] = [];
@@ -52,12 +58,22 @@ export async function runItemTransaction<Result>(
       return (await getDocument(itemId))?.item ?? null;
     },
 
+    async getItems(itemIds) {
+      const found = await table.readMany(itemIds);
+      for (const itemId of itemIds) documents.set(itemId, found.get(itemId));
+      return [...found.values()].map(({ item }) => item);
+    },
+
     async getVertices(itemId, startIndex) {
       return chunks.readVertices(itemId, await getLayout(itemId), startIndex);
     },
 
     async putItem(item) {
       addWrite(item, { layout: await getLayout(item.id) });
+    },
+
+    addLoadedItem({ item, vertices }) {
+      addWrite(item, planLayout(item.id, EMPTY_LAYOUT, vertices));
     },
 
     async putLoadedItem({ item, vertices }) {

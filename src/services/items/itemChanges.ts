@@ -105,14 +105,12 @@ export function createItemChanges({ itemStore, photoFiles }: Dependencies) {
 
   async function deleteItems(itemIds: readonly string[]): Promise<void> {
     for (const batch of splitIntoBatches(itemIds, ITEM_BATCH_SIZE)) {
-      const photos: Photo[] = [];
-      await itemStore.runTransaction(async (transaction) => {
-        for (const itemId of batch) {
-          photos.push(...((await transaction.getItem(itemId))?.photos ?? []));
-          await transaction.removeItem(itemId);
-        }
+      const deletedItems = await itemStore.runTransaction(async (transaction) => {
+        const items = await transaction.getItems(batch);
+        for (const { id } of items) await transaction.removeItem(id);
+        return items;
       });
-      await photoFiles.removeFiles(photos);
+      await photoFiles.removeFiles(deletedItems.flatMap((item) => item.photos));
     }
   }
 

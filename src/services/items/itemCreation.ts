@@ -1,21 +1,34 @@
-import { splitIntoBatches } from '../../core/batches';
 import { applyEdit, createItemFields } from '../../core/items/applyEdit';
 import type { ItemDraft } from '../../core/items/draft';
 import type { Item, LoadedItem, Photo } from '../../core/items/model';
 import { createCheckpoint, scaleCheckpoint } from '../../core/longTask';
 import type { Checkpoint, TaskOptions } from '../../core/longTask';
-import type { ItemStore } from '../../store/itemStore';
+import { ITEM_BATCH_SIZE, type ItemStore } from '../../store/itemStore';
 import type { PhotoFiles } from '../photos/photoFiles';
 import type { ItemList } from './itemList';
 
-/** Drafts per transaction. A recording's writes take their turn between transactions. */
-const DRAFT_BATCH_SIZE = 50;
+const VERTICES_PER_TRANSACTION = 10_000;
 
 interface Dependencies {
   itemStore: ItemStore;
   itemList: ItemList;
   photoFiles: PhotoFiles;
   deleteItems: (itemIds: readonly string[]) => Promise<void>;
+}
+
+/** Progress, cancellation and a recording's writes all happen between transactions. */
+function* splitIntoTransactions(loadedItems: LoadedItem[]): Generator<LoadedItem[]> {
+  let batch: LoadedItem[] = [];
+  let vertexCount = 0;
+  for (const loadedItem of loadedItems) {
+    batch.push(loadedItem);
+    vertexCount += loadedItem.vertices.length;
+    if (batch.length < ITEM_BATCH_SIZE && vertexCount < VERTICES_PER_TRANSACTION) continue;
+    yield batch;
+    batch = [];
+    vertexCount = 0;
+  }
+  if (batch.length > 0) yield batch;
 }
 
 export function createItemCreation({ itemStore, itemList, photoFiles, deleteItems }: Dependencies) {
@@ -53,9 +66,9 @@ export function createItemCreation({ itemStore, itemList, photoFiles, deleteItem
   async function insertItems(loadedItems: LoadedItem[], checkpoint: Checkpoint) {
     const insertedItems: Item[] = [];
     try {
-      for (const batch of splitIntoBatches(loadedItems, DRAFT_BATCH_SIZE)) {
-        await itemStore.runTransaction(async (transaction) => {
-          for (const loadedItem of batch) await transaction.putLoadedItem(loadedItem);
+      for (const batch of splitIntoTransactions(loadedItems)) {
+        await itemStore.runTransaction((transaction) => {
+          for (const loadedItem of batch) transaction.addLoadedItem(loadedItem);
         });
         insertedItems.push(...batch.map(({ item }) => item));
         // Outside the transaction: a checkpoint waits on a timer, which freezes in the background.
