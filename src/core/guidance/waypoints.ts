@@ -2,26 +2,30 @@ import { simplifyPositions } from '../geo/simplify';
 import { findMainCorners } from '../items/mainCorners';
 import type { ItemKind, Vertex } from '../items/model';
 import { splitIntoParts } from '../items/parts';
+import { runSteps, type Steps } from '../steps';
 
 /** Up to this count, every vertex of a path's segment is a waypoint. */
 const MAX_UNSIMPLIFIED_COUNT = 30;
 /** Straight lines between a path's waypoints stay within sight of the trail. */
 const TRAIL_SIMPLIFICATION = { toleranceM: 8, maxCount: 500 };
+const STEP_EDGE_COUNT = 2500;
 
 /**
  * The ascending indexes of the vertices that guidance steps through: a boundary's main corners or
  * a path's turns, and always `chosenIndex`.
  */
-export function findWaypointIndexes(
+export function* findWaypointIndexesInSteps(
   kind: ItemKind,
   vertices: readonly Vertex[],
   chosenIndex: number,
-): number[] {
-  const waypoints = new Set(
-    splitIntoParts(vertices).flatMap((part) =>
-      kind === 'area' ? findMainCorners(part, true) : findTurns(part),
-    ),
-  );
+): Steps<number[]> {
+  const waypoints = new Set<Vertex>();
+  for (const part of splitIntoParts(vertices)) {
+    yield;
+    const corners = kind === 'area' ? findMainCorners(part, true) : yield* findTurns(part);
+    corners.forEach((corner) => waypoints.add(corner));
+  }
+  yield;
   const indexes: number[] = [];
   vertices.forEach((vertex, index) => {
     if (index === chosenIndex || waypoints.has(vertex)) indexes.push(index);
@@ -29,10 +33,19 @@ export function findWaypointIndexes(
   return indexes;
 }
 
-function findTurns(segment: Vertex[]): Vertex[] {
-  return segment.length > MAX_UNSIMPLIFIED_COUNT
-    ? simplifyPositions(segment, TRAIL_SIMPLIFICATION)
-    : segment;
+export function findWaypointIndexes(kind: ItemKind, vertices: readonly Vertex[], index: number) {
+  return runSteps(findWaypointIndexesInSteps(kind, vertices, index));
+}
+
+function* findTurns(segment: Vertex[]): Steps<Vertex[]> {
+  if (segment.length <= MAX_UNSIMPLIFIED_COUNT) return segment;
+  const turns: Vertex[] = [];
+  for (let index = 0; index < segment.length; index += STEP_EDGE_COUNT) {
+    const section = segment.slice(index, index + STEP_EDGE_COUNT + 1);
+    turns.push(...simplifyPositions(section, TRAIL_SIMPLIFICATION));
+    yield;
+  }
+  return turns;
 }
 
 /** The waypoint before or after `vertexIndex`. A boundary wraps around; a path ends in null. */

@@ -48,7 +48,11 @@ export function createRecording({ item, vertices }: LoadedItem, target: LoadedTa
   /** How many of the track's first vertices are as stored. */
   let unchangedCount = track.vertices.length;
   let hasUnstoredChange = false;
-  let lastCheck: { breakdown: AreaBreakdown; remainingChangeCount: number } | null = null;
+  let lastCheck: {
+    vertices: Vertex[];
+    breakdown?: AreaBreakdown;
+    remainingChangeCount: number;
+  } | null = null;
 
   function applyEvent(event: RecordingEvent): void {
     if (event.type === 'undo' && track.vertices.length === leadingCount) return;
@@ -101,17 +105,22 @@ export function createRecording({ item, vertices }: LoadedItem, target: LoadedTa
   }
 
   /**
-   * Crossings, hole problems and the exact area. The check reads every vertex, so on a long track
-   * its result is reused for a proportional number of fixes. A tap always renews it.
+   * The input of an area's crossing check. That check reads every vertex, so on a long track the
+   * same array is returned for a proportional number of fixes. A tap always renews it.
    */
-  function checkArea(): AreaBreakdown | null {
+  function getVerticesToCheck(): readonly Vertex[] | null {
     if (kind !== 'area') return null;
     if (!lastCheck) {
-      const finalVertices = getFinalVertices(target);
-      const remainingChangeCount = Math.floor(finalVertices.length / VERTICES_PER_SKIPPED_CHECK);
-      lastCheck = { breakdown: getAreaBreakdown(finalVertices), remainingChangeCount };
+      const vertices = getFinalVertices(target);
+      const remainingChangeCount = Math.floor(vertices.length / VERTICES_PER_SKIPPED_CHECK);
+      lastCheck = { vertices, remainingChangeCount };
     }
-    return lastCheck.breakdown;
+    return lastCheck.vertices;
+  }
+
+  function checkArea(): AreaBreakdown | null {
+    const vertices = getVerticesToCheck();
+    return vertices && lastCheck && (lastCheck.breakdown ??= getAreaBreakdown(vertices));
   }
 
   return {
@@ -123,6 +132,7 @@ export function createRecording({ item, vertices }: LoadedItem, target: LoadedTa
     markStored,
     getSummary,
     getFinalVertices,
+    getVerticesToCheck,
     checkArea,
   };
 }

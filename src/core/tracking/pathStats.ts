@@ -1,6 +1,7 @@
 import { getDistanceM } from '../geo/distance';
 import type { Vertex } from '../items/model';
 import { splitIntoParts } from '../items/parts';
+import { runSteps, type Steps } from '../steps';
 import { summarizeElevation, type Elevation, type ProfilePoint } from './elevation';
 
 /** An edge that is slower than this contains a stop. */
@@ -8,6 +9,7 @@ const MIN_MOVING_SPEED_MPS = 0.2;
 /** An edge that takes this many times longer than the pace before it implies contains a stop. */
 const STOP_DURATION_RATIO = 3;
 const MIN_STOP_S = 12;
+const STEP_VERTEX_COUNT = 5000;
 
 export interface PathTiming {
   /** From the first point to the last, with stops and pauses. */
@@ -31,13 +33,18 @@ interface Visit {
 }
 
 export function getPathStats(vertices: readonly Vertex[]): PathStats {
+  return runSteps(getPathStatsInSteps(vertices));
+}
+
+export function* getPathStatsInSteps(vertices: readonly Vertex[]): Steps<PathStats> {
   const visitSegments: Visit[][] = [];
   const profileSegments: ProfilePoint[][] = [];
   let distanceM = 0;
   for (const segment of splitIntoParts(vertices)) {
     const visits: Visit[] = [];
     const profile: ProfilePoint[] = [];
-    segment.forEach((vertex, index) => {
+    for (const [index, vertex] of segment.entries()) {
+      if (index % STEP_VERTEX_COUNT === 0) yield;
       distanceM += getDistanceM(segment[index - 1] ?? vertex, vertex);
       const { source, recordedAt, altitudeM } = vertex;
       // The time of a typed or drawn point says when it was entered, not when it was visited.
@@ -45,11 +52,13 @@ export function getPathStats(vertices: readonly Vertex[]): PathStats {
         visits.push({ distanceM, timeS: Date.parse(recordedAt) / 1000 });
       }
       if (altitudeM !== null) profile.push({ distanceM, altitudeM });
-    });
+    }
     visitSegments.push(visits);
     profileSegments.push(profile);
   }
-  return { timing: summarizeTiming(visitSegments), elevation: summarizeElevation(profileSegments) };
+  const timing = summarizeTiming(visitSegments);
+  yield;
+  return { timing, elevation: summarizeElevation(profileSegments) };
 }
 
 function summarizeTiming(segments: readonly Visit[][]): PathTiming | null {

@@ -11,6 +11,7 @@ export interface RecordingSnapshot extends RecordingSummary {
   isInterrupted: boolean;
   /** The recorder's own array, which changes in place so that no fix copies it. */
   vertices: Recording['vertices'];
+  getVerticesToCheck: Recording['getVerticesToCheck'];
   checkArea: Recording['checkArea'];
 }
 

@@ -7,9 +7,18 @@ import type { Session } from './sessions';
 
 function createSnapshot(session: Session): RecordingSnapshot {
   const { itemId, name, color, target, recording } = session;
-  const { vertices, checkArea } = recording;
+  const { vertices, getVerticesToCheck, checkArea } = recording;
   const isInterrupted = session.interruption !== null;
-  const details = { itemId, name, color, target, isInterrupted, vertices, checkArea };
+  const details = {
+    itemId,
+    name,
+    color,
+    target,
+    isInterrupted,
+    vertices,
+    getVerticesToCheck,
+    checkArea,
+  };
   return { ...recording.getSummary(), ...details };
 }
 
