@@ -5,6 +5,7 @@ import { createCustomStyle } from '../../../core/map/customTiles';
 import { drawPointers } from '../../../core/map/drawPointers';
 import { collectFeatures } from '../../../core/map/features';
 import { composeStyle } from '../../../core/map/mapStyle';
+import { testOnAndroid, testOnIos } from '../test/fakePlatform';
 import { createNativeMap } from './createNativeMap';
 
 // The library's JavaScript runs; only its Kotlin and Objective-C modules are replaced.
@@ -22,6 +23,7 @@ jest.spyOn(require('react-native'), 'findNodeHandle', 'get').mockReturnValue(() 
 
 const CENTER = { lat: 45, lon: 10 };
 const EMPTY = collectFeatures([]);
+const LABEL = { id: 'gate', position: CENTER, offset: { x: 0, y: -24 }, element: <Text /> };
 const { loadMapView, tileCache } = createNativeMap();
 
 const getNativeViews = (name) => screen.UNSAFE_root.findAll((node) => node.type === name);
@@ -102,15 +104,26 @@ test('a press past the antimeridian gives a valid longitude', async () => {
 
 test('a press on a marker runs its action and does not bubble to the map', async () => {
   const action = { label: 'Gate', onPress: jest.fn() };
-  const offset = { x: 0, y: -24 };
-  await renderMap({
-    annotations: [{ id: 'gate', position: CENTER, offset, element: <Text />, action }],
-  });
+  await renderMap({ annotations: [{ ...LABEL, action }] });
   const [marker] = getNativeViews(Platform.OS === 'ios' ? 'MLRNPointAnnotation' : 'MLRNMarkerView');
   const event = { nativeEvent: { lngLat: [10, 45] }, stopPropagation: jest.fn() };
   marker.props.onPress(event);
   expect(action.onPress).toHaveBeenCalledTimes(1);
   expect(event.stopPropagation).toHaveBeenCalled();
+});
+
+testOnAndroid('a press on a label without an action reaches the map', async () => {
+  const { onPress } = await renderMap({ annotations: [LABEL] });
+  const [marker] = getNativeViews('MLRNMarkerView');
+  marker.props.onPress({ nativeEvent: { lngLat: [10, 45] }, stopPropagation() {} });
+  expect(onPress).toHaveBeenCalledWith(CENTER);
+});
+
+testOnIos('a label without an action has one-point bounds, which presses miss', async () => {
+  await renderMap({ annotations: [LABEL] });
+  const [marker] = getNativeViews('MLRNPointAnnotation');
+  const [, anchor] = marker.findAllByType('View');
+  expect(anchor).toHaveStyle({ width: 1, height: 1 });
 });
 
 test('a logged tile failure is reported and kept out of the console', async () => {
