@@ -9,7 +9,7 @@ import {
 import { NavigationContext } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { useContext, useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
-import { Keyboard, Modal, Platform, useWindowDimensions, View } from 'react-native';
+import { Keyboard, Modal, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { subscribeToBackButton } from './backButton';
 import { IconButton } from './IconButton';
@@ -77,17 +77,14 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps) {
       enableContentPanningGesture={Platform.OS !== 'web'}
       // Otherwise the container clips, and a browser scrolls it when a control takes the focus.
       detached={Platform.OS === 'web'}
-      containerComponent={Platform.OS === 'web' ? FocusTrap : undefined}
+      containerComponent={Platform.OS === 'web' ? FocusTrap : AccessibilityModal}
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
       style={{ marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) }}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <Column
-          accessibilityViewIsModal
-          style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
-        >
+        <Column style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
           <Row style={styles.header}>
             <Text variant="title" role="heading" id={TITLE_ID} style={layout.fill}>
               {title}
@@ -111,6 +108,20 @@ function FocusTrap({ children }: PropsWithChildren) {
       {children}
       <ToastHost />
     </Modal>
+  );
+}
+
+/** Hides the screen from VoiceOver, which ignores only the siblings of a modal view. */
+function AccessibilityModal({ children }: PropsWithChildren) {
+  const sheets = useBottomSheetModal();
+  return (
+    <View
+      accessibilityViewIsModal
+      onAccessibilityEscape={() => sheets.dismiss()}
+      style={[StyleSheet.absoluteFill, { pointerEvents: 'box-none' }]}
+    >
+      {children}
+    </View>
   );
 }
 
