@@ -50,6 +50,11 @@ test('iOS hands over copies of opened files, because the file picker adapter del
   expect(ios.infoPlist.LSSupportsOpeningDocumentsInPlace).toBe(false);
 });
 
+test('the layout is never mirrored, because the map places its drag target from the left', () => {
+  const setting = android.strings.resources.string.find(({ $ }) => $.name.endsWith('supportsRTL'));
+  expect(setting._).toBe('false');
+});
+
 test("Android opens the development client's link, which has no MIME type", () => {
   const schemes = manifest.application[0].activity[0]['intent-filter']
     .map((filter) => filter.data ?? [])
