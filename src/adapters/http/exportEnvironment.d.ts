@@ -1,5 +1,0 @@
-declare namespace NodeJS {
-  interface ProcessEnv {
-    EXPO_PUBLIC_EXPORT_URL?: string;
-  }
-}
