@@ -29,6 +29,8 @@ export function createLibreMap(container: HTMLElement, { center, zoom }: MapCame
     minZoom: MIN_ZOOM,
     maxZoom: MAX_ZOOM,
     attributionControl: false,
+    // With a fade, every change of the shapes repaints the map for 300 ms.
+    fadeDuration: 0,
     dragRotate: false,
     touchPitch: false,
     transformRequest: (url) => ({ url: /^https?:/.test(url) ? `${CACHE_PROTOCOL}://${url}` : url }),
