@@ -11,10 +11,10 @@ import type { LoadedItem } from '../../core/items/model';
 import { PHOTO_DIRECTORY } from '../../core/items/photos';
 import { createCheckpoint, scaleCheckpoint } from '../../core/longTask';
 import type { Checkpoint, TaskOptions } from '../../core/longTask';
-import { rethrowWriteError } from '../../core/storageFull';
 import { OUTBOX_DIRECTORY } from '../../ports/files';
 import type { Attachment } from '../../ports/sharing';
 import type { PhotoFiles } from '../photos/photoFiles';
+import { writeStreamedFile } from '../writeStreamedFile';
 import type { BackupDependencies } from './backupDependencies';
 
 const BACKUP_DIRECTORY = `${OUTBOX_DIRECTORY}/backup`;
@@ -90,20 +90,8 @@ export async function writeBackup(
   for (const { path } of await files.listFiles(BACKUP_DIRECTORY)) await files.removeFile(path);
 
   const path = `${BACKUP_DIRECTORY}/gps-area-mapping-${format(new Date(), 'yyyy-MM-dd')}.zip`;
-  try {
-    const writer = await files.createWriter(path);
-    const zip = createZipWriter((bytes) => writer.append(bytes));
-    const counts = await writeArchive(zip, dependencies, createCheckpoint(options)).catch(
-      async (error: unknown) => {
-        // Closing a writer whose append has failed can fail too, which would hide the cause.
-        await Promise.allSettled([writer.close()]);
-        throw error;
-      },
-    );
-    await writer.close();
-    return { ...counts, attachment: { path, mimeType: 'application/zip' } };
-  } catch (error) {
-    await files.removeFile(path);
-    rethrowWriteError(error);
-  }
+  const counts = await writeStreamedFile(files, path, (append) =>
+    writeArchive(createZipWriter(append), dependencies, createCheckpoint(options)),
+  );
+  return { ...counts, attachment: { path, mimeType: 'application/zip' } };
 }

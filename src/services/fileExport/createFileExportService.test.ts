@@ -36,3 +36,12 @@ test('a cancelled export leaves no file', async () => {
   ).rejects.toMatchObject({ name: 'AbortError' });
   expect(await files.listFiles(OUTBOX_DIRECTORY)).toEqual([]);
 });
+
+test('a full disk is reported, although closing the file fails too', async () => {
+  const { files, exportItems } = createService();
+  files.createWriter = async () => ({
+    append: () => Promise.reject(new Error('ENOSPC')),
+    close: () => Promise.reject(new Error('Cannot close an errored stream')),
+  });
+  await expect(exportItems(['North'], 'csv')).rejects.toThrow('Storage is full');
+});
