@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { readFileSync, writeFileSync } from 'node:fs';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { createTemporaryDirectory, openTestServices } from '../../test/storage/openTestServices';
 import { createDraft, createWalk } from '../../test/storage/sampleItems';
@@ -109,13 +109,14 @@ test('a database that cannot be opened is reported and left untouched', async ()
   expect(readFileSync(databasePath, 'utf8')).toBe(content);
 });
 
-test('the database file keeps nothing of a deleted Item but ids', async () => {
+test('the database and its journal keep nothing of a deleted Item but ids', async () => {
   const directory = createTemporaryDirectory();
-  const { items, adapters } = await openTestServices(createStorageAdapters(directory));
+  const { items } = await openTestServices(createStorageAdapters(directory));
   const vertices = createWalk(300);
   function findTraces() {
-    adapters.storage.database.pragma('wal_checkpoint');
-    const content = readFileSync(path.join(directory, 'database.db'), 'latin1');
+    const content = readdirSync(directory)
+      .map((name) => readFileSync(path.join(directory, name), 'latin1'))
+      .join();
     return ['Deer stand', String(vertices[7].lat)].filter((trace) => content.includes(trace));
   }
   const item = await items.createItem(createDraft({ name: 'Deer stand', vertices }));
