@@ -25,7 +25,7 @@ function formatDms(degrees: number): string {
 }
 
 /** Formats one axis. The grid formats have no form for one axis, so they give decimal degrees. */
-export function formatCoordinate(degrees: number, axis: Axis, format: CoordinateFormat): string {
+function formatCoordinate(degrees: number, axis: Axis, format: CoordinateFormat): string {
   const hemisphere = (axis === 'lat' ? 'NS' : 'EW').charAt(degrees < 0 ? 1 : 0);
   if (format === 'degreesMinutes') return formatDegreesMinutes(Math.abs(degrees)) + hemisphere;
   if (format === 'dms') return formatDms(Math.abs(degrees)) + hemisphere;

@@ -8,7 +8,7 @@ import type { ParseResult } from './parseResult';
 /** Least ambiguous first, since commas and spaces also occur inside one coordinate. */
 const PAIR_SEPARATORS = [/[;/|]|, | ,/g, / /g, /,/g, /(?=[NSEW])|(?<=[NSEW])/g];
 /** Brackets and punctuation that are copied along with a pair. */
-const ENCLOSURE_PATTERN = /^[([@]|[)\].,;]+$/g;
+const ENCLOSURE_PATTERN = /^[([@]|[)\].,;]{1,2}$/g;
 
 const NOT_A_PAIR = 'Enter a latitude and a longitude, such as 40.015, -105.27';
 const AMBIGUOUS_PAIR = 'Put a semicolon between the latitude and the longitude';

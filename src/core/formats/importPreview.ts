@@ -1,7 +1,8 @@
 import type { ItemDraft } from '../items/draft';
 import type { GeometrySummary, ItemKind } from '../items/model';
-import { summarizeGeometry } from '../items/summarize';
+import { summarizeGeometryInSteps } from '../items/summarize';
 import { scaleCheckpoint, type Checkpoint } from '../longTask';
+import { runStepsAsync } from '../steps';
 import { UserError } from '../userError';
 import { countPoints, createDrafts } from './createDrafts';
 import type { Notice } from './feature';
@@ -55,8 +56,9 @@ export async function createImportPreview(
     preview.notices.push(...notices);
     const summaryCheckpoint = scaleCheckpoint(fileCheckpoint, 0.8, 1);
     for (const [index, draft] of drafts.entries()) {
-      await summaryCheckpoint(index / drafts.length);
-      preview.candidates.push({ draft, summary: summarizeGeometry(draft.kind, draft.vertices) });
+      const steps = summarizeGeometryInSteps(draft.kind, draft.vertices);
+      const summary = await runStepsAsync(steps, () => summaryCheckpoint(index / drafts.length));
+      preview.candidates.push({ draft, summary });
     }
   }
 

@@ -5,7 +5,7 @@ import { UserError } from '../userError';
 export const MAX_TEXT_BYTES = 50_000_000;
 /** Higher than MAX_TEXT_BYTES, because an archive's photos are never read. */
 export const MAX_ARCHIVE_BYTES = 1_000_000_000;
-export const MAX_NESTING_DEPTH = 100;
+const MAX_NESTING_DEPTH = 100;
 export const MAX_IMPORT_POINT_COUNT = 500_000;
 export const MAX_IMPORT_ITEM_COUNT = 10_000;
 

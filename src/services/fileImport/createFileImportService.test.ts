@@ -55,7 +55,7 @@ test('a later file supersedes a read in progress', async () => {
 
 test('a save that is cancelled halfway leaves no Item', async () => {
   await fileImport.openFiles([createFile(`<gpx>${'<wpt lat="45" lon="10"/>'.repeat(300)}</gpx>`)]);
-  fileImport.state.subscribe(({ progress }) => progress?.fraction > 0 && fileImport.cancelTask());
+  storageServices.items.watchChanges(fileImport.cancelTask);
   expect(await fileImport.saveCandidates(getPreview().candidates)).toBeNull();
   expect(getSavedNames()).toEqual([]);
 });

@@ -17,7 +17,7 @@ interface Dependencies {
 
 type Phase = 'reading' | 'saving';
 
-export interface FileImportState {
+interface FileImportState {
   progress: { phase: Phase; fraction: number } | null;
   preview: ImportPreview | null;
 }

@@ -7,7 +7,7 @@ import { markUpdated, putEdit, requireItem } from './itemChanges';
 import type { ItemList } from './itemList';
 
 /** The vertices become the first `keepCount` stored ones followed by `appended`. */
-export interface TailUpdate {
+interface TailUpdate {
   keepCount: number;
   appended: readonly Vertex[];
   fields?: Partial<Omit<Item, 'id' | 'photos'>>;

@@ -8,7 +8,7 @@ import { ITEM_BATCH_SIZE, type ItemStore } from '../../store/itemStore';
 /** More rows than a screen shows. */
 const FIRST_PAGE_SIZE = 20;
 
-export interface ItemsState {
+interface ItemsState {
   /** Saved Items, newest first. */
   items: readonly Item[];
   /** False while `items` holds only the newest ones. */

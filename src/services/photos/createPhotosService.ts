@@ -71,5 +71,3 @@ export function createPhotosService({ camera, files, imageEncoder, photoFiles }:
       files.resolveUri(size === 'full' ? photo.localUri : getThumbnailPath(photo.id)),
   };
 }
-
-export type PhotosService = ReturnType<typeof createPhotosService>;

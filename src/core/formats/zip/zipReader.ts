@@ -16,7 +16,7 @@ interface ReadOptions {
   checkpoint?: Checkpoint;
 }
 
-export interface ZipReader {
+interface ZipReader {
   entries: ReadonlyMap<string, ZipEntry>;
   /** Verifies the entry's size and checksum. A missing or damaged entry is a UserError. */
   readFile(name: string, options: ReadOptions): Promise<Uint8Array>;
