@@ -49,6 +49,8 @@ export function TextField({
         <Input
           aria-label={label}
           placeholderTextColor={colors.placeholder}
+          // iOS keeps the caret above the keyboard only if the field itself does not scroll.
+          scrollEnabled={Platform.OS === 'ios' && inputProps.multiline ? false : undefined}
           {...inputProps}
           style={[
             styles.input,

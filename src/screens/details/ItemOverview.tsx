@@ -1,8 +1,6 @@
 import { format } from 'date-fns/format';
-import { useCallback } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { getAreaBreakdownInSteps } from '../../core/items/areaBreakdown';
 import { formatMeasurement, KIND_LABELS } from '../../core/items/describe';
 import type { LoadedItem } from '../../core/items/model';
 import { formatCount } from '../../core/units/formatNumber';
@@ -16,7 +14,7 @@ import { ItemReadout } from '../widgets/ItemReadout';
 import { KIND_ICONS } from '../widgets/kindIcons';
 import { ShapeOutline } from '../widgets/ShapeOutline';
 import { CloudStatus } from '../widgets/share/CloudStatus';
-import { useDeferredResult } from '../widgets/useDeferredResult';
+import { useAreaBreakdown } from '../widgets/useAreaBreakdown';
 import { useSettings } from '../widgets/useSettings';
 import { AreaFacts } from './AreaFacts';
 import { ItemPhotos } from './ItemPhotos';
@@ -32,8 +30,7 @@ export function ItemOverview({ item, vertices }: LoadedItem) {
   const outlineHeight = item.kind === 'point' ? 112 : Math.max(128, Math.round(window.height / 4));
 
   const needsBreakdown = item.kind === 'area' && (item.hasCrossing || item.preview.length > 1);
-  const measure = useCallback(() => getAreaBreakdownInSteps(vertices), [vertices]);
-  const { result: breakdown } = useDeferredResult(needsBreakdown ? measure : null, vertices.length);
+  const breakdown = useAreaBreakdown(needsBreakdown ? vertices : null);
 
   return (
     <Column gap="lg" style={styles.overview}>

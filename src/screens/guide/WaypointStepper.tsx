@@ -1,13 +1,17 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useMemo } from 'react';
+import { useCallback } from 'react';
 import { StyleSheet } from 'react-native';
-import { findWaypointIndexes, getAdjacentWaypointIndex } from '../../core/guidance/waypoints';
+import {
+  findWaypointIndexesInSteps,
+  getAdjacentWaypointIndex,
+} from '../../core/guidance/waypoints';
 import type { ItemKind, Vertex } from '../../core/items/model';
 import { formatNumber } from '../../core/units/formatNumber';
 import { Button } from '../../ui/Button';
 import { layout, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { useDeferredResult } from '../widgets/useDeferredResult';
 
 interface WaypointStepperProps {
   kind: ItemKind;
@@ -24,10 +28,11 @@ export function WaypointStepper({
   vertexIndex,
   onChange,
 }: WaypointStepperProps) {
-  const waypointIndexes = useMemo(
-    () => findWaypointIndexes(kind, vertices, initialIndex),
+  const findIndexes = useCallback(
+    () => findWaypointIndexesInSteps(kind, vertices, initialIndex),
     [kind, vertices, initialIndex],
   );
+  const waypointIndexes = useDeferredResult(findIndexes, vertices.length).result ?? [];
 
   function getButtonProps(step: -1 | 1) {
     const adjacentIndex = getAdjacentWaypointIndex(kind, waypointIndexes, vertexIndex, step);

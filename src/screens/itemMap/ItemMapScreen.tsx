@@ -2,7 +2,6 @@ import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { formatPosition } from '../../core/coordinates/formatPosition';
 import { CROSSING_WARNING } from '../../core/geo/crossings';
-import { getAreaBreakdownInSteps } from '../../core/items/areaBreakdown';
 import type { Item, Vertex } from '../../core/items/model';
 import { getPreviewVertices } from '../../core/map/itemDetail';
 import { listCrossingMarkers, listPhotoMarkers } from '../../core/map/itemMarkers';
@@ -24,7 +23,7 @@ import { PhotoStrip } from '../widgets/photos/PhotoStrip';
 import { PhotoViewer } from '../widgets/photos/PhotoViewer';
 import { PremiumGate } from '../widgets/premium/PremiumGate';
 import { showError } from '../widgets/showError';
-import { useDeferredResult } from '../widgets/useDeferredResult';
+import { useAreaBreakdown } from '../widgets/useAreaBreakdown';
 import { useSettings } from '../widgets/useSettings';
 
 export function ItemMapScreen({ route }: ScreenProps<'ItemMap'>) {
@@ -49,13 +48,8 @@ function useVertices({ id, updatedAt }: Item, isMapReady: boolean) {
   return vertices;
 }
 
-function useItemMarkers(item: Item, vertices: readonly Vertex[] | null) {
-  const { photos, hasCrossing, vertexCount } = item;
-  const measure = useMemo(
-    () => (vertices && hasCrossing ? () => getAreaBreakdownInSteps(vertices) : null),
-    [vertices, hasCrossing],
-  );
-  const crossings = useDeferredResult(measure, vertexCount).result?.crossings;
+function useItemMarkers({ photos, hasCrossing }: Item, vertices: readonly Vertex[] | null) {
+  const crossings = useAreaBreakdown(hasCrossing ? vertices : null)?.crossings;
   return useMemo(
     () => [...listPhotoMarkers(photos, vertices ?? []), ...listCrossingMarkers(crossings ?? [])],
     [photos, vertices, crossings],

@@ -1,7 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
-import { useStore } from 'zustand';
 import { formatMeasurement } from '../../core/items/describe';
 import { formatCount } from '../../core/units/formatNumber';
 import { Banner } from '../../ui/Banner';
@@ -12,6 +11,7 @@ import { useServices } from '../servicesContext';
 import { askDiscardRecording } from '../widgets/askDiscardRecording';
 import { describeError } from '../widgets/showError';
 import { useAction } from '../widgets/useAction';
+import { useForegroundStore } from '../widgets/useForegroundStore';
 import { useSettings } from '../widgets/useSettings';
 
 /** The way back into an open recording, and the choice to resume or discard an interrupted one. */
@@ -19,7 +19,7 @@ export function RecordingCard() {
   const { recorder } = useServices();
   const navigation = useAppNavigation();
   const settings = useSettings();
-  const { recording, writeError, restoreError } = useStore(recorder.state);
+  const { recording, writeError, restoreError } = useForegroundStore(recorder.state);
 
   const openRecorder = () => navigation.navigate('Recorder');
   const resume = useAction(async () => {

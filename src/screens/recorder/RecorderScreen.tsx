@@ -1,5 +1,4 @@
 import { useEffect, useState } from 'react';
-import { useStore } from 'zustand';
 import type { RecordingSnapshot } from '../../services/recorder/recorderState';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
@@ -8,6 +7,7 @@ import { showToast } from '../../ui/toast';
 import type { ScreenProps } from '../routes';
 import { useServices } from '../servicesContext';
 import { describeError, showError } from '../widgets/showError';
+import { useForegroundStore } from '../widgets/useForegroundStore';
 import { RecorderView } from './RecorderView';
 
 const NO_RECORDING_MESSAGE = 'Go back and choose New Path or New Area.';
@@ -15,7 +15,7 @@ const NO_RECORDING_MESSAGE = 'Go back and choose New Path or New Area.';
 export function RecorderScreen({ route }: ScreenProps<'Recorder'>) {
   const kind = route.params?.kind;
   const { recorder } = useServices();
-  const openRecording = useStore(recorder.state, (state) => state.recording);
+  const { recording: openRecording } = useForegroundStore(recorder.state);
   const [isStarting, setIsStarting] = useState(kind !== undefined);
   const [emptyMessage, setEmptyMessage] = useState(NO_RECORDING_MESSAGE);
   // The last snapshot stays on screen during the transition after Finish or Discard.

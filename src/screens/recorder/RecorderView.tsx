@@ -7,6 +7,7 @@ import { Screen } from '../../ui/Screen';
 import { SplitLayout } from '../../ui/SplitLayout';
 import { useLiveFix } from '../widgets/location/useLiveFix';
 import type { MapPanelHandle } from '../widgets/map/mapPanelProps';
+import { useAreaBreakdown } from '../widgets/useAreaBreakdown';
 import { MainButtons } from './MainButtons';
 import { RecorderBanners } from './RecorderBanners';
 import { RecorderMap } from './RecorderMap';
@@ -26,7 +27,8 @@ export function RecorderView({ recording }: { recording: RecordingSnapshot }) {
   const isPaused = recording.status === 'paused' || recording.isInterrupted;
   const drawing = useDrawing(recording, isPaused);
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
-  const breakdown = useMemo(() => recording.checkArea(), [recording]);
+  const checkedVertices = useMemo(() => recording.getVerticesToCheck(), [recording]);
+  const breakdown = useAreaBreakdown(checkedVertices);
   const isLoopClosed = useIsLoopClosed(recording, liveFix.fix);
   const status = { recording, liveFix, isPaused, isLoopClosed };
   const { height, fontScale } = useWindowDimensions();

@@ -40,7 +40,7 @@ function getHint({ recording, liveFix, isDrawing }: RecordingFiguresProps, autoT
 export function RecordingFigures(props: RecordingFiguresProps) {
   const { recording, liveFix, breakdown, isDrawing } = props;
   const { units, coordinateFormat, autoTrack } = useSettings();
-  const areaM2 = breakdown && getAreaM2(recording, breakdown);
+  const areaM2 = breakdown ? getAreaM2(recording, breakdown) : recording.areaM2;
   const { areaMarginM2, missingPointCount, target, perimeterM, lengthM } = recording;
   // Along the first side the margin exceeds the area and says nothing. While the user draws, the
   // hint stays, because a resized map would move under their finger.

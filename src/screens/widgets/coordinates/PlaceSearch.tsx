@@ -1,6 +1,7 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Search from 'lucide-react-native/icons/search';
 import { useEffect, useState } from 'react';
+import { OFFLINE_MESSAGE } from '../../../core/sharing/offlineError';
 import type { Place } from '../../../ports/geocoder';
 import type { PlaceSearchResult } from '../../../services/places/createPlacesService';
 import { Card } from '../../../ui/Card';
@@ -70,7 +71,7 @@ function SearchResult(props: {
         <Text variant="captionStrong" tone="warning">
           Search unavailable
         </Text>
-        {result.status === 'offline' && <Text variant="caption">Offline – try later</Text>}
+        {result.status === 'offline' && <Text variant="caption">{OFFLINE_MESSAGE}</Text>}
       </Row>
     );
   }

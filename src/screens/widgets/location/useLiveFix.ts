@@ -1,5 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
+import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 import { isStaleAge } from '../../../core/recording/fixStatus';
 import type { Fix } from '../../../core/tracking/fix';
@@ -32,6 +33,8 @@ export function useLiveFix(): LiveFix {
       }
       const stopWatch = location.watchFixes(updateAge);
       const timer = setInterval(() => {
+        // Timers keep running during background tracking, when nothing should render.
+        if (AppState.currentState === 'background') return;
         updateAge();
         // No platform reports that access has come back while the app stays in the foreground.
         if (!location.state.getState().canUseGps) void location.refreshAccess();
