@@ -4,7 +4,7 @@ import { forEachEdge } from '../geo/ring';
 export type Segment = readonly [start: PlanePoint, end: PlanePoint];
 
 /** A line that passes this close to a corner or an edge touches it. */
-const TOUCH_DISTANCE_M = 0.005;
+export const TOUCH_DISTANCE_M = 0.005;
 
 export function getPlaneDistanceM(a: PlanePoint, b: PlanePoint): number {
   return Math.hypot(b.x - a.x, b.y - a.y);

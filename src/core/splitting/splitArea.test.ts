@@ -62,6 +62,7 @@ test.each([
   ['along an edge', [SQUARE], '0,0 20,0', 'missesArea'],
   ['of one point', [SQUARE], '5,5', 'missesArea'],
   ['with a loop', [SQUARE], '-5,5 15,5 15,10 10,10 10,-5', 'lineCrossesItself'],
+  ['across a shared side', [SQUARE, parseMeters('0,0 20,0 10,5')], '5,-5 5,25', 'sharedSide'],
   ['across a bow-tie', [parseMeters('0,0 20,20 20,0 0,20')], '5,-5 5,25', 'invalidArea'],
 ])('a line %s is refused', (_, rings, line, problem) => {
   expect(splitRings(rings, parseMeters(line))).toMatchObject({ pieces: [], problem });

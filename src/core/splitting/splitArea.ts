@@ -21,6 +21,7 @@ import {
   getPointAlong,
   locatePoint,
   toSegments,
+  TOUCH_DISTANCE_M,
 } from './planeGeometry';
 
 export interface Piece {
@@ -31,6 +32,8 @@ export interface Piece {
 export const SPLIT_PROBLEM_MESSAGES = {
   missesArea: 'The line does not divide the area. Draw it from one side to another.',
   lineCrossesItself: 'The line crosses itself. Undo its last point.',
+  sharedSide:
+    'The line crosses a side that an exclusion shares with another boundary. Move the line, or reshape the outline in Edit.',
   tooComplex: 'The line makes too many parts or points. Draw a simpler one.',
   invalidArea:
     'This area has edges that cross, or an exclusion that overlaps a boundary. Fix that in Edit first.',
@@ -66,6 +69,13 @@ function crossesItself(line: readonly GraphNode[]): boolean {
   const segments = toSegments(line);
   return segments.some((segment, index) =>
     segments.slice(index + 2).some((other) => findIntersection(segment, other) !== null),
+  );
+}
+
+/** True when `route` meets two rings at one point, where there is no ground between them to cut. */
+function crossesSharedSide(route: readonly GraphNode[]): boolean {
+  return toSegments(route).some(
+    ([start, end]) => getPlaneDistanceM(start, end) <= TOUCH_DISTANCE_M,
   );
 }
 
@@ -181,7 +191,9 @@ export function* splitAreaInSteps(
   pieces.sort((a, b) => b.areaM2 - a.areaM2);
   const errorM2 = pieces.reduce((sumM2, piece) => sumM2 + piece.areaM2, -areaM2);
   if (Math.abs(errorM2) > areaM2 * MAX_RELATIVE_AREA_ERROR) return refuseSplit('invalidArea');
-  if (pieces.length < 2) return refuseSplit('missesArea');
+  if (pieces.length < 2) {
+    return refuseSplit(crossesSharedSide(cut.route) ? 'sharedSide' : 'missesArea');
+  }
   if (pieces.some((piece) => piece.vertices.length > MAX_VERTEX_COUNT))
     return refuseSplit('tooComplex');
   return { pieces, problem: null };
