@@ -15,7 +15,8 @@ async function stopServer(server: FastifyInstance): Promise<void> {
   server.log.info('shutting down');
   // Otherwise a connection that is busy now would stay open, idle, after its response.
   server.server.keepAliveTimeout = 1;
-  setTimeout(() => server.server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS).unref();
+  // Closing the HTTP connections is not enough: an unresponsive database holds the pools open.
+  setTimeout(() => process.exit(1), SHUTDOWN_TIMEOUT_MS).unref();
   await server.close();
 }
 
