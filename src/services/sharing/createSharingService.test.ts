@@ -63,6 +63,12 @@ test('without text messaging, the CSV goes to the share sheet', async () => {
   expect(getFileName(getSharedFile())).toBe('North field.csv');
 });
 
+test('a device that cannot share at all leaves a failed job', async () => {
+  sharing.shareFile.mockResolvedValue('unavailable');
+  await expect(services.sharing.shareFile([item.id], 'csv')).rejects.toThrow('cannot share files');
+  expect(getJobs()).toMatchObject([{ state: 'failed' }]);
+});
+
 test('a composer that fails leaves a failed job with the reason', async () => {
   sharing.composeEmail.mockRejectedValue(new Error('No activity found'));
   await expect(services.sharing.sendEmail([item.id], 'original')).rejects.toThrow();

@@ -44,6 +44,7 @@ export function createSharingService(dependencies: Dependencies) {
     try {
       await records.setJobState(job.id, 'running');
       const result = await task();
+      if (result.outcome === 'unavailable') throw new UserError('This device cannot share files.');
       if (result.outcome === 'cancelled') await records.failJob(job.id, 'Cancelled');
       else await records.setJobState(job.id, 'done');
       return result;
