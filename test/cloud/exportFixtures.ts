@@ -4,7 +4,7 @@ import { createStorageServices } from '../../src/services/createStorageServices'
 import { openExportRecordStore } from '../../src/services/sharing/exportRecordStore';
 import { PARCEL } from '../fieldCases';
 
-const QUICK_RETRY_POLICY = { timeoutMs: 100, backoffDelaysMs: [1, 1, 1] };
+const QUICK_RETRY_POLICY = { timeoutMs: 100, backoffDelaysMs: [1, 1, 1], removalRetryDelayMs: 50 };
 
 /** Starts the services that cloud export needs. A second call on `adapters` is a relaunch. */
 export async function launchCloudApp(adapters, retryPolicy = QUICK_RETRY_POLICY) {

@@ -62,7 +62,7 @@ beforeEach(async () => {
     `http://127.0.0.1:${proxy.address().port}/`,
     adapters.device,
   );
-  retryPolicy = { timeoutMs: 30_000, backoffDelaysMs: [1, 1, 1] };
+  retryPolicy = { timeoutMs: 30_000, backoffDelaysMs: [1, 1, 1], removalRetryDelayMs: 50 };
   app = await launchCloudApp(adapters, retryPolicy);
   item = await createParcel(app, PHOTO_CONTENTS);
 });

@@ -48,7 +48,11 @@ export function getOrphanedPhotoIds(copy: CloudCopy, item: Item | null): string[
 }
 
 export function isCopyCurrent(copy: CloudCopy | null, item: Item): boolean {
-  return copy?.csv?.itemUpdatedAt === item.updatedAt && getMissingPhotos(copy, item).length === 0;
+  return (
+    copy?.csv?.itemUpdatedAt === item.updatedAt &&
+    getMissingPhotos(copy, item).length === 0 &&
+    getOrphanedPhotoIds(copy, item).length === 0
+  );
 }
 
 export function getActiveLink(copy: CloudCopy | null): ShareLink | null {

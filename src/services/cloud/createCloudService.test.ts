@@ -22,6 +22,11 @@ function runDuringNextUpload(action) {
   });
 }
 
+function runWhileRemovalsFail(action) {
+  const rejectRemoval = () => Promise.reject(new ExportStoreError(503));
+  return exportStore.remove.withImplementation(rejectRemoval, action);
+}
+
 /** The new process is online, holds no lock, and has none of the old listeners. */
 async function relaunchApp() {
   await app.store.close();
@@ -196,17 +201,39 @@ describe('the cloud copy is removed', () => {
     expect(remoteFiles.size).toBe(0);
   });
 
-  test('by a later pass when the server was down', async () => {
+  test("before the next file of another Item's export", async () => {
+    const otherItem = await createParcel(app);
+    await app.runExport(otherItem);
+    exportStore.put.mockClear();
+    runDuringNextUpload(() => app.items.deleteItem(otherItem.id));
+    await app.runExport(item);
+    const [removalOrder] = exportStore.remove.mock.invocationCallOrder;
+    expect(removalOrder).toBeLessThan(exportStore.put.mock.invocationCallOrder[1]);
+  });
+
+  test('after a delay when the server was down', async () => {
     jest.spyOn(console, 'warn').mockImplementation();
     await app.runExport(item);
-    await exportStore.remove.withImplementation(
-      () => Promise.reject(new ExportStoreError(503)),
-      () => app.items.deleteItem(item.id).then(app.cloud.drainQueue),
-    );
-    expect(remoteFiles.size).toBe(3);
-    await app.cloud.drainQueue();
+    await runWhileRemovalsFail(() => app.items.deleteItem(item.id).then(app.cloud.drainQueue));
+    await app.waitForRecords(({ copies }) => copies.size === 0);
     expect(remoteFiles.size).toBe(0);
   });
+});
+
+test('a copy that still holds a deleted photo is out of date', async () => {
+  jest.spyOn(console, 'warn').mockImplementation();
+  await app.runExport(item);
+  await runWhileRemovalsFail(async () => {
+    await app.runExport(await app.items.removePhoto(item.id, item.photos[0].id));
+    expect((await getStatus()).kind).toBe('outdated');
+  });
+});
+
+test('the photos of a removed copy are local again', async () => {
+  await app.runExport(item);
+  await app.cloud.removeCopies([item.id]);
+  await app.cloud.drainQueue();
+  expect((await app.items.getItem(item.id)).photos).toEqual(item.photos);
 });
 
 describe('a link', () => {

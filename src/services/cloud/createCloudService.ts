@@ -9,7 +9,7 @@ import type { ItemsService } from '../items/createItemsService';
 import type { ExportRecordStore } from '../sharing/exportRecordStore';
 import { createExportQueue, type QueueState } from './exportQueue';
 import { createItemTransfer } from './itemTransfer';
-import { createRequestSender, type RetryPolicy } from './requestSender';
+import { createRequestSender, DEFAULT_RETRY_POLICY, type RetryPolicy } from './requestSender';
 
 interface Dependencies extends Pick<Adapters, 'device' | 'files' | 'locks' | 'network'> {
   exportStore: ExportStore;
@@ -22,16 +22,24 @@ export type CloudService = ReturnType<typeof createCloudService>;
 
 /** Resumes unfinished uploads and removals at once, on reconnection and on return to the app. */
 export function createCloudService(dependencies: Dependencies) {
-  const { device, exportStore, items, locks, network, records, retryPolicy } = dependencies;
+  const { device, exportStore, items, locks, network, records } = dependencies;
+  const { retryPolicy = DEFAULT_RETRY_POLICY } = dependencies;
   const state = createStore<QueueState>(() => ({ isOnline: true, progress: null }));
   const sendRequest = createRequestSender(network, retryPolicy);
   const transfer = createItemTransfer({ ...dependencies, sendRequest });
-  const queue = createExportQueue({ locks, network, records, transfer, setState: state.setState });
+  const queue = createExportQueue({
+    locks,
+    network,
+    records,
+    transfer,
+    retryPolicy,
+    setState: state.setState,
+  });
 
   function resumeQueue(): void {
     const { jobs, copies } = records.state.getState();
     if (copies.size === 0 && ![...jobs.values()].some(isQueuedCloudJob)) return;
-    queue.requestPass().catch((error: unknown) => console.warn('The export queue failed', error));
+    queue.startPass();
   }
 
   async function removeFromJobs(jobs: ExportJob[], itemIds: readonly string[]): Promise<void> {

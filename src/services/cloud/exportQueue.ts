@@ -5,6 +5,7 @@ import type { Locks } from '../../ports/locks';
 import type { Network } from '../../ports/network';
 import type { ExportRecordStore } from '../sharing/exportRecordStore';
 import type { ItemTransfer } from './itemTransfer';
+import type { RetryPolicy } from './requestSender';
 
 export interface QueueState {
   /** As of the queue's last pass. */
@@ -18,13 +19,17 @@ interface Dependencies {
   network: Network;
   records: ExportRecordStore;
   transfer: ItemTransfer;
+  retryPolicy: RetryPolicy;
   setState: (patch: Partial<QueueState>) => void;
 }
 
 /** Keeps no work in memory: each pass reads what is left to do from the store. */
-export function createExportQueue({ locks, network, records, transfer, setState }: Dependencies) {
+export function createExportQueue(dependencies: Dependencies) {
+  const { locks, network, records, transfer, retryPolicy, setState } = dependencies;
   const passQueue = pLimit(1);
   let lastPass = Promise.resolve();
+  let isRemovalDue = false;
+  let removalRetryTimer: ReturnType<typeof setTimeout> | undefined;
 
   /** Planned anew for each file, so that a cancellation, an edit or a deletion applies at once. */
   async function findNextUpload(jobId: string, itemId: string) {
@@ -43,6 +48,8 @@ export function createExportQueue({ locks, network, records, transfer, setState 
         setState({ progress: { jobId, sentFileCount, totalFileCount } });
         await uploadFile();
         sentFileCount++;
+        // A link shows a deleted Item or photo until it is removed, so that does not wait for the job.
+        if (isRemovalDue) await removeAllOrphans();
         uploadFile = await findNextUpload(jobId, itemId);
       }
     }
@@ -63,10 +70,14 @@ export function createExportQueue({ locks, network, records, transfer, setState 
 
   /** A removal that fails stays in its CloudCopy, and the next pass tries it again. */
   async function removeAllOrphans(): Promise<void> {
+    isRemovalDue = false;
+    clearTimeout(removalRetryTimer);
     try {
       for (const copy of await records.copies.listDocuments()) await transfer.removeOrphans(copy);
     } catch (error) {
-      if (!(error instanceof OfflineError)) console.warn('Failed to remove a cloud copy', error);
+      if (error instanceof OfflineError) return;
+      console.warn('Failed to remove a cloud copy', error);
+      removalRetryTimer = setTimeout(startPass, retryPolicy.removalRetryDelayMs);
     }
   }
 
@@ -83,13 +94,18 @@ export function createExportQueue({ locks, network, records, transfer, setState 
     if (jobs.length > 0) await removeAllOrphans();
   }
 
-  return {
-    /** Resolves after a pass that starts after this call. Only one tab runs a pass at a time. */
-    requestPass(): Promise<void> {
-      if (passQueue.pendingCount === 0) {
-        lastPass = passQueue(() => locks.runExclusive('cloudExport', runPass));
-      }
-      return lastPass;
-    },
-  };
+  /** Resolves after a pass that starts after this call. Only one tab runs a pass at a time. */
+  function requestPass(): Promise<void> {
+    isRemovalDue = true;
+    if (passQueue.pendingCount === 0) {
+      lastPass = passQueue(() => locks.runExclusive('cloudExport', runPass));
+    }
+    return lastPass;
+  }
+
+  function startPass(): void {
+    requestPass().catch((error: unknown) => console.warn('The export queue failed', error));
+  }
+
+  return { requestPass, startPass };
 }

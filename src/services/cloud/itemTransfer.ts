@@ -133,6 +133,7 @@ export function createItemTransfer(dependencies: Dependencies) {
       uploadedPhotoIds: omitIds(uploadedPhotoIds, photoIds),
       ...(!item && { csv: null, link: null }),
     }));
+    await items.setPhotoUploads(copy.id, photoIds, { uploadState: 'local', remoteKey: null });
     // The CSV is first, because removing it revokes the link.
     if (!item) await removeFile(copy.id, CSV_PATH);
     for (const photoId of photoIds) {

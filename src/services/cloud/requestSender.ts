@@ -8,11 +8,14 @@ export interface RetryPolicy {
   timeoutMs: number;
   /** One entry per retry. */
   backoffDelaysMs: readonly number[];
+  /** From a removal's last retry to the next pass, since a removal has no Retry button. */
+  removalRetryDelayMs: number;
 }
 
-const DEFAULT_RETRY_POLICY: RetryPolicy = {
+export const DEFAULT_RETRY_POLICY: RetryPolicy = {
   timeoutMs: 30_000,
   backoffDelaysMs: [1000, 2000, 4000],
+  removalRetryDelayMs: 60_000,
 };
 
 /** A longer `Retry-After` fails the job with the time to wait, instead of blocking the queue. */
