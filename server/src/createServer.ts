@@ -64,10 +64,11 @@ export async function createServer(config: Config, logStream: LogStream): Promis
   });
 
   // No body is parsed: the upload route reads the raw stream.
-  server.removeAllContentTypeParsers();
   server.addContentTypeParser('*', (_request, _payload, done) => done(null));
 
   server.addHook('onRequest', async (request, reply) => {
+    // The key determines a file's type. Fastify would answer 415 to an empty or malformed header.
+    delete request.raw.headers['content-type'];
     reply.headers(SECURITY_HEADERS);
     if (request.routeOptions.url === '/health') return;
     await dependencies.rateLimits.countAddressRequest(request.ip);

@@ -21,8 +21,8 @@ test('a file stored through one instance is returned unchanged by another', asyn
   expect(photo.equals(Buffer.from(await response.arrayBuffer()))).toBe(true);
 });
 
-test.each(['text/csv', 'text/plain', 'application/json'])(
-  'a second PUT, sent as %s, replaces the file',
+test.each(['text/csv', 'text/plain', 'application/json', ''])(
+  'a second PUT, sent as %j, replaces the file',
   async (contentType) => {
     await device.send('PUT', device.csvPath, 'first');
     await device.send('PUT', device.csvPath, 'second', { 'content-type': contentType });

@@ -6,7 +6,7 @@ const PADDING = 56;
 const MIN_POINT_DISTANCE = 1;
 const MAX_CORNER_DOT_COUNT = 40;
 const MAX_SCALE_BAR_WIDTH = 140;
-const METRES_PER_DEGREE = 111_195;
+const METERS_PER_DEGREE = 111_195;
 
 interface Point {
   x: number;
@@ -31,12 +31,12 @@ function getRange(values: number[]) {
 /** Equirectangular metres. Longitudes are unwrapped, so a shape across ±180° stays in one piece. */
 function projectParts(parts: Position[][]): Point[][] {
   const centerLat = getRange(parts.flat().map(({ lat }) => lat)).center;
-  const metresPerLonDegree = METRES_PER_DEGREE * Math.cos((centerLat * Math.PI) / 180);
+  const metersPerLonDegree = METERS_PER_DEGREE * Math.cos((centerLat * Math.PI) / 180);
   let unwrappedLon = 0;
   return parts.map((part) =>
     part.map(({ lat, lon }) => {
       unwrappedLon = lon + 360 * Math.round((unwrappedLon - lon) / 360);
-      return { x: unwrappedLon * metresPerLonDegree, y: -lat * METRES_PER_DEGREE };
+      return { x: unwrappedLon * metersPerLonDegree, y: -lat * METERS_PER_DEGREE };
     }),
   );
 }
@@ -51,13 +51,13 @@ function thinPoints(points: Point[]): Point[] {
   });
 }
 
-function createScaleBar(unitsPerMetre: number): Outline['scaleBar'] {
-  const maxLengthM = MAX_SCALE_BAR_WIDTH / unitsPerMetre;
+function createScaleBar(unitsPerMeter: number): Outline['scaleBar'] {
+  const maxLengthM = MAX_SCALE_BAR_WIDTH / unitsPerMeter;
   const magnitudeM = 10 ** Math.floor(Math.log10(maxLengthM));
   const factor = [5, 2].find((candidate) => candidate * magnitudeM <= maxLengthM) ?? 1;
   const lengthM = Number((factor * magnitudeM).toPrecision(1));
   return {
-    width: Math.round(lengthM * unitsPerMetre),
+    width: Math.round(lengthM * unitsPerMeter),
     label: lengthM >= 1000 ? `${lengthM / 1000} km` : `${lengthM} m`,
   };
 }
