@@ -23,6 +23,7 @@ import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { SplitScreen } from '../screens/split/SplitScreen';
 import { showError } from '../screens/widgets/showError';
 import { useSettings } from '../screens/widgets/useSettings';
+import { dismissDialogs } from '../ui/dialog';
 import { useIsDark } from '../ui/theme';
 import { linking } from './linking';
 import { ScreenBoundary } from './ScreenBoundary';
@@ -43,6 +44,8 @@ export function Navigator({ navigationRef, overlay }: NavigatorProps) {
       theme={useIsDark() ? DarkTheme : DefaultTheme}
       linking={linking}
       onReady={() => void maintenance.runStartupTasks().catch(showError)}
+      // The browser's back button can close the screen that asked a question.
+      onStateChange={dismissDialogs}
       documentTitle={{ enabled: false }}
     >
       <BottomSheetModalProvider>

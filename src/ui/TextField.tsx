@@ -1,5 +1,5 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { useContext } from 'react';
+import { useContext, type ComponentType, type Ref } from 'react';
 import {
   Platform,
   TextInput,
@@ -15,6 +15,7 @@ import { Text } from './Text';
 import { createStylesHook, radius, size, spacing, typography, useColors } from './theme';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+  ref?: Ref<TextInput>;
   label: string;
   /** Keeps `label` as the accessible name only. */
   isLabelHidden?: boolean;
@@ -37,7 +38,10 @@ export function TextField({
   const colors = useColors();
   const isInSheet = useContext(IsInSheetContext);
   // BottomSheetTextInput lifts its sheet above the keyboard, but throws on blur in browsers.
-  const Input = isInSheet && Platform.OS !== 'web' ? BottomSheetTextInput : TextInput;
+  const Input =
+    isInSheet && Platform.OS !== 'web'
+      ? (BottomSheetTextInput as ComponentType<TextInputProps>)
+      : TextInput;
   return (
     <Column gap="xs" style={style}>
       {!isLabelHidden && (

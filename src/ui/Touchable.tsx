@@ -1,4 +1,6 @@
+import type { KeyboardEvent } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -6,17 +8,31 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-interface TouchableProps extends Omit<PressableProps, 'style'> {
+interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  onPress: () => void;
   style?: StyleProp<ViewStyle>;
   dimsWhenDisabled?: boolean;
 }
 
-/** A Pressable with the app's pressed and disabled appearance. Its default role is button. */
-export function Touchable({ style, dimsWhenDisabled = true, ...props }: TouchableProps) {
+/** A Pressable with the app's pressed and disabled appearance. */
+export function Touchable({
+  role = 'button',
+  style,
+  dimsWhenDisabled = true,
+  ...props
+}: TouchableProps) {
+  // react-native-web handles Space for buttons, but not for switches, radios and checkboxes.
+  function pressOnSpace(event: KeyboardEvent) {
+    if (role === 'button' || event.key !== ' ') return;
+    event.preventDefault();
+    if (!props.disabled && !event.repeat) props.onPress();
+  }
+
   return (
     <Pressable
-      role="button"
       {...props}
+      {...(Platform.OS === 'web' && { onKeyDown: pressOnSpace })}
+      role={role}
       style={({ pressed }) => [
         style,
         pressed && styles.pressed,

@@ -35,6 +35,10 @@ export function showDialog<T>(content: DialogContent<T>): Promise<T | null> {
   });
 }
 
+export function dismissDialogs(): void {
+  for (const dialog of dialogQueue.getState()) dialog.close(null);
+}
+
 export async function askConfirmation(options: {
   title: string;
   message: string;

@@ -1,7 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
-import { formatMeasurement } from '../../core/items/describe';
 import { formatCount } from '../../core/units/formatNumber';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
@@ -12,13 +11,11 @@ import { askDiscardRecording } from '../widgets/askDiscardRecording';
 import { describeError } from '../widgets/showError';
 import { useAction } from '../widgets/useAction';
 import { useForegroundStore } from '../widgets/useForegroundStore';
-import { useSettings } from '../widgets/useSettings';
 
 /** The way back into an open recording, and the choice to resume or discard an interrupted one. */
 export function RecordingCard() {
   const { recorder } = useServices();
   const navigation = useAppNavigation();
-  const settings = useSettings();
   const { recording, writeError, restoreError } = useForegroundStore(recorder.state);
 
   const openRecorder = () => navigation.navigate('Recorder');
@@ -41,11 +38,7 @@ export function RecordingCard() {
       )
     );
   }
-  const message = [
-    recording.name,
-    formatCount(recording.vertexCount, 'point'),
-    formatMeasurement({ ...recording, preview: [] }, settings),
-  ].join(' · ');
+  const message = `${recording.name} · ${formatCount(recording.addedCount, 'point')}`;
 
   if (recording.isInterrupted) {
     return (
@@ -63,7 +56,7 @@ export function RecordingCard() {
     recording.status === 'paused'
       ? ({ tone: 'warning', icon: CirclePause, title: 'Recording paused' } as const)
       : ({ tone: 'primary', icon: CircleDot, title: 'Recording in progress' } as const);
-  const failure = { tone: 'danger', title: 'The latest points are not saved yet' } as const;
+  const failure = { tone: 'danger', title: 'Latest changes not saved yet' } as const;
   return (
     <Banner {...(writeError ? failure : status)} message={message}>
       <Button label="Open recorder" icon={ChevronRight} variant="primary" onPress={openRecorder} />

@@ -1,9 +1,9 @@
-import { useState } from 'react';
-import { Keyboard, Platform, StyleSheet } from 'react-native';
+import { useRef, useState } from 'react';
+import { Keyboard, Platform, StyleSheet, type TextInput } from 'react-native';
 import { useStore, type StoreApi } from 'zustand';
 import type { Position } from '../../../core/geo/position';
-import { createEntry, parseEntry, splitPair } from '../../../core/recording/coordinateEntry';
 import type { CoordinateEntry } from '../../../core/recording/coordinateEntry';
+import { createEntry, parseEntry, splitPair } from '../../../core/recording/coordinateEntry';
 import { Button } from '../../../ui/Button';
 import { Row } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
@@ -39,6 +39,7 @@ const FIELD_PROPS = {
 export function CoordinateForm(props: CoordinateFormProps) {
   const { submitLabel, reference, onSubmit, onClose, draftStore } = props;
   const draft = useStore(draftStore);
+  const longitudeRef = useRef<TextInput>(null);
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const [rejection, setRejection] = useState<{ draft: CoordinateDraft; message: string }>();
   const { position, latError, lonError } = parseEntry(draft);
@@ -77,10 +78,14 @@ export function CoordinateForm(props: CoordinateFormProps) {
           error={wasSubmitted ? latError : null}
           onChangeText={changeLatitude}
           onBlur={() => draftStore.setState(splitPair)}
+          onSubmitEditing={() => longitudeRef.current?.focus()}
+          submitBehavior="submit"
+          returnKeyType="next"
           style={styles.field}
         />
         <TextField
           {...FIELD_PROPS}
+          ref={longitudeRef}
           label="Longitude"
           placeholder="-105.27"
           value={draft.lonText}
