@@ -59,7 +59,7 @@ test('sorts the Library by distance from the user', async ({ app, context }) => 
   await context.setGeolocation({ latitude: 45, longitude: 10, accuracy: 5 });
   await seedItem(app, { kind: 'point', name: 'Near', parts: [[[45.001, 10]]] });
   await seedItem(app, { kind: 'point', name: 'Far', parts: [[[46, 10]]] });
-  await pressButton(app, 'Sort');
+  await pressButton(app, 'Sort: Newest');
   await pressButton(app, 'Nearest');
   const nearRow = getButton(app, /^Near, .*111\.13 m away/);
   await expect(nearRow).toBeVisible();

@@ -1,3 +1,4 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -15,11 +16,13 @@ interface BannerProps {
   title: string;
   message?: string;
   icon?: IconGlyph;
+  /** For a banner that is a link. */
+  hasChevron?: boolean;
   /** Buttons for the next step. */
   children?: ReactNode;
 }
 
-export function Banner({ tone, title, message, icon, children }: BannerProps) {
+export function Banner({ tone, title, message, icon, hasChevron, children }: BannerProps) {
   const colors = useColors();
   return (
     <Column gap="sm" style={[styles.banner, { backgroundColor: colors[`${tone}Surface`] }]}>
@@ -31,6 +34,7 @@ export function Banner({ tone, title, message, icon, children }: BannerProps) {
           </Text>
           {message !== undefined && <Text variant="caption">{message}</Text>}
         </Column>
+        {hasChevron && <Icon glyph={ChevronRight} tone={tone} />}
       </Row>
       {children}
     </Column>

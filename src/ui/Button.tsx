@@ -45,9 +45,8 @@ export function Button({
   ...pressHandlers
 }: ButtonProps) {
   const colors = useColors();
-  // The caption of a disabled button says why, so it keeps its full contrast.
-  const explainsDisabled = disabled && caption !== undefined;
-  const { fill, tone } = explainsDisabled ? DISABLED_VARIANT : VARIANTS[variant];
+  const { fill, tone } = disabled && variant !== 'plain' ? DISABLED_VARIANT : VARIANTS[variant];
+  const textProps = { tone, isCompact: layout !== 'regular', style: styles.label };
   return (
     <Touchable
       {...pressHandlers}
@@ -55,17 +54,18 @@ export function Button({
       accessibilityHint={caption}
       aria-busy={isBusy}
       disabled={disabled || isBusy}
-      dimsWhenDisabled={!explainsDisabled}
+      // The caption of a disabled button says why, so it keeps its full contrast.
+      dimsWhenDisabled={caption === undefined}
       style={[styles.button, styles[layout], fill && { backgroundColor: colors[fill] }, style]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[tone]} />}
       {!isBusy && icon && <Icon glyph={icon} tone={tone} />}
       <View style={styles.labels}>
-        <Text variant={LABEL_VARIANTS[layout]} tone={tone} style={styles.label}>
+        <Text variant={LABEL_VARIANTS[layout]} {...textProps}>
           {label}
         </Text>
         {caption !== undefined && (
-          <Text variant="caption" tone={tone} style={styles.label}>
+          <Text variant="caption" {...textProps}>
             {caption}
           </Text>
         )}
@@ -87,13 +87,19 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm,
     minWidth: size.target,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
     borderRadius: radius.regular,
   },
   regular: { minHeight: size.target },
   large: { minHeight: size.largeTarget },
-  stacked: { flexDirection: 'column', gap: 2, minHeight: 56, paddingHorizontal: spacing.xs },
+  stacked: {
+    flexDirection: 'column',
+    alignSelf: 'stretch',
+    gap: 2,
+    minHeight: 56,
+    paddingHorizontal: spacing.xs,
+  },
   labels: { flexShrink: 1, maxWidth: '100%' },
   label: { textAlign: 'center' },
 });

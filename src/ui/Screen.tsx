@@ -8,6 +8,8 @@ import { Column, layout, Row } from './Stack';
 import { Text } from './Text';
 import { createStylesHook, readableColumn, spacing } from './theme';
 
+const MAX_LARGE_TITLE_LENGTH = 24;
+
 interface ScreenProps {
   /** A string becomes the heading; a node takes the heading's position. */
   title: ReactNode;
@@ -37,19 +39,13 @@ export function Screen({
         <Row gap="none" style={[styles.header, !isFullWidth && readableColumn]}>
           {leading}
           <View style={[styles.title, leading === null && styles.leadingTitle]}>
-            {typeof title === 'string' ? (
-              <Text variant="title" role="heading" numberOfLines={2} maxFontSizeMultiplier={1.3}>
-                {title}
-              </Text>
-            ) : (
-              title
-            )}
+            {typeof title === 'string' ? <Title text={title} /> : title}
           </View>
           {actions}
         </Row>
-        <View style={layout.fill}>{children}</View>
+        <View style={[layout.fill, !isFullWidth && styles.topDivider]}>{children}</View>
         {Boolean(footer) && (
-          <View style={styles.footer}>
+          <View style={styles.topDivider}>
             <Column gap="sm" style={styles.footerContent}>
               {footer}
             </Column>
@@ -70,6 +66,16 @@ export function ScrollBody({ children }: { children: ReactNode }) {
   );
 }
 
+/** A long title, such as a record's name, is set smaller so that all of it shows. */
+function Title({ text }: { text: string }) {
+  const variant = text.length > MAX_LARGE_TITLE_LENGTH ? 'bodyStrong' : 'title';
+  return (
+    <Text isCompact variant={variant} role="heading" numberOfLines={3}>
+      {text}
+    </Text>
+  );
+}
+
 function BackButton() {
   const navigation = useNavigation();
   return <IconButton icon={ArrowLeft} label="Back" onPress={() => navigation.goBack()} />;
@@ -78,9 +84,9 @@ function BackButton() {
 const useStyles = createStylesHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   header: { minHeight: 56, paddingHorizontal: spacing.xs },
-  title: { flex: 1, paddingHorizontal: spacing.xs },
+  title: { flex: 1, padding: spacing.xs },
   leadingTitle: { paddingLeft: spacing.md },
-  footer: { borderTopWidth: 1, borderTopColor: colors.divider },
+  topDivider: { borderTopWidth: 1, borderTopColor: colors.divider },
   footerContent: { ...readableColumn, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   scrollContent: { ...readableColumn, flexGrow: 1, gap: spacing.xl, padding: spacing.lg },
 }));

@@ -1,13 +1,11 @@
-import { Icon, type IconGlyph } from './Icon';
 import { layout, Row } from './Stack';
 import { Text } from './Text';
 import { createStylesHook, radius, size, spacing } from './theme';
 import { Touchable } from './Touchable';
 
-export interface ChoiceOption<T extends string> {
+interface ChoiceOption<T extends string> {
   value: T;
   label: string;
-  icon?: IconGlyph;
 }
 
 interface SegmentedControlProps<T extends string> {
@@ -23,7 +21,7 @@ export function SegmentedControl<T extends string>(props: SegmentedControlProps<
   const styles = useStyles();
   return (
     <Row role="radiogroup" aria-label={props.label} wraps>
-      {props.options.map(({ value, label, icon }) => {
+      {props.options.map(({ value, label }) => {
         const isSelected = value === props.value;
         const tone = isSelected ? 'primary' : 'muted';
         return (
@@ -35,8 +33,7 @@ export function SegmentedControl<T extends string>(props: SegmentedControlProps<
             onPress={() => props.onChange(value)}
             style={[layout.grow, styles.chip, isSelected && styles.selectedChip]}
           >
-            {icon && <Icon glyph={icon} tone={tone} size={18} />}
-            <Text variant="bodyStrong" tone={tone} style={styles.label}>
+            <Text isCompact variant="bodyStrong" tone={tone} style={layout.centeredText}>
               {label}
             </Text>
           </Touchable>
@@ -48,18 +45,14 @@ export function SegmentedControl<T extends string>(props: SegmentedControlProps<
 
 const useStyles = createStylesHook((colors) => ({
   chip: {
-    flexDirection: 'row',
-    alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.sm,
     minWidth: size.target,
     minHeight: size.target,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     borderWidth: 2,
     borderColor: colors.surface,
     borderRadius: radius.regular,
     backgroundColor: colors.surface,
   },
   selectedChip: { borderColor: colors.primary, backgroundColor: colors.primarySurface },
-  label: { flexShrink: 1, textAlign: 'center' },
 }));

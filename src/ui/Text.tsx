@@ -1,14 +1,22 @@
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
-import { typography, useColors, type Tone } from './theme';
+import { COMPACT_FONT_SCALE, MAX_FONT_SCALE, typography, useColors, type Tone } from './theme';
 
-export interface TextProps extends NativeTextProps {
+export interface TextProps extends Omit<NativeTextProps, 'maxFontSizeMultiplier'> {
   variant?: keyof typeof typography;
   tone?: Tone;
+  /** Limits the text's growth to COMPACT_FONT_SCALE. */
+  isCompact?: boolean;
 }
 
 const variantStyles = StyleSheet.create(typography);
 
-export function Text({ variant = 'body', tone = 'text', style, ...props }: TextProps) {
+export function Text({ variant = 'body', tone = 'text', isCompact, style, ...props }: TextProps) {
   const colors = useColors();
-  return <NativeText {...props} style={[variantStyles[variant], { color: colors[tone] }, style]} />;
+  return (
+    <NativeText
+      {...props}
+      maxFontSizeMultiplier={isCompact ? COMPACT_FONT_SCALE : MAX_FONT_SCALE[variant]}
+      style={[variantStyles[variant], { color: colors[tone] }, style]}
+    />
+  );
 }

@@ -12,7 +12,15 @@ import { Icon, type IconGlyph } from './Icon';
 import { IsInSheetContext } from './sheetContext';
 import { Column } from './Stack';
 import { Text } from './Text';
-import { createStylesHook, radius, size, spacing, typography, useColors } from './theme';
+import {
+  createStylesHook,
+  MAX_FONT_SCALE,
+  radius,
+  size,
+  spacing,
+  typography,
+  useColors,
+} from './theme';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
@@ -52,6 +60,7 @@ export function TextField({
       <View style={styles.inputFrame}>
         <Input
           aria-label={label}
+          maxFontSizeMultiplier={MAX_FONT_SCALE.body}
           placeholderTextColor={colors.placeholder}
           // iOS keeps the caret above the keyboard only if the field itself does not scroll.
           scrollEnabled={Platform.OS === 'ios' && inputProps.multiline ? false : undefined}

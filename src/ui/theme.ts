@@ -74,6 +74,20 @@ export const typography = {
   captionStrong: { fontFamily: getFontFamily('Barlow_600SemiBold'), fontSize: 14, lineHeight: 19 },
 } satisfies Record<string, TextStyle>;
 
+/** How far text follows the system's text size. Large type grows less, as on iOS and Android. */
+export const MAX_FONT_SCALE = {
+  readout: 1.3,
+  title: 1.6,
+  figure: 1.8,
+  body: 2,
+  bodyStrong: 2,
+  caption: 2,
+  captionStrong: 2,
+} satisfies Record<keyof typeof typography, number>;
+
+/** The limit for text that cannot scroll away, such as on docked controls and over a map. */
+export const COMPACT_FONT_SCALE = 1.4;
+
 /** Centres content and keeps it at a readable width in wide windows. */
 export const readableColumn = {
   width: '100%',

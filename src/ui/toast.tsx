@@ -5,7 +5,8 @@ import { createStore, useStore } from 'zustand';
 import { radius, readableColumn, typography, useColors } from './theme';
 
 /** Below the header, so that a toast never covers the Back button. */
-const TOAST_OFFSET = 56;
+const TOAST_OFFSET = 64;
+const MAX_TOAST_WIDTH = 440;
 const DURATIONS_MS = { success: 3000, info: 4000, error: 7000 };
 
 export function showToast(message: string, kind: keyof typeof DURATIONS_MS = 'info'): void {
@@ -34,7 +35,7 @@ export function ToastHost() {
       offset={insets.top + TOAST_OFFSET}
       visibleToasts={2}
       toastOptions={{
-        toastContainerStyle: readableColumn,
+        toastContainerStyle: { ...readableColumn, maxWidth: MAX_TOAST_WIDTH },
         titleStyle: { ...typography.bodyStrong, fontWeight: 'normal', color: colors.text },
         style: {
           borderWidth: 1,

@@ -9,10 +9,10 @@ import { useSettings } from '../widgets/useSettings';
 function TotalRow({ label, value }: { label: string; value: string }) {
   return (
     <Row accessible gap="none" wraps>
-      <Text tone="muted" maxFontSizeMultiplier={1.3} style={layout.grow}>
+      <Text tone="muted" isCompact style={layout.grow}>
         {`${label} `}
       </Text>
-      <Text variant="figure" maxFontSizeMultiplier={1.3}>
+      <Text variant="figure" isCompact>
         {value}
       </Text>
     </Row>
@@ -31,7 +31,7 @@ export function LegendTotals({ items }: { items: readonly Item[] }) {
         <TotalRow label="Total area" value={formatAreaWithSecondUnit(areaM2, units)} />
       )}
       {areaM2 !== null && areaM2 > 0 && areaMarginM2 !== null && (
-        <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.3} style={styles.margin}>
+        <Text variant="caption" tone="muted" isCompact style={styles.margin}>
           {formatAreaMargin(areaMarginM2, areaM2, units)}
         </Text>
       )}

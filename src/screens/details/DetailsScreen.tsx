@@ -1,6 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
-import { useStore } from 'zustand';
 import type { Item, Vertex } from '../../core/items/model';
 import { askConfirmation } from '../../ui/dialog';
 import { IconButton } from '../../ui/IconButton';
@@ -10,6 +9,7 @@ import type { ScreenProps } from '../routes';
 import { useServices } from '../servicesContext';
 import { ItemFallback } from '../widgets/ItemFallback';
 import { useAction } from '../widgets/useAction';
+import { useListedItem } from '../widgets/useListedItem';
 import { useLoadedItem } from '../widgets/useLoadedItem';
 import { FindPointSheet } from './FindPointSheet';
 import { ItemActions } from './ItemActions';
@@ -23,9 +23,7 @@ export function DetailsScreen({ route, navigation }: ScreenProps<'Details'>) {
   const { itemId } = route.params;
   const { items } = useServices();
   const loaded = useLoadedItem(itemId);
-  // The listed Item holds the totals and the preview, so they show before any vertex is read.
-  const listedItem = useStore(items.state, (state) => state.items.find(({ id }) => id === itemId));
-  const item = listedItem ?? (loaded.status === 'ready' ? loaded.item : null);
+  const item = useListedItem(itemId) ?? (loaded.status === 'ready' ? loaded.item : null);
   const vertices = loaded.status === 'ready' ? loaded.vertices : NO_VERTICES;
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
 
@@ -61,7 +59,7 @@ export function DetailsScreen({ route, navigation }: ScreenProps<'Details'>) {
         keyExtractor={(vertex) => vertex.id}
         ListHeaderComponent={
           <>
-            <ItemOverview item={item} vertices={vertices} />
+            <ItemOverview item={item} vertices={vertices} onFindPoint={() => setSelectedIndex(0)} />
             <PointTableHeader item={item} />
           </>
         }

@@ -52,7 +52,7 @@ export function ElevationProfile({ elevation, width }: { elevation: Elevation; w
           <Text variant="captionStrong">{`Lowest ${lowest}`}</Text>
         </View>
       </View>
-      <FactRow isQuiet label="Start" value={formatLength(lengthM, units)} />
+      <FactRow isQuiet label="Start" value={`End, ${formatLength(lengthM, units)}`} />
     </Section>
   );
 }

@@ -1,9 +1,11 @@
-import { format } from 'date-fns/format';
+import Compass from 'lucide-react-native/icons/compass';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { formatMeasurement, KIND_LABELS } from '../../core/items/describe';
 import type { LoadedItem } from '../../core/items/model';
+import { formatDate } from '../../core/units/formatDate';
 import { formatCount } from '../../core/units/formatNumber';
+import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { Section } from '../../ui/Section';
 import { Column, layout, Row } from '../../ui/Stack';
@@ -19,9 +21,14 @@ import { useSettings } from '../widgets/useSettings';
 import { AreaFacts } from './AreaFacts';
 import { ItemPhotos } from './ItemPhotos';
 import { PathFacts } from './PathFacts';
+import { PointFacts } from './PointFacts';
+
+interface ItemOverviewProps extends LoadedItem {
+  onFindPoint: () => void;
+}
 
 /** Everything above the point table. `vertices` is empty until they have loaded. */
-export function ItemOverview({ item, vertices }: LoadedItem) {
+export function ItemOverview({ item, vertices, onFindPoint }: ItemOverviewProps) {
   const settings = useSettings();
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
@@ -31,6 +38,9 @@ export function ItemOverview({ item, vertices }: LoadedItem) {
 
   const needsBreakdown = item.kind === 'area' && (item.hasCrossing || item.preview.length > 1);
   const breakdown = useAreaBreakdown(needsBreakdown ? vertices : null);
+
+  const pointCount = item.kind === 'point' ? [] : [formatCount(item.vertexCount, 'point')];
+  const facts = [KIND_LABELS[item.kind], ...pointCount, formatDate(item.createdAt)];
 
   return (
     <Column gap="lg" style={styles.overview}>
@@ -44,11 +54,7 @@ export function ItemOverview({ item, vertices }: LoadedItem) {
         <Row gap="xs">
           <Icon glyph={KIND_ICONS[item.kind]} tone="muted" size={16} />
           <Text variant="captionStrong" tone="muted" style={layout.fill}>
-            {[
-              KIND_LABELS[item.kind],
-              formatCount(item.vertexCount, 'point'),
-              format(item.createdAt, 'd MMM yyyy'),
-            ].join(' · ')}
+            {facts.join(' · ')}
           </Text>
         </Row>
         {item.kind === 'point' ? (
@@ -62,6 +68,18 @@ export function ItemOverview({ item, vertices }: LoadedItem) {
       </Column>
       {item.kind === 'area' && <AreaFacts item={item} vertices={vertices} breakdown={breakdown} />}
       {item.kind === 'path' && <PathFacts vertices={vertices} width={contentWidth} />}
+      {item.kind === 'point' && vertices[0] && (
+        <>
+          <Button
+            label="Find this point"
+            icon={Compass}
+            variant="tonal"
+            layout="large"
+            onPress={onFindPoint}
+          />
+          <PointFacts vertex={vertices[0]} />
+        </>
+      )}
       <CloudStatus itemId={item.id} />
       {item.notes !== '' && (
         <Section title="Notes">
@@ -69,15 +87,17 @@ export function ItemOverview({ item, vertices }: LoadedItem) {
         </Section>
       )}
       {item.photos.length > 0 && <ItemPhotos item={item} vertices={vertices} />}
-      <Section title="Points">
-        <Text variant="caption" tone="muted">
-          Tap a point to find it again. Bearings are from true north.
-        </Text>
-      </Section>
+      {item.kind !== 'point' && (
+        <Section title="Points">
+          <Text variant="caption" tone="muted">
+            Tap a point to find it again. Bearings are from true north.
+          </Text>
+        </Section>
+      )}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  overview: { ...readableColumn, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  overview: { ...readableColumn, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });

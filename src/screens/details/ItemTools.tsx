@@ -47,6 +47,7 @@ export function ItemTools({ item, vertices }: LoadedItem) {
     {
       kinds: ['area'],
       label: 'Compare with deed',
+      description: 'Check the area that is on paper',
       icon: Scale,
       onSelect: () => setOpenSheet('deed'),
     },
@@ -60,6 +61,7 @@ export function ItemTools({ item, vertices }: LoadedItem) {
     {
       kinds: ['area'],
       label: 'Walk an exclusion',
+      description: 'Go round the part to leave out',
       icon: Footprints,
       onSelect: () => record.run('exclusion'),
     },
@@ -82,11 +84,13 @@ export function ItemTools({ item, vertices }: LoadedItem) {
     {
       kinds: ['area', 'path'],
       label: 'Continue recording',
+      description: 'Add points after the last one',
       icon: Play,
       onSelect: () => record.run('extend'),
     },
     {
       label: 'Duplicate',
+      description: 'Save a copy to work on',
       icon: CopyPlus,
       onSelect: () => saveCopy.run(() => items.duplicateItem(itemId)),
     },
@@ -97,7 +101,7 @@ export function ItemTools({ item, vertices }: LoadedItem) {
     <>
       <IconButton icon={EllipsisVertical} label="More tools" onPress={() => setOpenSheet('menu')} />
       <MenuSheet
-        title="Tools"
+        title="More tools"
         isOpen={openSheet === 'menu'}
         onClose={closeSheet}
         options={tools.filter(({ kinds }) => kinds?.includes(item.kind) ?? true)}

@@ -1,4 +1,3 @@
-import { format } from 'date-fns/format';
 import Camera from 'lucide-react-native/icons/camera';
 import { useWindowDimensions, View } from 'react-native';
 import { formatPosition } from '../../core/coordinates/formatPosition';
@@ -6,6 +5,7 @@ import { getPartHeading } from '../../core/items/describe';
 import type { LoadedItem, Vertex } from '../../core/items/model';
 import { formatBearing, getSide } from '../../core/items/sides';
 import { formatLength } from '../../core/units/format';
+import { formatDateTime } from '../../core/units/formatDate';
 import { formatCount } from '../../core/units/formatNumber';
 import { Icon } from '../../ui/Icon';
 import { Column, layout } from '../../ui/Stack';
@@ -55,7 +55,9 @@ export function PointRow({ item, vertices, vertex, index, onPress }: PointRowPro
   const numberColumnStyle = useNumberColumnStyle(item.vertexCount);
   const { units, coordinateFormat } = useSettings();
   const position = formatPosition(vertex, coordinateFormat);
-  const time = vertex.recordedAt ? format(vertex.recordedAt, 'd MMM yyyy, HH:mm:ss') : 'No time';
+  const time = vertex.recordedAt
+    ? formatDateTime(vertex.recordedAt, { withSeconds: true })
+    : 'No time';
   const side = getSide(item.kind, vertices, index);
   const sideLines = side ? [formatLength(side.lengthM, units), formatBearing(side.bearingDeg)] : [];
   const photoCount = item.photos.filter(({ vertexId }) => vertexId === vertex.id).length;

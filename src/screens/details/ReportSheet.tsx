@@ -22,7 +22,7 @@ export function ReportSheet({ itemId, onClose }: { itemId: string; onClose: () =
         this record’s notes and photos. It needs no signal.
       </Text>
       {createPdf.isBusy && (
-        <ProgressBar label="Preparing the report" fraction={createPdf.fraction} />
+        <ProgressBar label="Preparing the report…" fraction={createPdf.fraction} />
       )}
       <Button
         label="Create PDF"

@@ -1,12 +1,13 @@
 import Footprints from 'lucide-react-native/icons/footprints';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { DISCLAIMER_TEXT, DISCLAIMER_TITLE } from '../../core/disclaimer';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { ListRow } from '../../ui/ListRow';
 import { Screen, ScrollBody } from '../../ui/Screen';
+import { useIsShortWindow } from '../../ui/useIsShortWindow';
 import { useServices } from '../servicesContext';
 import { FieldIllustration } from '../widgets/FieldIllustration';
 import { useAction } from '../widgets/useAction';
@@ -16,7 +17,7 @@ const MIN_ILLUSTRATED_HEIGHT = 640;
 
 export function DisclaimerScreen() {
   const { settings } = useServices();
-  const { height } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow(MIN_ILLUSTRATED_HEIGHT);
   const accept = useAction(() => settings.updateSettings({ disclaimerAccepted: true }));
   return (
     <Screen
@@ -27,7 +28,7 @@ export function DisclaimerScreen() {
       }
     >
       <ScrollBody>
-        {height >= MIN_ILLUSTRATED_HEIGHT && (
+        {!isShortWindow && (
           <View style={styles.illustration}>
             <FieldIllustration />
           </View>

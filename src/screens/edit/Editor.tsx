@@ -51,7 +51,7 @@ export function Editor({ original, initialTool }: EditorProps) {
   }
 
   const tabBar = session.tool === 'select' && (
-    <View style={[styles.tabBar, !hasTabsInHeader && styles.tabBarBelowHeader]}>
+    <View style={hasTabsInHeader ? styles.tabsInHeader : styles.tabsBelowHeader}>
       <SegmentedControl label="What to edit" options={TABS} value={tab} onChange={setTab} />
     </View>
   );
@@ -113,7 +113,7 @@ export function Editor({ original, initialTool }: EditorProps) {
 }
 
 const styles = StyleSheet.create({
-  tabBar: { flexShrink: 1, paddingHorizontal: spacing.lg },
-  tabBarBelowHeader: { ...readableColumn, paddingBottom: spacing.sm },
-  saveButton: { marginLeft: spacing.xs, marginRight: spacing.md },
+  tabsInHeader: { flexGrow: 1, maxWidth: 420, paddingHorizontal: spacing.lg },
+  tabsBelowHeader: { ...readableColumn, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  saveButton: { paddingHorizontal: spacing.lg, marginLeft: spacing.xs, marginRight: spacing.md },
 });

@@ -2,12 +2,12 @@ import { useRef } from 'react';
 import type { MapPress } from '../../core/map/scene';
 import { SplitLayout } from '../../ui/SplitLayout';
 import type { MapPanelHandle } from '../widgets/map/mapPanelProps';
+import { ShapeWarnings } from '../widgets/ShapeWarnings';
 import { showError } from '../widgets/showError';
 import { CrosshairControls } from './CrosshairControls';
 import { DraftMap } from './DraftMap';
 import { DraftTotals } from './DraftTotals';
 import { PointControls } from './PointControls';
-import { ShapeWarnings } from './ShapeWarnings';
 import type { EditSession } from './useEditSession';
 
 interface MapTabProps {
@@ -47,7 +47,7 @@ export function MapTab({ session, onTypeCoordinates }: MapTabProps) {
       <DraftTotals session={session} />
       {tool === 'select' ? (
         <>
-          {breakdown && <ShapeWarnings breakdown={breakdown} />}
+          <ShapeWarnings breakdown={breakdown} />
           <PointControls session={session} mapRef={mapRef} onTypeCoordinates={onTypeCoordinates} />
         </>
       ) : (

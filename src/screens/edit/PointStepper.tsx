@@ -31,13 +31,13 @@ export function PointStepper({ draft, selection, onSelect }: PointStepperProps) 
         onPress={() => onSelect(previousIndex)}
       />
       <Column gap="none" fills accessible aria-live="polite">
-        <Text variant="bodyStrong" style={layout.centeredText}>
+        <Text isCompact variant="bodyStrong" style={layout.centeredText}>
           {selection
             ? `Point ${formatNumber(selection.index + 1, 0)} of ${formatNumber(count, 0)}`
             : 'Tap a point, then drag it'}
           {photoCount > 0 && ` · ${formatCount(photoCount, 'photo')}`}
         </Text>
-        <Text variant="caption" tone="muted" style={layout.centeredText}>
+        <Text isCompact variant="caption" tone="muted" style={layout.centeredText}>
           {selection
             ? formatPosition(selection.vertex, coordinateFormat)
             : 'Tap a side’s middle to add one'}

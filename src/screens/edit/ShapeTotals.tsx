@@ -28,7 +28,7 @@ export function ShapeTotals({ kind, totals, excludedM2 = null, isPending }: Shap
   return (
     <Column gap="none" testID="edit-totals">
       <Row>
-        <Text variant="figure" tone={isPending ? 'muted' : 'text'} style={layout.grow}>
+        <Text isCompact variant="figure" tone={isPending ? 'muted' : 'text'} style={layout.grow}>
           {areaM2 === null
             ? formatLengthWithSecondUnit(lengthM, units)
             : formatAreaWithSecondUnit(areaM2, units)}
@@ -36,7 +36,7 @@ export function ShapeTotals({ kind, totals, excludedM2 = null, isPending }: Shap
         {isPending && <ActivityIndicator aria-label="Measuring" color={colors.primary} />}
       </Row>
       {areaM2 !== null && perimeterM !== null && (
-        <Text variant="caption" tone="muted">
+        <Text isCompact variant="caption" tone="muted">
           {excludedM2 !== null
             ? `${formatArea(areaM2 + excludedM2, units)} gross − ${formatArea(excludedM2, units)} excluded`
             : `Perimeter ${formatLength(perimeterM, units)}`}

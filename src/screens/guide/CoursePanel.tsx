@@ -56,7 +56,7 @@ export function CoursePanel({ course, staleAgeS }: CoursePanelProps) {
             <>
               <Text
                 variant="readout"
-                maxFontSizeMultiplier={1.3}
+
                 style={[layout.centeredText, !isStacked && styles.compactDistance]}
               >
                 {formatLength(course.distanceM, units)}

@@ -51,7 +51,7 @@ export function WaypointStepper({
       <Text
         variant="bodyStrong"
         aria-live="polite"
-        maxFontSizeMultiplier={1.3}
+        isCompact
         style={[layout.fill, layout.centeredText]}
       >
         {`Point ${formatNumber(vertexIndex + 1, 0)} of ${formatNumber(vertices.length, 0)}`}

@@ -71,5 +71,5 @@ function ListHeader({ preview, selection }: CandidateListProps) {
 }
 
 const styles = StyleSheet.create({
-  header: { ...readableColumn, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  header: { ...readableColumn, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
 });

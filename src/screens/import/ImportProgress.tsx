@@ -1,7 +1,5 @@
 import { useStore } from 'zustand';
-import { Button } from '../../ui/Button';
 import { ProgressBar } from '../../ui/ProgressBar';
-import { Column, Row } from '../../ui/Stack';
 import { useServices } from '../servicesContext';
 
 const PHASE_LABELS = { reading: 'Reading…', saving: 'Saving…' };
@@ -11,11 +9,10 @@ export function ImportProgress() {
   const progress = useStore(fileImport.state, (state) => state.progress);
   if (!progress) return null;
   return (
-    <Row gap="lg">
-      <Column fills>
-        <ProgressBar label={PHASE_LABELS[progress.phase]} fraction={progress.fraction} />
-      </Column>
-      <Button label="Cancel" onPress={fileImport.cancelTask} />
-    </Row>
+    <ProgressBar
+      label={PHASE_LABELS[progress.phase]}
+      fraction={progress.fraction}
+      onCancel={fileImport.cancelTask}
+    />
   );
 }

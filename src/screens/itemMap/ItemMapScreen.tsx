@@ -1,7 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { formatPosition } from '../../core/coordinates/formatPosition';
-import { CROSSING_WARNING } from '../../core/geo/crossings';
 import type { Item, Vertex } from '../../core/items/model';
 import { getPreviewVertices } from '../../core/map/itemDetail';
 import { listCrossingMarkers, listPhotoMarkers } from '../../core/map/itemMarkers';
@@ -22,6 +21,7 @@ import { createPhotoCaptioner } from '../widgets/photoCaptions';
 import { PhotoStrip } from '../widgets/photos/PhotoStrip';
 import { PhotoViewer } from '../widgets/photos/PhotoViewer';
 import { PremiumGate } from '../widgets/premium/PremiumGate';
+import { ShapeWarnings } from '../widgets/ShapeWarnings';
 import { showError } from '../widgets/showError';
 import { useAreaBreakdown } from '../widgets/useAreaBreakdown';
 import { useSettings } from '../widgets/useSettings';
@@ -48,14 +48,6 @@ function useVertices({ id, updatedAt }: Item, isMapReady: boolean) {
   return vertices;
 }
 
-function useItemMarkers({ photos, hasCrossing }: Item, vertices: readonly Vertex[] | null) {
-  const crossings = useAreaBreakdown(hasCrossing ? vertices : null)?.crossings;
-  return useMemo(
-    () => [...listPhotoMarkers(photos, vertices ?? []), ...listCrossingMarkers(crossings ?? [])],
-    [photos, vertices, crossings],
-  );
-}
-
 function ItemMap({ item }: { item: Item }) {
   const [isMapReady, setIsMapReady] = useState(false);
   const vertices = useVertices(item, isMapReady);
@@ -65,7 +57,14 @@ function ItemMap({ item }: { item: Item }) {
     const showsVertices = kind !== 'point' && vertices !== null;
     return [{ id, kind, color, showsVertices, vertices: vertices ?? getPreviewVertices(item) }];
   }, [item, vertices]);
-  const markers = useItemMarkers(item, vertices);
+  const breakdown = useAreaBreakdown(item.hasCrossing ? vertices : null);
+  const markers = useMemo(
+    () => [
+      ...listPhotoMarkers(item.photos, vertices ?? []),
+      ...listCrossingMarkers(breakdown?.crossings ?? []),
+    ],
+    [item, vertices, breakdown],
+  );
   const getCaption = useMemo(
     () => (vertices ? createPhotoCaptioner(item.photos, vertices) : undefined),
     [item, vertices],
@@ -83,6 +82,7 @@ function ItemMap({ item }: { item: Item }) {
     <>
       <SplitLayout map={map} maxPanelHeight="40%">
         <ItemSummary item={item} />
+        <ShapeWarnings breakdown={breakdown} />
         {item.photos.length > 0 && <PhotoStrip photos={item.photos} getCaption={getCaption} />}
       </SplitLayout>
       <PhotoViewer
@@ -112,7 +112,6 @@ function ItemSummary({ item }: { item: Item }) {
       <ItemReadout areaM2={item.areaM2} lengthM={item.lengthM} />
       <AreaMargin areaM2={item.areaM2} areaMarginM2={item.areaMarginM2} />
       <Text tone="muted">{facts.join(' · ')}</Text>
-      {item.hasCrossing && <Text tone="warning">{CROSSING_WARNING}</Text>}
     </Column>
   );
 }

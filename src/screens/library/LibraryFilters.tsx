@@ -2,13 +2,15 @@ import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Check from 'lucide-react-native/icons/check';
 import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import type { SortOrder } from '../../core/items/query';
+import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
-import { IconButton } from '../../ui/IconButton';
 import { MenuSheet } from '../../ui/MenuSheet';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Column, layout, Row } from '../../ui/Stack';
 import { TextField } from '../../ui/TextField';
+import { size } from '../../ui/theme';
 import type { LibraryQuery } from './useLibraryQuery';
 
 const KIND_OPTIONS = [
@@ -18,12 +20,12 @@ const KIND_OPTIONS = [
   { value: 'point', label: 'Points' },
 ] as const;
 
-const SORT_OPTIONS: { order: SortOrder; label: string; description: string }[] = [
-  { order: 'newest', label: 'Newest', description: 'The latest record first' },
-  { order: 'nearest', label: 'Nearest', description: 'By distance from where you are' },
-  { order: 'name', label: 'Name', description: 'A to Z' },
-  { order: 'size', label: 'Size', description: 'The largest areas, then the longest paths' },
-];
+const SORT_OPTIONS: Record<SortOrder, { label: string; description: string }> = {
+  newest: { label: 'Newest', description: 'The latest record first' },
+  nearest: { label: 'Nearest', description: 'By distance from where you are' },
+  name: { label: 'Name', description: 'A to Z' },
+  size: { label: 'Size', description: 'The largest areas, then the longest paths' },
+};
 
 interface LibraryFiltersProps {
   query: LibraryQuery;
@@ -47,7 +49,14 @@ export function LibraryFilters({ query, onChange }: LibraryFiltersProps) {
           onChangeText={(searchText) => onChange({ ...query, searchText })}
           style={layout.fill}
         />
-        <IconButton icon={ArrowUpDown} label="Sort" onPress={() => setIsSortMenuOpen(true)} />
+        <Button
+          icon={ArrowUpDown}
+          layout="stacked"
+          label={SORT_OPTIONS[query.order].label}
+          accessibilityLabel={`Sort: ${SORT_OPTIONS[query.order].label}`}
+          onPress={() => setIsSortMenuOpen(true)}
+          style={styles.sortButton}
+        />
       </Row>
       <SegmentedControl
         label="Filter by kind"
@@ -59,9 +68,8 @@ export function LibraryFilters({ query, onChange }: LibraryFiltersProps) {
         title="Sort by"
         isOpen={isSortMenuOpen}
         onClose={() => setIsSortMenuOpen(false)}
-        options={SORT_OPTIONS.map(({ order, label, description }) => ({
-          label,
-          description,
+        options={(Object.keys(SORT_OPTIONS) as SortOrder[]).map((order) => ({
+          ...SORT_OPTIONS[order],
           trailing: order === query.order && <Icon glyph={Check} tone="primary" />,
           onSelect: () => onChange({ ...query, order }),
         }))}
@@ -69,3 +77,7 @@ export function LibraryFilters({ query, onChange }: LibraryFiltersProps) {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  sortButton: { minWidth: size.largeTarget, minHeight: size.target, paddingVertical: 0 },
+});

@@ -15,8 +15,8 @@ import { readableColumn, spacing } from '../../ui/theme';
 import type { ScreenProps } from '../routes';
 import { FieldIllustration } from '../widgets/FieldIllustration';
 import { useFileImport } from '../widgets/useFileImport';
-import { ItemRow } from './ItemRow';
 import { LibraryFilters } from './LibraryFilters';
+import { LibraryRow } from './LibraryRow';
 import { NearestNotice } from './NearestNotice';
 import { NewItemButtons } from './NewItemButtons';
 import { RecordingCard } from './RecordingCard';
@@ -110,7 +110,7 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
           )
         }
         renderItem={({ item }) => (
-          <ItemRow
+          <LibraryRow
             item={item}
             isSelected={selectedIds?.has(item.id)}
             origin={origin}
@@ -127,7 +127,7 @@ const styles = StyleSheet.create({
   listHeader: {
     ...readableColumn,
     paddingHorizontal: spacing.lg,
-    paddingTop: spacing.xs,
+    paddingTop: spacing.md,
     paddingBottom: spacing.sm,
   },
 });

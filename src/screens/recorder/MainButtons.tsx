@@ -1,7 +1,7 @@
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import Play from 'lucide-react-native/icons/play';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { formatMissingPoints } from '../../core/items/minimumPoints';
 import { Button, type ButtonProps } from '../../ui/Button';
 import { Row } from '../../ui/Stack';
@@ -11,8 +11,6 @@ import { useServices } from '../servicesContext';
 import { useGpsPoint } from '../widgets/location/useGpsPoint';
 import { useAction } from '../widgets/useAction';
 import type { RecorderStatus } from './recorderStatus';
-
-const MIN_FINISH_WIDTH = 70;
 
 interface MainButtonsProps extends RecorderStatus {
   /** Null unless the user is drawing. */
@@ -26,8 +24,6 @@ export function MainButtons(props: MainButtonsProps) {
   const navigation = useAppNavigation();
   const getGpsPoint = useGpsPoint();
   const { missingPointCount } = recording;
-  // With large text the two buttons stack instead of breaking their words.
-  const finishWidth = MIN_FINISH_WIDTH * useWindowDimensions().fontScale;
 
   const resume = useAction(recorder.resume);
   const addGpsPoint = useAction(async () => {
@@ -44,8 +40,7 @@ export function MainButtons(props: MainButtonsProps) {
       const disabled = recording.isAtVertexLimit;
       return { icon: Play, label: 'Resume', disabled, onPress: () => resume.run() };
     }
-    if (onAddAtCrosshair)
-      return { icon: Crosshair, label: 'Add point here', onPress: onAddAtCrosshair };
+    if (onAddAtCrosshair) return { icon: Crosshair, label: 'Add here', onPress: onAddAtCrosshair };
     return {
       icon: MapPinPlus,
       label: 'Add GPS point',
@@ -56,12 +51,12 @@ export function MainButtons(props: MainButtonsProps) {
   }
 
   return (
-    <Row wraps gap="lg" style={styles.row}>
+    <Row gap="lg" style={styles.row}>
       <Button
         {...getNextStep()}
         layout="large"
         variant={isLoopClosed ? 'tonal' : 'primary'}
-        style={[styles.nextStep, { flexBasis: 2 * finishWidth }]}
+        style={styles.nextStep}
       />
       <Button
         label="Finish"
@@ -71,7 +66,7 @@ export function MainButtons(props: MainButtonsProps) {
         disabled={missingPointCount > 0}
         isBusy={finish.isBusy}
         onPress={() => finish.run()}
-        style={[styles.finish, { flexBasis: finishWidth }]}
+        style={styles.finish}
       />
     </Row>
   );
@@ -79,6 +74,6 @@ export function MainButtons(props: MainButtonsProps) {
 
 const styles = StyleSheet.create({
   row: { alignItems: 'stretch' },
-  nextStep: { flexGrow: 2, flexShrink: 1, paddingHorizontal: spacing.sm },
-  finish: { flexGrow: 1, paddingHorizontal: spacing.xs },
+  nextStep: { flex: 2, paddingHorizontal: spacing.sm },
+  finish: { flex: 1, paddingHorizontal: spacing.xs },
 });

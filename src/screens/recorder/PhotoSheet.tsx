@@ -7,6 +7,7 @@ import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Sheet } from '../../ui/Sheet';
 import { showToast } from '../../ui/toast';
 import { useServices } from '../servicesContext';
+import { createPhotoCaptioner } from '../widgets/photoCaptions';
 import { PhotoStrip } from '../widgets/photos/PhotoStrip';
 import { usePhotoCapture } from '../widgets/photos/usePhotoCapture';
 import { showError } from '../widgets/showError';
@@ -32,7 +33,7 @@ interface PhotoSheetProps {
 }
 
 export function PhotoSheet({ recording, isOpen, onClose }: PhotoSheetProps) {
-  const { itemId, kind, target, addedCount, vertices } = recording;
+  const { itemId, target, addedCount, vertices } = recording;
   const { items, recorder } = useServices();
   const photos = usePhotos(itemId);
   const [subject, setSubject] = useState<'lastPoint' | 'wholeItem'>('lastPoint');
@@ -71,11 +72,6 @@ export function PhotoSheet({ recording, isOpen, onClose }: PhotoSheetProps) {
     if (isConfirmed) await items.removePhoto(itemId, photo.id);
   }
 
-  function getCaption({ vertexId }: Photo): string {
-    if (vertexId === null) return `Whole ${kind}`;
-    return `Point ${vertices.findIndex((vertex) => vertex.id === vertexId) + 1}`;
-  }
-
   return (
     <>
       <Sheet title="Photos" isOpen={isOpen} onClose={openPendingSource}>
@@ -86,13 +82,13 @@ export function PhotoSheet({ recording, isOpen, onClose }: PhotoSheetProps) {
             onChange={setSubject}
             options={[
               { value: 'lastPoint', label: 'At last point' },
-              { value: 'wholeItem', label: `Whole ${kind}` },
+              { value: 'wholeItem', label: 'Whole record' },
             ]}
           />
         )}
         <PhotoStrip
           photos={photos}
-          getCaption={getCaption}
+          getCaption={(photo) => createPhotoCaptioner([photo], vertices)(photo)}
           onRemove={(photo) => void removePhoto(photo).catch(showError)}
           onTakePhoto={() => selectSource(capture.takePhoto)}
           onPickPhotos={() => selectSource(capture.pickPhotos)}

@@ -1,13 +1,10 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useMemo, type Ref } from 'react';
-import { CROSSING_WARNING } from '../../core/geo/crossings';
-import { HOLE_PROBLEM_MESSAGES, type AreaBreakdown } from '../../core/items/areaBreakdown';
+import { type AreaBreakdown } from '../../core/items/areaBreakdown';
 import { listCrossingMarkers } from '../../core/map/itemMarkers';
 import type { MapShape } from '../../core/map/scene';
 import { getLeadingVertices } from '../../core/recording/target';
 import type { RecordingSnapshot } from '../../services/recorder/recorderState';
 import { AccuracyPill } from '../widgets/location/AccuracyPill';
-import { MapPill } from '../widgets/location/MapPill';
 import { MapPanel } from '../widgets/map/MapPanel';
 import type { MapPanelHandle } from '../widgets/map/mapPanelProps';
 import { useSettings } from '../widgets/useSettings';
@@ -57,10 +54,6 @@ export function RecorderMap({ mapRef, drawing, breakdown, ...status }: RecorderM
     [recording, showsCorners, isDrawing, referenceShapes],
   );
   const markers = useMemo(() => listCrossingMarkers(breakdown?.crossings ?? []), [breakdown]);
-  const warnings = [
-    ...(markers.length > 0 ? [CROSSING_WARNING] : []),
-    ...(breakdown?.holeProblems.map((problem) => HOLE_PROBLEM_MESSAGES[problem]) ?? []),
-  ];
 
   return (
     <MapPanel
@@ -74,9 +67,6 @@ export function RecorderMap({ mapRef, drawing, breakdown, ...status }: RecorderM
     >
       <AccuracyPill {...liveFix} />
       <WalkNotice {...status} />
-      {warnings.map((warning) => (
-        <MapPill key={warning} role="alert" icon={TriangleAlert} tone="warning" label={warning} />
-      ))}
     </MapPanel>
   );
 }

@@ -30,14 +30,14 @@ export function RecorderTitle({ onRename, ...status }: RecorderStatus & { onRena
   return (
     <Column gap="none">
       <Row>
-        <Text variant="title" role="heading" numberOfLines={1} style={styles.text}>
+        <Text isCompact variant="title" role="heading" numberOfLines={1} style={styles.text}>
           {name}
         </Text>
         {!target && <Icon glyph={Pencil} tone="muted" size={16} />}
       </Row>
       <Row gap="xs">
         <Icon glyph={icon} tone={tone} size={14} />
-        <Text variant="captionStrong" tone={tone} style={styles.text}>
+        <Text isCompact variant="captionStrong" tone={tone} style={styles.text}>
           {`${label} · ${formatCount(addedCount, target ? POINT_NOUNS[target.mode] : 'point')}`}
         </Text>
       </Row>

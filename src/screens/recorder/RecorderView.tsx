@@ -1,10 +1,10 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { useMemo, useRef, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 import type { RecordingSnapshot } from '../../services/recorder/recorderState';
 import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
 import { SplitLayout } from '../../ui/SplitLayout';
+import { useIsShortWindow } from '../../ui/useIsShortWindow';
 import { useLiveFix } from '../widgets/location/useLiveFix';
 import type { MapPanelHandle } from '../widgets/map/mapPanelProps';
 import { useAreaBreakdown } from '../widgets/useAreaBreakdown';
@@ -31,8 +31,7 @@ export function RecorderView({ recording }: { recording: RecordingSnapshot }) {
   const breakdown = useAreaBreakdown(checkedVertices);
   const isLoopClosed = useIsLoopClosed(recording, liveFix.fix);
   const status = { recording, liveFix, isPaused, isLoopClosed };
-  const { height, fontScale } = useWindowDimensions();
-  const isShortWindow = height / fontScale < MIN_HEIGHT_FOR_DOCKED_TOOLS;
+  const isShortWindow = useIsShortWindow(MIN_HEIGHT_FOR_DOCKED_TOOLS);
   const toolRow = <ToolRow {...status} drawing={drawing} onOpenSheet={setOpenSheet} />;
 
   function addAtCrosshair() {

@@ -8,6 +8,7 @@ import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
 import { AreaMargin } from '../widgets/AreaMargin';
 import { ItemReadout } from '../widgets/ItemReadout';
+import { ShapeWarnings } from '../widgets/ShapeWarnings';
 import { useSettings } from '../widgets/useSettings';
 import type { RecorderStatus } from './recorderStatus';
 
@@ -43,9 +44,10 @@ export function RecordingFigures(props: RecordingFiguresProps) {
   const areaM2 = breakdown ? getAreaM2(recording, breakdown) : recording.areaM2;
   const { areaMarginM2, missingPointCount, target, perimeterM, lengthM } = recording;
   // Along the first side the margin exceeds the area and says nothing. While the user draws, the
-  // hint stays, because a resized map would move under their finger.
-  const showsHint =
+  // hint stays until a warning takes its line, because a resized map would move under their finger.
+  const needsHint =
     missingPointCount > 0 || (areaMarginM2 === null ? isDrawing : areaMarginM2 >= (areaM2 ?? 0));
+  const hasCrossing = Boolean(breakdown?.crossings.length);
 
   function getSecondFigure(): string | null {
     if (target?.mode === 'exclusion') {
@@ -63,16 +65,16 @@ export function RecordingFigures(props: RecordingFiguresProps) {
   return (
     <Column gap="none">
       <ItemReadout areaM2={areaM2} lengthM={lengthM} />
-      {showsHint ? (
-        <Text variant="captionStrong" style={styles.hint}>
+      {!needsHint && <AreaMargin areaM2={areaM2} areaMarginM2={areaMarginM2} />}
+      {needsHint && !hasCrossing && (
+        <Text isCompact variant="captionStrong" style={styles.hint}>
           {getHint(props, autoTrack)}
         </Text>
-      ) : (
-        <AreaMargin areaM2={areaM2} areaMarginM2={areaMarginM2} />
       )}
+      <ShapeWarnings breakdown={breakdown} />
       <Row wraps gap="none" style={styles.captions}>
         {captions.filter(Boolean).map((caption, index) => (
-          <Text key={index} variant="caption" tone="muted">
+          <Text key={index} isCompact variant="caption" tone="muted">
             {caption}
           </Text>
         ))}

@@ -54,6 +54,7 @@ export function ToolRow({ recording, liveFix, isPaused, drawing, onOpenSheet }: 
         icon={Keyboard}
         label="Type"
         accessibilityLabel="Type coordinates"
+        variant={liveFix.canUseGps ? 'secondary' : 'tonal'}
         disabled={isPaused}
         onPress={() => onOpenSheet('coordinates')}
       />
@@ -79,7 +80,7 @@ function AutoTrackSwitch({ disabled }: { disabled: boolean }) {
       style={[styles.autoTrack, autoTrack && styles.activeAutoTrack]}
     >
       <SwitchIndicator isOn={autoTrack} />
-      <Text variant="captionStrong" tone={autoTrack ? 'primary' : 'text'}>
+      <Text isCompact variant="captionStrong" tone={autoTrack ? 'primary' : 'text'}>
         Auto-track
       </Text>
     </Touchable>

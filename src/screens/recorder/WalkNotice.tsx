@@ -1,7 +1,7 @@
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Flag from 'lucide-react-native/icons/flag';
 import { rateAccuracy } from '../../core/recording/fixStatus';
-import { MapPill } from '../widgets/location/MapPill';
+import { MapPill } from '../widgets/map/MapPill';
 import { useSettings } from '../widgets/useSettings';
 import type { RecorderStatus } from './recorderStatus';
 

@@ -2,11 +2,10 @@ import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import { useState } from 'react';
 import { Banner } from '../../ui/Banner';
-import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Section } from '../../ui/Section';
-import { Column, Row } from '../../ui/Stack';
 import { useServices } from '../servicesContext';
 import { describeError } from '../widgets/showError';
 import { useLongAction } from '../widgets/useLongAction';
@@ -54,30 +53,28 @@ export function BackupSection() {
   const isBusy = activeAction !== undefined;
   return (
     <Section title="Backup">
-      <ListRow
-        icon={Archive}
-        label="Create backup"
-        description="One file with all saved records, photos and preferences. Keep it off this device."
-        disabled={isBusy}
-        onPress={createBackup.run}
-      />
-      <ListRow
-        icon={ArchiveRestore}
-        label="Restore backup"
-        description="Adds the records from a backup file. Newer records here are kept."
-        disabled={isBusy}
-        onPress={restoreBackup.run}
-      />
+      <Card isList>
+        <ListRow
+          icon={Archive}
+          label="Create backup"
+          description="One file with all saved records, photos and preferences. Keep it off this device."
+          disabled={isBusy}
+          onPress={createBackup.run}
+        />
+        <ListRow
+          icon={ArchiveRestore}
+          label="Restore backup"
+          description="Adds the records from a backup file. Newer records here are kept."
+          disabled={isBusy}
+          onPress={restoreBackup.run}
+        />
+      </Card>
       {activeAction && (
-        <Row gap="md">
-          <Column fills>
-            <ProgressBar
-              label={createBackup.isBusy ? 'Backing up' : 'Restoring'}
-              fraction={activeAction.fraction}
-            />
-          </Column>
-          <Button label="Cancel" onPress={activeAction.cancel} />
-        </Row>
+        <ProgressBar
+          label={createBackup.isBusy ? 'Backing up…' : 'Restoring…'}
+          fraction={activeAction.fraction}
+          onCancel={activeAction.cancel}
+        />
       )}
       {result && (
         <Banner

@@ -4,13 +4,15 @@ import { TextField } from '../../ui/TextField';
 
 interface IntegerSettingFieldProps {
   label: string;
+  hint?: string;
   value: number;
   range: { min: number; max: number };
   onChange: (value: number) => void;
 }
 
 /** Applies each valid value as it is typed, and the previous value while the text is invalid. */
-export function IntegerSettingField({ label, value, range, onChange }: IntegerSettingFieldProps) {
+export function IntegerSettingField(props: IntegerSettingFieldProps) {
+  const { label, hint, value, range, onChange } = props;
   const [draft, setDraft] = useState<{ text: string; previousValue: number } | null>(null);
 
   function isValidText(text: string): boolean {
@@ -27,6 +29,7 @@ export function IntegerSettingField({ label, value, range, onChange }: IntegerSe
   return (
     <TextField
       label={label}
+      hint={hint}
       inputMode="numeric"
       selectTextOnFocus
       value={draft?.text ?? String(value)}

@@ -6,6 +6,7 @@ import {
   TRACK_INTERVAL_RANGE_S,
   type Preferences,
 } from '../../core/settings';
+import { formatWholeLength } from '../../core/units/format';
 import { Card } from '../../ui/Card';
 import { Screen, ScrollBody } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
@@ -86,6 +87,11 @@ export function SettingsScreen() {
             <Row gap="md" style={styles.fields}>
               <IntegerSettingField
                 label="Distance (metres)"
+                hint={
+                  settings.units === 'imperial'
+                    ? `About ${formatWholeLength(settings.trackDistanceM, 'imperial')}`
+                    : undefined
+                }
                 value={settings.trackDistanceM}
                 range={TRACK_DISTANCE_RANGE_M}
                 onChange={(trackDistanceM) => savePreferences({ trackDistanceM })}

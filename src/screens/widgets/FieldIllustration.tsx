@@ -1,6 +1,7 @@
 import { Circle, Path } from 'react-native-svg';
 import { GraphPaper } from '../../ui/GraphPaper';
 import { useColors } from '../../ui/theme';
+import { useIsShortWindow } from '../../ui/useIsShortWindow';
 
 const CONTOUR_LINES =
   'M0 44C34 58 52 20 84 0M0 72C50 86 74 34 124 0M0 100C70 112 104 44 168 0' +
@@ -14,9 +15,11 @@ const CORNERS = [
 ];
 const WALKER = { x: 132, y: 146 };
 
-/** A field whose boundary has almost been walked. */
+/** A field whose boundary has almost been walked. A short window keeps the room for text. */
 export function FieldIllustration() {
   const colors = useColors();
+  if (useIsShortWindow()) return null;
+
   const walkedPath = `M${CORNERS.join('L')}L${WALKER.x},${WALKER.y}`;
   const line = { stroke: colors.primary, strokeWidth: 4, strokeLinecap: 'round' } as const;
   return (

@@ -6,7 +6,6 @@ import { Text } from '../../ui/Text';
 import { useSettings } from './useSettings';
 
 const MIN_FULL_SIZE_WIDTH = 360;
-const MAX_FONT_SCALE = 1.3;
 
 /** The headline figure: the area if there is one, and otherwise the length. */
 export function ItemReadout({ areaM2, lengthM }: Pick<Totals, 'areaM2' | 'lengthM'>) {
@@ -18,13 +17,15 @@ export function ItemReadout({ areaM2, lengthM }: Pick<Totals, 'areaM2' | 'length
     <Row accessible gap="none" wraps style={styles.row}>
       <Text
         variant="readout"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+
         style={isNarrow && styles.narrowValue}
       >
         {value}
         <Text variant="readout" style={styles.unit}>{` ${unit} `}</Text>
       </Text>
-      {secondary !== null && <Text variant="figure" tone="muted">{`(${secondary})`}</Text>}
+      {secondary !== null && (
+        <Text isCompact variant="figure" tone="muted">{`(${secondary})`}</Text>
+      )}
     </Row>
   );
 }

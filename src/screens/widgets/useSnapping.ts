@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { findNearbyItems, getSnapRadiusM, snapToCorner } from '../../core/editing/snap';
 import type { Position } from '../../core/geo/position';
 import type { Item } from '../../core/items/model';
+import { getPreviewVertices } from '../../core/map/itemDetail';
 import type { MapPointer, MapShape } from '../../core/map/scene';
 import { useServices } from '../servicesContext';
 
@@ -11,11 +12,9 @@ const REFERENCE_RADIUS_M = 20_000;
 const MAX_REFERENCE_COUNT = 20;
 const MAX_SNAP_ITEM_COUNT = 8;
 
-function createReferenceShape({ id, kind, color, preview }: Item): MapShape {
-  const vertices = preview.flatMap((positions, part) =>
-    positions.map((position) => ({ ...position, part })),
-  );
-  return { id, kind, color, vertices, lineStyle: 'thin' };
+function createReferenceShape(item: Item): MapShape {
+  const { id, kind, color } = item;
+  return { id, kind, color, vertices: getPreviewVertices(item), lineStyle: 'thin' };
 }
 
 interface SnappingOptions {

@@ -5,7 +5,6 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { formatFileSize } from '../../../core/units/formatFileSize';
-import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
 import { askConfirmation } from '../../../ui/dialog';
 import { IconButton } from '../../../ui/IconButton';
@@ -36,8 +35,11 @@ export function OfflineArchiveCard() {
   if (importArchive.isBusy) {
     return (
       <Card>
-        <ProgressBar label="Importing the map" fraction={importArchive.fraction} />
-        <Button label="Cancel" variant="tonal" onPress={importArchive.cancel} />
+        <ProgressBar
+          label="Importing the map…"
+          fraction={importArchive.fraction}
+          onCancel={importArchive.cancel}
+        />
       </Card>
     );
   }

@@ -1,11 +1,11 @@
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
+import Locate from 'lucide-react-native/icons/locate';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import LocateOff from 'lucide-react-native/icons/locate-off';
-import Locate from 'lucide-react-native/icons/locate';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { formatAccuracy, formatFixAge, rateAccuracy } from '../../../core/recording/fixStatus';
+import { MapPill } from '../map/MapPill';
 import { useSettings } from '../useSettings';
-import { MapPill } from './MapPill';
 import type { LiveFix } from './useLiveFix';
 
 const RATING_LOOKS = {

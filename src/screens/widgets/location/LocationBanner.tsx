@@ -43,7 +43,7 @@ export function LocationBanner({ access }: Pick<LiveFix, 'access'>) {
   const { title, message } = PROBLEMS[access];
   return (
     <Touchable aria-label={title} accessibilityHint={message} onPress={() => enableLocation.run()}>
-      <Banner tone="warning" icon={LocateOff} title={title} message={message} />
+      <Banner tone="warning" icon={LocateOff} title={title} message={message} hasChevron />
     </Touchable>
   );
 }

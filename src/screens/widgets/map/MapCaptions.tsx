@@ -2,11 +2,11 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { getScaleBar } from '../../../core/map/scaleBar';
-import { Icon } from '../../../ui/Icon';
-import { Column, Row } from '../../../ui/Stack';
+import { Column } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
-import { createStylesHook, radius, size, spacing } from '../../../ui/theme';
+import { createStylesHook, size, spacing } from '../../../ui/theme';
 import { useSettings } from '../useSettings';
+import { MapPill } from './MapPill';
 
 interface MapCaptionsProps {
   metersPerPixel: number;
@@ -28,24 +28,17 @@ export const MapCaptions = memo(function MapCaptions({
   return (
     <Column gap="xs" style={styles.captions}>
       {children}
-      {notice !== null && (
-        <Row gap="xs" role="status" style={styles.notice}>
-          <Icon glyph={CloudOff} tone="warning" size={16} />
-          <Text variant="captionStrong" tone="warning" maxFontSizeMultiplier={1.5}>
-            {notice}
-          </Text>
-        </Row>
-      )}
+      {notice !== null && <MapPill role="status" icon={CloudOff} tone="warning" label={notice} />}
       <View style={styles.footer}>
         <View accessible role="img" aria-label={`Scale: ${scaleBar.label}`} style={styles.plate}>
-          <Text variant="captionStrong" maxFontSizeMultiplier={1.5}>
+          <Text variant="captionStrong" isCompact>
             {scaleBar.label}
           </Text>
           <View style={[styles.scaleLine, { width: scaleBar.widthPx }]} />
         </View>
         {Boolean(credit) && (
           <View style={styles.plate}>
-            <Text variant="caption" maxFontSizeMultiplier={1.3} style={styles.credit}>
+            <Text variant="caption" isCompact style={styles.credit}>
               {credit}
             </Text>
           </View>
@@ -64,13 +57,6 @@ const useStyles = createStylesHook((colors) => ({
     right: size.target + spacing.md,
     alignItems: 'flex-start',
     pointerEvents: 'box-none',
-  },
-  notice: {
-    paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.xs,
-    borderRadius: radius.round,
-    backgroundColor: colors.warningSurface,
-    pointerEvents: 'none',
   },
   footer: { marginTop: 'auto', alignItems: 'flex-start', gap: 2, pointerEvents: 'none' },
   plate: { paddingHorizontal: spacing.xs, borderRadius: 4, backgroundColor: `${colors.overlay}CC` },

@@ -45,7 +45,7 @@ export const MapControls = memo(function MapControls(props: MapControlsProps) {
           onPress={onRecenter}
         />
       </Column>
-      <Column gap="xs">
+      <Column gap="xs" style={styles.zoomButtons}>
         <IconButton isFloating icon={Plus} label="Zoom in" onPress={() => onZoom(1)} />
         <IconButton isFloating icon={Minus} label="Zoom out" onPress={() => onZoom(-1)} />
       </Column>
@@ -60,8 +60,8 @@ const styles = StyleSheet.create({
     inset: spacing.sm,
     flexWrap: 'wrap-reverse',
     alignContent: 'flex-start',
-    justifyContent: 'space-between',
     gap: spacing.xs,
     pointerEvents: 'box-none',
   },
+  zoomButtons: { marginTop: 'auto' },
 });

@@ -26,7 +26,7 @@ const SideLength = memo(function SideLength({ label }: { label: string }) {
   const styles = useStyles();
   return (
     <View style={styles.side}>
-      <Text variant="captionStrong" numberOfLines={1}>
+      <Text isCompact variant="captionStrong" numberOfLines={1}>
         {label}
       </Text>
     </View>
@@ -40,7 +40,7 @@ export const MapLabelView = memo(function MapLabelView({ content }: { content: L
       return (
         <View style={[styles.name, { borderColor: content.color }]}>
           <View style={[styles.swatch, { backgroundColor: content.color }]} />
-          <Text variant="captionStrong" numberOfLines={1} style={styles.nameText}>
+          <Text isCompact variant="captionStrong" numberOfLines={1} style={styles.nameText}>
             {content.label}
           </Text>
         </View>

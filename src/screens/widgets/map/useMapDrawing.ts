@@ -9,6 +9,7 @@ import { layOutLabels } from '../../../core/map/labels';
 import { WORLD_OUTLINE_MAX_ZOOM } from '../../../core/map/overlayLayers';
 import type { MapScene } from '../../../core/map/scene';
 import type { Viewport } from '../../../core/map/viewport';
+import { COMPACT_FONT_SCALE } from '../../../ui/theme';
 import { showError } from '../showError';
 import { useSettings } from '../useSettings';
 
@@ -33,7 +34,7 @@ export function useMapDrawing(
   { selection, showsBackdrop }: { selection: Position | null; showsBackdrop: boolean },
 ) {
   const { units } = useSettings();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = Math.min(useWindowDimensions().fontScale, COMPACT_FONT_SCALE);
   const { features, handles, sides } = useMemo(
     () => drawShapes(shapes, viewport),
     [shapes, viewport],

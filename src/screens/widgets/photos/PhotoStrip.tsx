@@ -82,16 +82,23 @@ export function PhotoStrip(props: PhotoStripProps) {
         />
       )}
       {(onTakePhoto ?? onPickPhotos) && (
-        <Row wraps>
+        <Row>
           {onTakePhoto && (
-            <Button icon={Camera} label="Take photo" onPress={onTakePhoto} style={layout.grow} />
+            <Button
+              icon={Camera}
+              label="Take photo"
+              onPress={onTakePhoto}
+              layout="stacked"
+              style={layout.fill}
+            />
           )}
           {onPickPhotos && (
             <Button
               icon={Images}
               label="Choose photos"
               onPress={onPickPhotos}
-              style={layout.grow}
+              layout="stacked"
+              style={layout.fill}
             />
           )}
         </Row>

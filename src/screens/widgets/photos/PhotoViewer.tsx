@@ -1,10 +1,10 @@
-import { format } from 'date-fns/format';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { fitContainer, Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 import type { Photo } from '../../../core/items/model';
+import { formatDateTime } from '../../../core/units/formatDate';
 import { Column, layout, Row } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { readableColumn, spacing } from '../../../ui/theme';
@@ -78,7 +78,7 @@ function OpenViewer({ photos, initialIndex, onClose, getCaption }: OpenViewerPro
             </Text>
           )}
           <Text variant="caption" style={styles.text}>
-            {currentPhoto && format(currentPhoto.takenAt, 'd MMM yyyy, HH:mm')}
+            {currentPhoto && formatDateTime(currentPhoto.takenAt)}
           </Text>
         </Column>
         <ModalButton

@@ -6,7 +6,6 @@ import { Banner } from '../../../ui/Banner';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
 import { ProgressBar } from '../../../ui/ProgressBar';
-import { Column, Row } from '../../../ui/Stack';
 import { useAction } from '../useAction';
 
 interface CloudJobStatusProps {
@@ -32,26 +31,18 @@ export function CloudJobStatus({ cloud, itemIds, jobIds }: CloudJobStatusProps) 
       </Banner>
     );
   }
+  const upload = progress && jobIds.includes(progress.jobId) ? progress : null;
   return (
     <Card>
-      <Row>
-        <Column fills>
-          {progress && jobIds.includes(progress.jobId) ? (
-            <ProgressBar
-              label={`Uploading file ${progress.sentFileCount + 1} of ${progress.totalFileCount}`}
-              fraction={progress.sentFileCount / progress.totalFileCount}
-            />
-          ) : (
-            <ProgressBar label="Waiting to upload…" fraction={0} />
-          )}
-        </Column>
-        <Button
-          variant="plain"
-          label="Cancel"
-          accessibilityLabel="Cancel export"
-          onPress={cancel.run}
-        />
-      </Row>
+      <ProgressBar
+        label={
+          upload
+            ? `Uploading file ${upload.sentFileCount + 1} of ${upload.totalFileCount}`
+            : 'Waiting to upload…'
+        }
+        fraction={upload ? upload.sentFileCount / upload.totalFileCount : 0}
+        onCancel={cancel.run}
+      />
     </Card>
   );
 }

@@ -1,13 +1,12 @@
-import { format } from 'date-fns/format';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import { useStore } from 'zustand';
 import { getActiveLink } from '../../../core/sharing/cloudCopy';
 import { getCloudStatus } from '../../../core/sharing/cloudStatus';
+import { formatDateTime } from '../../../core/units/formatDate';
 import type { CloudService } from '../../../services/cloud/createCloudService';
 import { Banner } from '../../../ui/Banner';
 import { Button } from '../../../ui/Button';
-import { Card } from '../../../ui/Card';
 import { Column } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { useServices } from '../../servicesContext';
@@ -60,15 +59,15 @@ export function CloudPanel({ cloud, itemIds, offersRemoval }: CloudPanelProps) {
           tone="primary"
           icon={CloudCheck}
           title="Cloud copy is up to date"
-          message={`Exported ${format(status.exportedAt, 'd MMM yyyy, HH:mm')}`}
+          message={`Exported ${formatDateTime(status.exportedAt)}`}
         />
       )}
       {linkRows.length <= MAX_LISTED_LINK_COUNT &&
         linkRows.map(({ item, link }) => (
-          <Card key={item.id}>
+          <Column key={item.id} gap="xs">
             {items.length > 1 && <Text variant="bodyStrong">{item.name}</Text>}
             <LinkControls cloud={cloud} itemId={item.id} link={link} />
-          </Card>
+          </Column>
         ))}
       {offersRemoval && status.kind !== 'queued' && (
         <RemoveCopyButton cloud={cloud} itemIds={itemIds} />

@@ -6,6 +6,7 @@ import type { ShareLink } from '../../../core/sharing/cloudCopy';
 import { formatLinkExpiry } from '../../../core/sharing/messageText';
 import type { CloudService } from '../../../services/cloud/createCloudService';
 import { Button } from '../../../ui/Button';
+import { Card } from '../../../ui/Card';
 import { askConfirmation } from '../../../ui/dialog';
 import { Column, layout, Row } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
@@ -51,7 +52,7 @@ export function LinkControls({ cloud, itemId, link }: LinkControlsProps) {
     );
   }
   return (
-    <Column gap="sm">
+    <Card>
       <Column gap="xs">
         <Text variant="captionStrong" selectable>
           {link.url}
@@ -77,6 +78,6 @@ export function LinkControls({ cloud, itemId, link }: LinkControlsProps) {
           onPress={revoke.run}
         />
       </Row>
-    </Column>
+    </Card>
   );
 }

@@ -1,11 +1,12 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Mail from 'lucide-react-native/icons/mail';
 import MessageSquare from 'lucide-react-native/icons/message-square';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { FILE_FORMATS, type FileFormat } from '../../../core/formats/fileFormats';
 import type { EmailMode } from '../../../core/sharing/emailSize';
 import { formatCount } from '../../../core/units/formatNumber';
 import { Button } from '../../../ui/Button';
+import { Card } from '../../../ui/Card';
 import { ListRow } from '../../../ui/ListRow';
 import { Section } from '../../../ui/Section';
 import { Sheet } from '../../../ui/Sheet';
@@ -17,6 +18,8 @@ import { CloudPanel } from './CloudPanel';
 import type { DeviceChannel } from './describeResult';
 import { ShareTaskStatus } from './ShareTaskStatus';
 import { useShareTask } from './useShareTask';
+
+const MIN_FORMAT_WIDTH = 136;
 
 interface ShareSheetProps {
   itemIds: readonly string[];
@@ -35,6 +38,7 @@ export function ShareSheet({ itemIds, isOpen, onClose }: ShareSheetProps) {
 
 function ShareOptions({ itemIds }: Pick<ShareSheetProps, 'itemIds'>) {
   const { cloud, sharing } = useServices();
+  const { fontScale } = useWindowDimensions();
   const { state, startTask } = useShareTask();
   const exportToCloud = useAction(async () => cloud?.exportItems(itemIds));
   const isBusy = state?.kind === 'running';
@@ -50,32 +54,38 @@ function ShareOptions({ itemIds }: Pick<ShareSheetProps, 'itemIds'>) {
 
   return (
     <>
-      <Column gap="xs">
-        <ListRow
-          icon={Mail}
-          label="E-mail"
-          description="CSV plus photos"
-          disabled={isBusy}
-          onPress={() => sendEmail('original')}
-        />
+      <Column gap="sm">
+        <Card isList>
+          <ListRow
+            icon={Mail}
+            label="E-mail"
+            description="CSV plus photos"
+            disabled={isBusy}
+            onPress={() => sendEmail('original')}
+          />
+        </Card>
         {renderStatus('email')}
-        <ListRow
-          icon={MessageSquare}
-          label="Text message"
-          description="Summary plus CSV"
-          disabled={isBusy}
-          onPress={sendTextMessage}
-        />
+        <Card isList>
+          <ListRow
+            icon={MessageSquare}
+            label="Text message"
+            description="Summary plus CSV"
+            disabled={isBusy}
+            onPress={sendTextMessage}
+          />
+        </Card>
         {renderStatus('sms')}
-        <ListRow
-          icon={CloudUpload}
-          label="Export to cloud"
-          description={
-            cloud ? 'A private copy that you can share by link' : 'Cloud export is not set up'
-          }
-          disabled={!cloud}
-          onPress={exportToCloud.run}
-        />
+        <Card isList>
+          <ListRow
+            icon={CloudUpload}
+            label="Export to cloud"
+            description={
+              cloud ? 'A private copy that you can share by link' : 'Cloud export is not set up'
+            }
+            disabled={!cloud}
+            onPress={exportToCloud.run}
+          />
+        </Card>
         {cloud && <CloudPanel cloud={cloud} itemIds={itemIds} offersRemoval />}
       </Column>
       <Section title="Export a file">
@@ -86,7 +96,7 @@ function ShareOptions({ itemIds }: Pick<ShareSheetProps, 'itemIds'>) {
               key={format}
               label={FILE_FORMATS[format].label}
               caption={FILE_FORMATS[format].hint}
-              style={styles.format}
+              style={[styles.format, { flexBasis: MIN_FORMAT_WIDTH * fontScale }]}
               disabled={isBusy}
               onPress={() => shareFile(format)}
             />
@@ -101,7 +111,7 @@ const styles = StyleSheet.create({
   formats: { alignItems: 'stretch' },
   format: {
     flexGrow: 1,
-    flexBasis: 136,
+    flexShrink: 1,
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.sm,
   },

@@ -17,7 +17,7 @@ export function MapPill({ icon, tone, label, role }: MapPillProps) {
   return (
     <View role={role} style={[styles.pill, tone === 'onPrimary' && styles.filledPill]}>
       <Icon glyph={icon} tone={tone} size={18} />
-      <Text variant="captionStrong" tone={tone} maxFontSizeMultiplier={1.4} style={styles.label}>
+      <Text variant="captionStrong" tone={tone} isCompact style={styles.label}>
         {label}
       </Text>
     </View>

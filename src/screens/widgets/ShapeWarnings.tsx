@@ -1,4 +1,5 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { StyleSheet } from 'react-native';
 import { CROSSING_WARNING } from '../../core/geo/crossings';
 import { HOLE_PROBLEM_MESSAGES, type AreaBreakdown } from '../../core/items/areaBreakdown';
 import { Icon } from '../../ui/Icon';
@@ -6,16 +7,19 @@ import { layout, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 
 /** Smaller than a Banner, which would leave a small phone little room for the map. */
-export function ShapeWarnings({ breakdown }: { breakdown: AreaBreakdown }) {
+export function ShapeWarnings({ breakdown }: { breakdown: AreaBreakdown | null }) {
+  if (!breakdown) return null;
   const warnings = breakdown.holeProblems.map((problem) => HOLE_PROBLEM_MESSAGES[problem]);
   if (breakdown.crossings.length > 0) warnings.unshift(CROSSING_WARNING);
 
   return warnings.map((warning) => (
-    <Row key={warning} role="alert">
+    <Row key={warning} role="alert" style={styles.warning}>
       <Icon glyph={TriangleAlert} tone="warning" size={18} />
-      <Text variant="captionStrong" tone="warning" style={layout.fill}>
+      <Text isCompact variant="captionStrong" tone="warning" style={layout.fill}>
         {warning}
       </Text>
     </Row>
   ));
 }
+
+const styles = StyleSheet.create({ warning: { paddingVertical: 2 } });

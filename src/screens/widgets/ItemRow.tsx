@@ -1,49 +1,43 @@
-import { format } from 'date-fns/format';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
-import { memo } from 'react';
-import type { Position } from '../../core/geo/position';
+import { CROSSING_WARNING } from '../../core/geo/crossings';
 import { formatMeasurement, KIND_LABELS } from '../../core/items/describe';
-import type { Item } from '../../core/items/model';
-import { getItemDistanceM } from '../../core/items/query';
-import { formatLength } from '../../core/units/format';
+import type { GeometrySummary, Item } from '../../core/items/model';
 import { formatCount } from '../../core/units/formatNumber';
 import { Icon } from '../../ui/Icon';
 import { Column, layout, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { createStylesHook, readableColumn, spacing } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
-import { KIND_ICONS } from '../widgets/kindIcons';
-import { ShapeOutline } from '../widgets/ShapeOutline';
-import { useSettings } from '../widgets/useSettings';
+import { KIND_ICONS } from './kindIcons';
+import { ShapeOutline } from './ShapeOutline';
+import { useSettings } from './useSettings';
 
 const THUMBNAIL_SIZE = 72;
 
 interface ItemRowProps {
-  item: Item;
-  /** Undefined outside selection mode. */
+  item: GeometrySummary & Pick<Item, 'name' | 'kind' | 'color'>;
+  /** Shown after the point count. */
+  extraFacts?: string[];
+  /** Undefined for a row with no checkbox. */
   isSelected: boolean | undefined;
-  /** The position to show the distance from. */
-  origin: Position | null;
-  onPress: (itemId: string) => void;
-  onLongPress: (itemId: string) => void;
+  onPress: () => void;
+  onLongPress?: () => void;
 }
 
-export const ItemRow = memo(function ItemRow(props: ItemRowProps) {
-  const { item, isSelected, origin, onPress, onLongPress } = props;
+export function ItemRow({ item, extraFacts = [], isSelected, ...pressHandlers }: ItemRowProps) {
   const styles = useStyles();
-  const settings = useSettings();
-  const measurement = formatMeasurement(item, settings);
-  const facts = [formatCount(item.vertexCount, 'point'), format(item.createdAt, 'd MMM yyyy')];
-  if (origin) facts.push(`${formatLength(getItemDistanceM(item, origin), settings.units)} away`);
+  const measurement = formatMeasurement(item, useSettings());
+  const facts = [formatCount(item.vertexCount, 'point'), ...extraFacts];
+  const label = [item.name, KIND_LABELS[item.kind], measurement, ...facts];
+  if (item.hasCrossing) label.push(CROSSING_WARNING);
 
   return (
     <Touchable
+      {...pressHandlers}
       role={isSelected === undefined ? 'button' : 'checkbox'}
       aria-checked={isSelected}
-      aria-label={[item.name, KIND_LABELS[item.kind], measurement, ...facts].join(', ')}
-      onPress={() => onPress(item.id)}
-      onLongPress={() => onLongPress(item.id)}
+      aria-label={label.join(', ')}
       style={[styles.row, isSelected && styles.selectedRow]}
     >
       <ShapeOutline item={item} width={THUMBNAIL_SIZE} height={THUMBNAIL_SIZE} />
@@ -56,6 +50,11 @@ export const ItemRow = memo(function ItemRow(props: ItemRowProps) {
             {facts.join(' · ')}
           </Text>
         </Row>
+        {item.hasCrossing && (
+          <Text variant="caption" tone="warning">
+            {CROSSING_WARNING}
+          </Text>
+        )}
       </Column>
       {isSelected !== undefined && (
         <Icon
@@ -66,7 +65,7 @@ export const ItemRow = memo(function ItemRow(props: ItemRowProps) {
       )}
     </Touchable>
   );
-});
+}
 
 const useStyles = createStylesHook((colors) => ({
   row: {
