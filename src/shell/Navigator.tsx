@@ -25,8 +25,8 @@ import { showError } from '../screens/widgets/showError';
 import { useSettings } from '../screens/widgets/useSettings';
 import { dismissDialogs } from '../ui/dialog';
 import { useIsDark } from '../ui/theme';
+import { ScreenBoundary } from './errorBoundaries';
 import { linking } from './linking';
-import { ScreenBoundary } from './ScreenBoundary';
 
 const Stack = createNativeStackNavigator<Routes>();
 

@@ -34,6 +34,19 @@ describe('start-up', () => {
     expect(await screen.findByText('Your records could not be opened')).toBeOnTheScreen();
   });
 
+  test('recovers from a crash outside the screens', async () => {
+    jest.spyOn(console, 'error').mockImplementation(() => {});
+    const Overlay = jest.fn(() => {
+      throw new Error('render failure');
+    });
+    const { App } = createApp(createMemoryAdapters());
+    render(<App overlay={<Overlay />} />);
+    await screen.findByText('This screen stopped working');
+    Overlay.mockImplementation(() => null);
+    await pressButton('Try again');
+    expect(await screen.findByText('Accept')).toBeOnTheScreen();
+  });
+
   test('a crashed screen leads back to the Library while the recording goes on', async () => {
     const { services } = await renderApp({ samples: [PARCEL_SAMPLE] });
     await act(() => services.recorder.start('path'));
@@ -48,6 +61,14 @@ describe('start-up', () => {
 });
 
 describe('Library', () => {
+  test('a deleted record leaves the selection', async () => {
+    const { services, items } = await renderApp({ samples: [PARCEL_SAMPLE, TRAIL_SAMPLE] });
+    await pressButton('Select for combined map');
+    await pressButton('Select all');
+    await act(() => services.items.deleteItem(items[0].id));
+    expect(await screen.findByText('1 selected')).toBeOnTheScreen();
+  });
+
   test('searches by name', async () => {
     await renderApp({ samples: [PARCEL_SAMPLE, TRAIL_SAMPLE] });
     fireEvent.changeText(screen.getByLabelText('Search by name'), 'ridge');

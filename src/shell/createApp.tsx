@@ -7,6 +7,7 @@ import { ServicesContext } from '../screens/servicesContext';
 import { useAreFontsSettled } from '../ui/fonts';
 import { Root } from '../ui/Root';
 import { Spinner } from '../ui/Spinner';
+import { AppBoundary } from './errorBoundaries';
 import { FailureScreen } from './FailureScreen';
 import { Navigator } from './Navigator';
 import { startServices } from './startServices';
@@ -38,7 +39,9 @@ export function createApp(adapters: Adapters) {
     }
     return (
       <ServicesContext value={state.services}>
-        <Navigator navigationRef={navigationRef} overlay={overlay} />
+        <AppBoundary>
+          <Navigator navigationRef={navigationRef} overlay={overlay} />
+        </AppBoundary>
       </ServicesContext>
     );
   }

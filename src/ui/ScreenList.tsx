@@ -5,13 +5,13 @@ import { memo, type ReactNode } from 'react';
 const KEEP_SCROLL_OFFSET = { disabled: true };
 
 const FrozenWhileCovered = memo(
-  ({ children }: { isCovered: boolean; children: ReactNode }) => children,
+  ({ isCovered, children }: { isCovered: boolean; children: ReactNode }) => !isCovered && children,
   (_previousProps, nextProps) => nextProps.isCovered,
 );
 
 /**
- * A screen's virtualised list. It skips updates while another screen covers it: browsers measure
- * hidden rows as 0 px high, and FlashList would then mount all of them.
+ * A screen's virtualised list. It neither mounts nor updates while another screen covers it:
+ * browsers measure hidden rows as 0 px high, and FlashList would then mount all of them.
  */
 export function ScreenList<T>(props: FlashListProps<T>) {
   return (

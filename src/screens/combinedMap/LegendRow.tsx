@@ -48,7 +48,7 @@ export function LegendRow({ item, relativeSize, isSelected, onPress }: LegendRow
       </View>
       <Column gap="none" fills>
         <Row gap="none" wraps style={styles.heading}>
-          <Text variant="bodyStrong" numberOfLines={1} style={layout.grow}>
+          <Text variant="bodyStrong" numberOfLines={2} style={layout.grow}>
             {item.name}
           </Text>
           {figure !== null && <Text variant="figure">{figure}</Text>}

@@ -4,7 +4,7 @@ import { formatPosition } from '../../core/coordinates/formatPosition';
 import { getPartHeading } from '../../core/items/describe';
 import type { LoadedItem, Vertex } from '../../core/items/model';
 import { formatBearing, getSide } from '../../core/items/sides';
-import { formatLength } from '../../core/units/format';
+import { formatLengthWithSecondUnit } from '../../core/units/format';
 import { formatDateTime } from '../../core/units/formatDate';
 import { formatCount } from '../../core/units/formatNumber';
 import { Icon } from '../../ui/Icon';
@@ -59,7 +59,9 @@ export function PointRow({ item, vertices, vertex, index, onPress }: PointRowPro
     ? formatDateTime(vertex.recordedAt, { withSeconds: true })
     : 'No time';
   const side = getSide(item.kind, vertices, index);
-  const sideLines = side ? [formatLength(side.lengthM, units), formatBearing(side.bearingDeg)] : [];
+  const sideLines = side
+    ? [formatLengthWithSecondUnit(side.lengthM, units), formatBearing(side.bearingDeg)]
+    : [];
   const photoCount = item.photos.filter(({ vertexId }) => vertexId === vertex.id).length;
   const label = [
     `Point ${index + 1}`,

@@ -16,12 +16,12 @@ interface CrosshairControlsProps {
 export function CrosshairControls({ session, onPressAtCrosshair }: CrosshairControlsProps) {
   const isDrawing = session.tool === 'exclusion';
   const missingCount = getMissingPointCount('area', session.sketch.positions);
-  const nextStep = missingCount > 0 ? formatMissingPoints(missingCount) : 'Then press Done';
+  const nextStep = missingCount > 0 ? formatMissingPoints(missingCount) : 'Then tap Done';
   const buttonProps = { layout: 'stacked', style: layout.fill } as const;
 
   return (
     <>
-      <Text variant="captionStrong" role="status">
+      <Text isCompact variant="captionStrong" role="status">
         {isDrawing
           ? `Tap the corners to exclude. ${nextStep}.`
           : 'Tap the new spot, or aim the crosshair at it.'}

@@ -47,7 +47,7 @@ export function MapTab({ session, onTypeCoordinates }: MapTabProps) {
       <DraftTotals session={session} />
       {tool === 'select' ? (
         <>
-          <ShapeWarnings breakdown={breakdown} />
+          <ShapeWarnings problems={breakdown} />
           <PointControls session={session} mapRef={mapRef} onTypeCoordinates={onTypeCoordinates} />
         </>
       ) : (

@@ -3,7 +3,6 @@ import type { ItemKind, Totals } from '../../core/items/model';
 import {
   formatArea,
   formatAreaWithSecondUnit,
-  formatLength,
   formatLengthWithSecondUnit,
 } from '../../core/units/format';
 import { Column, layout, Row } from '../../ui/Stack';
@@ -39,7 +38,7 @@ export function ShapeTotals({ kind, totals, excludedM2 = null, isPending }: Shap
         <Text isCompact variant="caption" tone="muted">
           {excludedM2 !== null
             ? `${formatArea(areaM2 + excludedM2, units)} gross − ${formatArea(excludedM2, units)} excluded`
-            : `Perimeter ${formatLength(perimeterM, units)}`}
+            : `Perimeter ${formatLengthWithSecondUnit(perimeterM, units)}`}
         </Text>
       )}
     </Column>

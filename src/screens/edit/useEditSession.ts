@@ -94,7 +94,7 @@ export function useEditSession(original: LoadedItem, initialTool: EditTool) {
     const photoNotice =
       photoCount > 0 && `Its ${formatCount(photoCount, 'photo')} will move to the whole record.`;
     const message = [reason, photoNotice].filter(Boolean).join(' ');
-    const question = { title, message, confirmLabel: 'Delete it', isDestructive: true };
+    const question = { title, message, confirmLabel: 'Delete', isDestructive: true };
     if (message !== '' && !(await askConfirmation(question))) return;
     changeDraft((current) => deleteVertices(current, vertices));
   }

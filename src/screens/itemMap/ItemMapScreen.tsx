@@ -80,9 +80,9 @@ function ItemMap({ item }: { item: Item }) {
   );
   return (
     <>
-      <SplitLayout map={map} maxPanelHeight="40%">
+      <SplitLayout map={map} maxPanelHeight="50%">
         <ItemSummary item={item} />
-        <ShapeWarnings breakdown={breakdown} />
+        <ShapeWarnings problems={breakdown} />
         {item.photos.length > 0 && <PhotoStrip photos={item.photos} getCaption={getCaption} />}
       </SplitLayout>
       <PhotoViewer
@@ -111,7 +111,9 @@ function ItemSummary({ item }: { item: Item }) {
     <Column gap="none">
       <ItemReadout areaM2={item.areaM2} lengthM={item.lengthM} />
       <AreaMargin areaM2={item.areaM2} areaMarginM2={item.areaMarginM2} />
-      <Text tone="muted">{facts.join(' · ')}</Text>
+      <Text variant="caption" tone="muted">
+        {facts.join(' · ')}
+      </Text>
     </Column>
   );
 }

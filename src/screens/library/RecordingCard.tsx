@@ -1,4 +1,3 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import { formatCount } from '../../core/units/formatNumber';
@@ -59,7 +58,7 @@ export function RecordingCard() {
   const failure = { tone: 'danger', title: 'Latest changes not saved yet' } as const;
   return (
     <Banner {...(writeError ? failure : status)} message={message}>
-      <Button label="Open recorder" icon={ChevronRight} variant="primary" onPress={openRecorder} />
+      <Button label="Open recorder" variant="primary" onPress={openRecorder} />
     </Banner>
   );
 }

@@ -16,7 +16,7 @@ export function RecorderBanners({ recording, liveFix }: RecorderStatus) {
   const retryWrite = useAction(recorder.retryWrite);
 
   if (writeError) {
-    const message = `They are kept while the app stays open. ${describeError(writeError.cause)}`;
+    const message = `${describeError(writeError.cause)} Keep the app open until this is saved.`;
     return (
       <Banner tone="danger" title="Latest changes not saved yet" message={message}>
         <Button label="Try again" isBusy={retryWrite.isBusy} onPress={() => retryWrite.run()} />

@@ -1,5 +1,4 @@
 import { useMemo, type Ref } from 'react';
-import { type AreaBreakdown } from '../../core/items/areaBreakdown';
 import { listCrossingMarkers } from '../../core/map/itemMarkers';
 import type { MapShape } from '../../core/map/scene';
 import { getLeadingVertices } from '../../core/recording/target';
@@ -7,6 +6,7 @@ import type { RecordingSnapshot } from '../../services/recorder/recorderState';
 import { AccuracyPill } from '../widgets/location/AccuracyPill';
 import { MapPanel } from '../widgets/map/MapPanel';
 import type { MapPanelHandle } from '../widgets/map/mapPanelProps';
+import type { ShapeProblems } from '../widgets/ShapeWarnings';
 import { useSettings } from '../widgets/useSettings';
 import type { RecorderStatus } from './recorderStatus';
 import type { Drawing } from './useDrawing';
@@ -37,10 +37,10 @@ function createShapes(recording: RecordingSnapshot, showsCorners: boolean): MapS
 interface RecorderMapProps extends RecorderStatus {
   mapRef: Ref<MapPanelHandle>;
   drawing: Drawing;
-  breakdown: AreaBreakdown | null;
+  problems: ShapeProblems | null;
 }
 
-export function RecorderMap({ mapRef, drawing, breakdown, ...status }: RecorderMapProps) {
+export function RecorderMap({ mapRef, drawing, problems, ...status }: RecorderMapProps) {
   const { recording, liveFix } = status;
   const { autoTrack } = useSettings();
   const { isActive: isDrawing, referenceShapes } = drawing;
@@ -53,7 +53,7 @@ export function RecorderMap({ mapRef, drawing, breakdown, ...status }: RecorderM
     () => [...(isDrawing ? referenceShapes : []), ...createShapes(recording, showsCorners)],
     [recording, showsCorners, isDrawing, referenceShapes],
   );
-  const markers = useMemo(() => listCrossingMarkers(breakdown?.crossings ?? []), [breakdown]);
+  const markers = useMemo(() => listCrossingMarkers(problems?.crossings ?? []), [problems]);
 
   return (
     <MapPanel

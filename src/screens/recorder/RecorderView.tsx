@@ -8,6 +8,7 @@ import { useIsShortWindow } from '../../ui/useIsShortWindow';
 import { useLiveFix } from '../widgets/location/useLiveFix';
 import type { MapPanelHandle } from '../widgets/map/mapPanelProps';
 import { useAreaBreakdown } from '../widgets/useAreaBreakdown';
+import { useSettings } from '../widgets/useSettings';
 import { MainButtons } from './MainButtons';
 import { RecorderBanners } from './RecorderBanners';
 import { RecorderMap } from './RecorderMap';
@@ -23,6 +24,7 @@ const MIN_HEIGHT_FOR_DOCKED_TOOLS = 380;
 
 export function RecorderView({ recording }: { recording: RecordingSnapshot }) {
   const liveFix = useLiveFix();
+  const { autoTrack } = useSettings();
   const mapRef = useRef<MapPanelHandle>(null);
   const isPaused = recording.status === 'paused' || recording.isInterrupted;
   const drawing = useDrawing(recording, isPaused);
@@ -30,6 +32,10 @@ export function RecorderView({ recording }: { recording: RecordingSnapshot }) {
   const checkedVertices = useMemo(() => recording.getVerticesToCheck(), [recording]);
   const breakdown = useAreaBreakdown(checkedVertices);
   const isLoopClosed = useIsLoopClosed(recording, liveFix.fix);
+  // Until a walk returns to its start, the straight closing edge often crosses the track.
+  const isMidWalk =
+    autoTrack && !isPaused && !recording.closure && recording.vertices.at(-1)?.source === 'gps';
+  const problems = isMidWalk ? null : breakdown;
   const status = { recording, liveFix, isPaused, isLoopClosed };
   const isShortWindow = useIsShortWindow(MIN_HEIGHT_FOR_DOCKED_TOOLS);
   const toolRow = <ToolRow {...status} drawing={drawing} onOpenSheet={setOpenSheet} />;
@@ -49,7 +55,7 @@ export function RecorderView({ recording }: { recording: RecordingSnapshot }) {
     >
       <SplitLayout
         maxPanelHeight="70%"
-        map={<RecorderMap {...status} mapRef={mapRef} drawing={drawing} breakdown={breakdown} />}
+        map={<RecorderMap {...status} mapRef={mapRef} drawing={drawing} problems={problems} />}
         footer={
           <>
             {!isShortWindow && toolRow}
@@ -62,7 +68,12 @@ export function RecorderView({ recording }: { recording: RecordingSnapshot }) {
         }
       >
         {!isShortWindow && <RecorderBanners {...status} />}
-        <RecordingFigures {...status} breakdown={breakdown} isDrawing={drawing.isActive} />
+        <RecordingFigures
+          {...status}
+          breakdown={breakdown}
+          problems={problems}
+          isDrawing={drawing.isActive}
+        />
         {isShortWindow && <RecorderBanners {...status} />}
         {isShortWindow && toolRow}
       </SplitLayout>

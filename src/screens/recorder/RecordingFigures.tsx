@@ -8,12 +8,13 @@ import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
 import { AreaMargin } from '../widgets/AreaMargin';
 import { ItemReadout } from '../widgets/ItemReadout';
-import { ShapeWarnings } from '../widgets/ShapeWarnings';
+import { ShapeWarnings, type ShapeProblems } from '../widgets/ShapeWarnings';
 import { useSettings } from '../widgets/useSettings';
 import type { RecorderStatus } from './recorderStatus';
 
 interface RecordingFiguresProps extends RecorderStatus {
   breakdown: AreaBreakdown | null;
+  problems: ShapeProblems | null;
   isDrawing: boolean;
 }
 
@@ -39,7 +40,7 @@ function getHint({ recording, liveFix, isDrawing }: RecordingFiguresProps, autoT
 }
 
 export function RecordingFigures(props: RecordingFiguresProps) {
-  const { recording, liveFix, breakdown, isDrawing } = props;
+  const { recording, liveFix, breakdown, problems, isDrawing } = props;
   const { units, coordinateFormat, autoTrack } = useSettings();
   const areaM2 = breakdown ? getAreaM2(recording, breakdown) : recording.areaM2;
   const { areaMarginM2, missingPointCount, target, perimeterM, lengthM } = recording;
@@ -47,7 +48,7 @@ export function RecordingFigures(props: RecordingFiguresProps) {
   // hint stays until a warning takes its line, because a resized map would move under their finger.
   const needsHint =
     missingPointCount > 0 || (areaMarginM2 === null ? isDrawing : areaMarginM2 >= (areaM2 ?? 0));
-  const hasCrossing = Boolean(breakdown?.crossings.length);
+  const hasCrossing = Boolean(problems?.crossings.length);
 
   function getSecondFigure(): string | null {
     if (target?.mode === 'exclusion') {
@@ -71,7 +72,7 @@ export function RecordingFigures(props: RecordingFiguresProps) {
           {getHint(props, autoTrack)}
         </Text>
       )}
-      <ShapeWarnings breakdown={breakdown} />
+      <ShapeWarnings problems={problems} />
       <Row wraps gap="none" style={styles.captions}>
         {captions.filter(Boolean).map((caption, index) => (
           <Text key={index} isCompact variant="caption" tone="muted">

@@ -24,7 +24,7 @@ export function AreaMargin(props: Pick<GeometrySummary, 'areaM2' | 'areaMarginM2
       onPress={() => showNotice('How close is this?', explanation)}
       style={styles.margin}
     >
-      <Text tone="muted" style={styles.label}>
+      <Text isCompact tone="muted" style={styles.label}>
         {formatAreaMargin(areaMarginM2, areaM2, units)}
       </Text>
       <Icon glyph={Info} tone="muted" size={18} />

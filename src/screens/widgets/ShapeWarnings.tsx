@@ -6,11 +6,13 @@ import { Icon } from '../../ui/Icon';
 import { layout, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 
+export type ShapeProblems = Pick<AreaBreakdown, 'crossings' | 'holeProblems'>;
+
 /** Smaller than a Banner, which would leave a small phone little room for the map. */
-export function ShapeWarnings({ breakdown }: { breakdown: AreaBreakdown | null }) {
-  if (!breakdown) return null;
-  const warnings = breakdown.holeProblems.map((problem) => HOLE_PROBLEM_MESSAGES[problem]);
-  if (breakdown.crossings.length > 0) warnings.unshift(CROSSING_WARNING);
+export function ShapeWarnings({ problems }: { problems: ShapeProblems | null }) {
+  if (!problems) return null;
+  const warnings = problems.holeProblems.map((problem) => HOLE_PROBLEM_MESSAGES[problem]);
+  if (problems.crossings.length > 0) warnings.unshift(CROSSING_WARNING);
 
   return warnings.map((warning) => (
     <Row key={warning} role="alert" style={styles.warning}>

@@ -11,12 +11,16 @@ import { StyleSheet, View } from 'react-native';
 import type { BaseMap } from '../../../core/map/baseStyle';
 import { followsUser, type MapFocus } from '../../../core/map/camera';
 import { IconButton } from '../../../ui/IconButton';
-import { Column } from '../../../ui/Stack';
+import { Column, Row } from '../../../ui/Stack';
 import { spacing } from '../../../ui/theme';
 
 const BASE_MAP_ICONS = { street: MapIcon, satellite: Satellite, offline: HardDrive };
 
+/** Four buttons in a column need this height. */
+const MIN_COLUMN_HEIGHT_PX = 220;
+
 interface MapControlsProps {
+  mapHeightPx: number;
   nextBaseMap: BaseMap;
   focus: MapFocus;
   isFollowing: boolean;
@@ -27,10 +31,11 @@ interface MapControlsProps {
 
 export const MapControls = memo(function MapControls(props: MapControlsProps) {
   const { nextBaseMap, focus, isFollowing, onBaseMapChange, onRecenter, onZoom } = props;
+  const Group = props.mapHeightPx < MIN_COLUMN_HEIGHT_PX ? Row : Column;
   const locateIcon = isFollowing ? LocateFixed : Locate;
   return (
     <View style={styles.controls}>
-      <Column gap="xs">
+      <Group gap="xs">
         <IconButton
           isFloating
           icon={BASE_MAP_ICONS[nextBaseMap]}
@@ -44,24 +49,21 @@ export const MapControls = memo(function MapControls(props: MapControlsProps) {
           label="Recentre"
           onPress={onRecenter}
         />
-      </Column>
-      <Column gap="xs" style={styles.zoomButtons}>
+      </Group>
+      <Group gap="xs">
         <IconButton isFloating icon={Plus} label="Zoom in" onPress={() => onZoom(1)} />
         <IconButton isFloating icon={Minus} label="Zoom out" onPress={() => onZoom(-1)} />
-      </Column>
+      </Group>
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  // The two groups sit along the right edge, and side by side on a map too short for that.
   controls: {
     position: 'absolute',
     inset: spacing.sm,
-    flexWrap: 'wrap-reverse',
-    alignContent: 'flex-start',
-    gap: spacing.xs,
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
     pointerEvents: 'box-none',
   },
-  zoomButtons: { marginTop: 'auto' },
 });

@@ -129,6 +129,7 @@ export function SizedMap({ ref, scene, size, MapView, ...props }: SizedMapProps)
         {props.children}
       </MapCaptions>
       <MapControls
+        mapHeightPx={size.heightPx}
         nextBaseMap={baseMap.nextBaseMap}
         focus={focus}
         isFollowing={camera.isFollowing}

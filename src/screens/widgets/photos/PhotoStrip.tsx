@@ -45,7 +45,7 @@ export function PhotoStrip(props: PhotoStripProps) {
         >
           <PhotoImage photo={photo} size="thumbnail" style={styles.thumbnail} />
           {!!caption && (
-            <Text variant="caption" tone="muted" numberOfLines={1} style={styles.caption}>
+            <Text isCompact variant="caption" tone="muted" numberOfLines={1} style={styles.caption}>
               {caption}
             </Text>
           )}

@@ -3,6 +3,27 @@ import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useAppNavigation } from '../screens/routes';
 import { FailureScreen } from './FailureScreen';
 
+const CRASH_TEXT = {
+  title: 'This screen stopped working',
+  message: 'Your saved records are safe, and a recording in progress goes on.',
+};
+
+/** Catches errors in sheets, which render in a portal outside their screen's boundary. */
+export function AppBoundary({ children }: { children: ReactNode }) {
+  return <ErrorBoundary FallbackComponent={CrashedApp}>{children}</ErrorBoundary>;
+}
+
+function CrashedApp({ error, resetErrorBoundary }: FallbackProps) {
+  return (
+    <FailureScreen
+      {...CRASH_TEXT}
+      error={error}
+      actionLabel="Try again"
+      onAction={() => resetErrorBoundary()}
+    />
+  );
+}
+
 export function ScreenBoundary({ children }: { children: ReactNode }) {
   return <ErrorBoundary FallbackComponent={CrashedScreen}>{children}</ErrorBoundary>;
 }
@@ -12,8 +33,7 @@ function CrashedScreen({ error, resetErrorBoundary }: FallbackProps) {
   const canGoBack = navigation.canGoBack();
   return (
     <FailureScreen
-      title="This screen stopped working"
-      message="Your saved records are safe, and a recording in progress goes on."
+      {...CRASH_TEXT}
       error={error}
       actionLabel={canGoBack ? 'Back to Library' : 'Try again'}
       onAction={() => (canGoBack ? navigation.popToTop() : resetErrorBoundary())}
