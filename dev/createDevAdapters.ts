@@ -7,7 +7,7 @@ import { localGeocoder } from './standIns/localGeocoder';
 import { createLocalPurchases } from './standIns/localPurchases';
 
 /** Set by `npm run dev:offline` and `npm run build:dev-web`. */
-const usesOfflineStandIns = process.env.EXPO_PUBLIC_OFFLINE_STAND_INS === '1';
+const usesOfflineStandIns = process.env.EXPO_PUBLIC_DEV_OFFLINE === '1';
 
 /** In a browser, the localStorage key `exportUrl` points an existing build at a server. */
 function selectExportStore({ device, exportStore, files }: Adapters) {

@@ -16,7 +16,7 @@ function exportProject(projectDirectory: string, outputDirectory: string): void 
     {
       cwd: projectDirectory,
       stdio: 'inherit',
-      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_PUBLIC_OFFLINE_STAND_INS: '1' },
+      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_PUBLIC_DEV_OFFLINE: '1' },
     },
   );
 }

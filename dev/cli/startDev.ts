@@ -9,7 +9,7 @@ const environment: NodeJS.ProcessEnv = {
   EXPO_OFFLINE: '1',
   // One bundle, as on phones, so that the app keeps working when the browser goes offline.
   EXPO_NO_METRO_LAZY: '1',
-  EXPO_PUBLIC_OFFLINE_STAND_INS: isOffline ? '1' : '0',
+  EXPO_PUBLIC_DEV_OFFLINE: isOffline ? '1' : '0',
 };
 
 function startNode(nodeArguments: string[], stdin: 'inherit' | 'ignore') {
