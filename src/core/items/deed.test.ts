@@ -30,3 +30,8 @@ test.each([
   const item = { areaM2: 10_500, areaMarginM2, deedAreaM2: 10_000 };
   expect(compareWithDeed(item, 'metric').isWithinMargin).toBe(expected);
 });
+
+test('a small difference keeps the unit of the margin', () => {
+  const item = { areaM2: 40_405, areaMarginM2: 800, deedAreaM2: 40_000 };
+  expect(compareWithDeed(item, 'imperial').difference).toMatch(/^0\.10 acres/);
+});

@@ -1,6 +1,6 @@
 import type { ParseResult } from '../coordinates/parseResult';
 import type { UnitSystem } from '../settings';
-import { formatArea } from '../units/format';
+import { formatAreaDifference } from '../units/format';
 import { formatNumber } from '../units/formatNumber';
 import { AREA_UNITS_M2, type AreaUnit } from '../units/units';
 import type { Item } from './model';
@@ -60,7 +60,7 @@ export function compareWithDeed(
   return {
     deedAreaM2,
     isWithinMargin,
-    difference: `${formatArea(differenceM2, units)} (${percent}%) ${direction} than the deed`,
+    difference: `${formatAreaDifference(differenceM2, areaM2, units)} (${percent}%) ${direction} than the deed`,
     verdict: describeVerdict(isWithinMargin),
   };
 }

@@ -77,6 +77,15 @@ function formatTwoSignificantDigits(value: number): string {
   return formatNumber(roundedValue, Math.max(0, Math.min(4, decimalCount)));
 }
 
+/** A difference from `areaM2` in the unit of its margin, so that the two can be compared. */
+export function formatAreaDifference(
+  differenceM2: number,
+  areaM2: number,
+  units: UnitSystem,
+): string {
+  return formatAreaIn(differenceM2, selectMarginUnit(areaM2, units));
+}
+
 /** "± 800 sq m (1.5%)". A margin is an estimate, so it has two digits. */
 export function formatAreaMargin(marginM2: number, areaM2: number, units: UnitSystem): string {
   const unit = selectMarginUnit(areaM2, units);
