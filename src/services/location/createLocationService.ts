@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { getFixAgeS, getFixTiming, type FixTiming } from '../../core/recording/fixTiming';
 import type { Fix } from '../../core/tracking/fix';
 import { hasPosition } from '../../core/tracking/fixGate';
 import type { Device } from '../../ports/device';
@@ -25,19 +26,18 @@ export function createLocationService({ location, device }: Dependencies) {
   const state = createStore<LocationState>(() => ({ access: null, canUseGps: false, fix: null }));
   const subscriptions = new Set<{ onFix?: (fix: Fix) => void }>();
   let stopPlatformWatch: Unsubscribe | null = null;
-  let fixTakenAtMs = 0;
+  let fixTiming: FixTiming | null = null;
 
   function publishFix(fix: Fix): void {
     if (!hasPosition(fix)) return;
-    // GPS time can run ahead of the device's clock, and the fix must age all the same.
-    fixTakenAtMs = Math.min(fix.timestampMs, Date.now());
+    fixTiming = getFixTiming(fixTiming, fix.timestampMs, Date.now());
     state.setState({ fix });
     for (const subscription of subscriptions) subscription.onFix?.(fix);
   }
 
   function getReading(): { fix: Fix; ageS: number } | null {
     const { fix } = state.getState();
-    return fix && { fix, ageS: (Date.now() - fixTakenAtMs) / 1000 };
+    return fix && fixTiming && { fix, ageS: getFixAgeS(fixTiming, Date.now()) };
   }
 
   function syncPlatformWatch(): void {
