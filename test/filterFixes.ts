@@ -1,5 +1,7 @@
 import { createVertex } from '../src/core/items/createVertex';
 import { createGpsPoint } from '../src/core/recording/placedPoint';
+import { loadRecording } from '../src/core/recording/recording';
+import { runSteps } from '../src/core/steps';
 import {
   createTrackFilter,
   flushTrackFilter,
@@ -7,9 +9,11 @@ import {
   stepTrackFilter,
 } from '../src/core/tracking/trackFilter';
 
+const DEFAULT_OPTIONS = { trackDistanceM: 5, trackIntervalS: 10 };
+
 /** Applies a track filter's updates to an array of vertices, as the recorder does. */
 export function createFilterDriver(options = {}) {
-  const trackOptions = { trackDistanceM: 5, trackIntervalS: 10, ...options };
+  const trackOptions = { ...DEFAULT_OPTIONS, ...options };
   const vertices = [];
   let filter = createTrackFilter();
 
@@ -40,4 +44,12 @@ export function filterFixes(fixes, options) {
   driver.addFixes(fixes);
   driver.flushFilter();
   return driver.vertices;
+}
+
+/** An auto-tracked area, ready for Finish. */
+export function recordArea(fixes) {
+  const recording = runSteps(loadRecording({ item: { kind: 'area' }, vertices: [] }, null));
+  fixes.forEach((fix) => recording.applyFix(fix, DEFAULT_OPTIONS));
+  recording.applyEvent({ type: 'flush' });
+  return { ...recording, ring: recording.getFinalVertices(null) };
 }

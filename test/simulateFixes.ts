@@ -95,3 +95,8 @@ export function simulateLine(lengthM, options) {
     options,
   );
 }
+
+/** Reads the waypoints "east,north[,stopS] east,north[,stopS] …". */
+export function parseRoute(text) {
+  return text.split(' ').map((waypoint) => waypoint.split(',').map(Number));
+}

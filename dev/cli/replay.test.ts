@@ -41,6 +41,17 @@ describe('replayFixes', () => {
     expect(result.areaMarginM2).toBeGreaterThan(0);
   });
 
+  test.each([
+    ['the clock is set back by an hour', (index) => (index >= 50 ? -3_600_000 : 0)],
+    ['one fix is dated a day ahead', (index) => (index === 50 ? 86_400_000 : 0)],
+  ])('keeps recording when %s', async (_, getOffsetMs) => {
+    const fixes = simulateFixes(createSquareRoute(50)).map((fix, index) => ({
+      ...fix,
+      timestampMs: fix.timestampMs + getOffsetMs(index),
+    }));
+    expect((await replayer.replayFixes('path', fixes)).lengthM).toBeCloseTo(200, -1);
+  });
+
   test('gives zeros when too few points were kept', async () => {
     const result = await replayer.replayFixes('area', simulateFixes([[0, 0, 5]]));
     expect(result).toEqual({ vertices: 0, lengthM: 0, areaM2: 0, perimeterM: 0, areaMarginM2: 0 });

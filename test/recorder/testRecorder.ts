@@ -1,4 +1,5 @@
 import { createInProcessLocks } from '../../src/adapters/native/locks';
+import { getAreaBreakdown } from '../../src/core/items/areaBreakdown';
 import { createManualPoint } from '../../src/core/recording/placedPoint';
 import { createStorageAdapters } from '../storage/storageAdapters';
 import { launchRecorder } from './launchRecorder';
@@ -13,6 +14,7 @@ export async function openRecorder(adapters = createStorageAdapters()) {
   openStores.push(app.store);
   return {
     ...app,
+    checkArea: () => getAreaBreakdown(app.getRecording().getVerticesToCheck()),
     /** Adds typed points, each [lat, lon]. */
     async addPoints(...coordinates) {
       for (const [lat, lon] of coordinates) {

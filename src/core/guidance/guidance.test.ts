@@ -1,9 +1,10 @@
 import { ORIGIN, toVertices } from '../../../test/shapes';
 import { createSquareRoute, simulateFixes } from '../../../test/simulateFixes';
 import { getDestination } from '../geo/distance';
+import { runSteps } from '../steps';
 import { describeTurn, formatCompassPoint, getCourse, getTurnDeg, isAtTarget } from './course';
 import { updateTravelHeading } from './travelHeading';
-import { findWaypointIndexes, getAdjacentWaypointIndex } from './waypoints';
+import { findWaypointIndexesInSteps, getAdjacentWaypointIndex } from './waypoints';
 
 describe('course', () => {
   test('(45, 10) to (45.001, 10.001) is 136.26 m at 35.35°', () => {
@@ -75,11 +76,15 @@ describe('waypoints', () => {
   );
 
   test('a boundary gives its corners and the chosen vertex', () => {
-    expect(findWaypointIndexes('area', walkedSquare, 7)).toEqual([0, 7, 20, 40, 60]);
+    expect(runSteps(findWaypointIndexesInSteps('area', walkedSquare, 7))).toEqual([
+      0, 7, 20, 40, 60,
+    ]);
   });
 
   test('a path gives its turns and both ends', () => {
-    expect(findWaypointIndexes('path', walkedSquare, 0)).toEqual([0, 20, 40, 60, 79]);
+    expect(runSteps(findWaypointIndexesInSteps('path', walkedSquare, 0))).toEqual([
+      0, 20, 40, 60, 79,
+    ]);
   });
 
   test('a boundary wraps around', () => {

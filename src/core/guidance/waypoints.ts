@@ -2,7 +2,7 @@ import { simplifyPositions } from '../geo/simplify';
 import { findMainCorners } from '../items/mainCorners';
 import type { ItemKind, Vertex } from '../items/model';
 import { splitIntoParts } from '../items/parts';
-import { runSteps, type Steps } from '../steps';
+import type { Steps } from '../steps';
 
 /** Up to this count, every vertex of a path's segment is a waypoint. */
 const MAX_UNSIMPLIFIED_COUNT = 30;
@@ -31,10 +31,6 @@ export function* findWaypointIndexesInSteps(
     if (index === chosenIndex || waypoints.has(vertex)) indexes.push(index);
   });
   return indexes;
-}
-
-export function findWaypointIndexes(kind: ItemKind, vertices: readonly Vertex[], index: number) {
-  return runSteps(findWaypointIndexesInSteps(kind, vertices, index));
 }
 
 function* findTurns(segment: Vertex[]): Steps<Vertex[]> {

@@ -1,10 +1,12 @@
-import { getAreaBreakdown, type AreaBreakdown } from '../items/areaBreakdown';
 import { getMissingPointCount } from '../items/minimumPoints';
-import { MAX_VERTEX_COUNT, type LoadedItem, type Vertex } from '../items/model';
+import { MAX_VERTEX_COUNT, type Item, type LoadedItem, type Vertex } from '../items/model';
+import type { Steps } from '../steps';
+import type { Fix } from '../tracking/fix';
+import type { TrackOptions } from '../tracking/pointSampler';
 import { createRecordingState, stepRecording } from './step';
 import type { RecordingEvent, RecordingKind, RecordingStatus } from './step';
 import { getLeadingVertices, mergeIntoTarget, type LoadedTarget } from './target';
-import { createTrack, type TrackMeasurement } from './track';
+import { createTrack, type Track, type TrackMeasurement } from './track';
 
 /** The crossing check waits for one more automatic change per this many vertices. */
 const VERTICES_PER_SKIPPED_CHECK = 500;
@@ -21,20 +23,36 @@ export interface RecordingSummary extends TrackMeasurement {
   isAtRest: boolean;
 }
 
+interface StoredRecording {
+  item: Item;
+  target: LoadedTarget | null;
+  track: Track;
+  /** How many of the track's first vertices belong to `target`. */
+  leadingCount: number;
+  pinnedCount: number;
+}
+
 export type Recording = ReturnType<typeof createRecording>;
 
-/** An unsaved Item in memory: applies `stepRecording` to its track and notes what is not stored. */
-export function createRecording({ item, vertices }: LoadedItem, target: LoadedTarget | null) {
-  const kind = item.kind === 'area' ? 'area' : 'path';
-  const initialVertices = getLeadingVertices(target).concat(vertices);
-  const leadingCount = initialVertices.length - vertices.length;
+/** Measures the stored vertices, in steps because a restored recording can be long. */
+export function* loadRecording(
+  { item, vertices }: LoadedItem,
+  target: LoadedTarget | null,
+): Steps<Recording> {
+  const allVertices = getLeadingVertices(target).concat(vertices);
+  const leadingCount = allVertices.length - vertices.length;
   const pinnedCount = leadingCount + (item.cursor?.pinnedCount ?? 0);
 
-  const track = createTrack(kind);
-  track.replaceTail(0, initialVertices.slice(0, pinnedCount));
+  const track = createTrack(item.kind === 'area' ? 'area' : 'path');
+  yield* track.appendInSteps(allVertices.slice(0, pinnedCount));
   track.pinLastVertex();
-  track.replaceTail(pinnedCount, initialVertices.slice(pinnedCount));
+  yield* track.appendInSteps(allVertices.slice(pinnedCount));
+  return createRecording({ item, target, track, leadingCount, pinnedCount });
+}
 
+/** An unsaved Item in memory: applies `stepRecording` to its track and notes what is not stored. */
+function createRecording({ item, target, track, leadingCount, pinnedCount }: StoredRecording) {
+  const { kind } = track;
   let state = createRecordingState(
     {
       kind,
@@ -48,11 +66,7 @@ export function createRecording({ item, vertices }: LoadedItem, target: LoadedTa
   /** How many of the track's first vertices are as stored. */
   let unchangedCount = track.vertices.length;
   let hasUnstoredChange = false;
-  let lastCheck: {
-    vertices: Vertex[];
-    breakdown?: AreaBreakdown;
-    remainingChangeCount: number;
-  } | null = null;
+  let lastCheck: { vertices: Vertex[]; remainingChangeCount: number } | null = null;
 
   function applyEvent(event: RecordingEvent): void {
     if (event.type === 'undo' && track.vertices.length === leadingCount) return;
@@ -67,6 +81,16 @@ export function createRecording({ item, vertices }: LoadedItem, target: LoadedTa
     hasUnstoredChange = true;
     if (event.type === 'fix' && lastCheck?.remainingChangeCount) lastCheck.remainingChangeCount--;
     else lastCheck = null;
+  }
+
+  function applyFix(fix: Fix, { trackDistanceM, trackIntervalS }: TrackOptions): void {
+    // After the loop closes, a walk back along the outline would erase it, one knot at a time.
+    const removesKnotsUntilMs = kind === 'area' ? (track.getClosedAtMs() ?? Infinity) : -Infinity;
+    applyEvent({
+      type: 'fix',
+      fix,
+      options: { trackDistanceM, trackIntervalS, removesKnotsUntilMs },
+    });
   }
 
   /** What brings the stored Item up to date; it holds only the added vertices. */
@@ -118,21 +142,16 @@ export function createRecording({ item, vertices }: LoadedItem, target: LoadedTa
     return lastCheck.vertices;
   }
 
-  function checkArea(): AreaBreakdown | null {
-    const vertices = getVerticesToCheck();
-    return vertices && lastCheck && (lastCheck.breakdown ??= getAreaBreakdown(vertices));
-  }
-
   return {
     vertices: track.vertices,
     getStatus: () => state.status,
     isAtRest: () => state.filter.isAtRest,
     applyEvent,
+    applyFix,
     getUnstoredChange,
     markStored,
     getSummary,
     getFinalVertices,
     getVerticesToCheck,
-    checkArea,
   };
 }

@@ -1,8 +1,9 @@
 import { isSamePosition, isValidPosition } from '../geo/position';
 import { createVertex } from '../items/createVertex';
 import { MAX_VERTEX_COUNT, type RecordingCursor, type Vertex } from '../items/model';
-import type { Preferences } from '../settings';
 import type { Fix } from '../tracking/fix';
+import { isClockReset } from '../tracking/fixGate';
+import type { TrackOptions } from '../tracking/pointSampler';
 import {
   createTrackFilter,
   flushTrackFilter,
@@ -28,7 +29,7 @@ export interface RecordingState extends RecordingCursor {
 }
 
 export type RecordingEvent =
-  | { type: 'fix'; fix: Fix; spacing: Pick<Preferences, 'trackDistanceM' | 'trackIntervalS'> }
+  | { type: 'fix'; fix: Fix; options: TrackOptions }
   | { type: 'point'; point: PlacedPoint }
   /** Stops the filter from refining the last vertex, because a photo is about to refer to it. */
   | { type: 'pin' }
@@ -133,8 +134,8 @@ function applyEvent(
   switch (event.type) {
     case 'fix': {
       if (state.status === 'paused') return unchanged;
-      const options = { ...event.spacing, isRing: state.kind === 'area' };
-      const update = stepTrackFilter(state.filter, event.fix, options);
+      if (isClockReset(state.filter.gate)) return flushFilter(state, vertices);
+      const update = stepTrackFilter(state.filter, event.fix, event.options);
       return applyTrackUpdate(state, update, vertices.length);
     }
     case 'point':

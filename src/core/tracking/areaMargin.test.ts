@@ -2,7 +2,8 @@ import { createRectangle, toVertices } from '../../../test/shapes';
 import { createSquareRoute, simulateFixes } from '../../../test/simulateFixes';
 import { measureSimpleRing } from '../geo/edgeSums';
 import { createGpsPoint } from '../recording/placedPoint';
-import { getAreaMarginM2 } from './areaMargin';
+import { runSteps } from '../steps';
+import { getAreaMarginInSteps } from './areaMargin';
 import { createRunningMargin } from './runningMargin';
 
 /** One GPS point per fix around a square, without the return to its first corner. */
@@ -12,6 +13,7 @@ function simulateRing(sideM, options) {
     .map(createGpsPoint);
 }
 
+const getAreaMarginM2 = (vertices) => runSteps(getAreaMarginInSteps(vertices));
 const getRingsMarginM2 = (...rings) => getAreaMarginM2(toVertices(...rings));
 
 test.each([
@@ -77,7 +79,8 @@ test.each(['manual', 'search', 'map', 'import'])(
 
 test('removeLast restores the earlier margin', () => {
   const vertices = toVertices(simulateRing(100));
-  const margin = createRunningMargin(vertices);
+  const margin = createRunningMargin();
+  vertices.forEach(margin.append);
   margin.removeLast();
   expect(margin.getMarginM2()).toBe(getAreaMarginM2(vertices.slice(0, -1)));
 });

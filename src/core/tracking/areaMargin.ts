@@ -1,5 +1,5 @@
 import type { Vertex } from '../items/model';
-import { runSteps, type Steps } from '../steps';
+import type { Steps } from '../steps';
 import { createRunningMargin } from './runningMargin';
 
 const STEP_VERTEX_COUNT = 5000;
@@ -13,8 +13,4 @@ export function* getAreaMarginInSteps(vertices: readonly Vertex[]): Steps<number
     vertices.slice(index, index + STEP_VERTEX_COUNT).forEach(margin.append);
   }
   return margin.getMarginM2();
-}
-
-export function getAreaMarginM2(vertices: readonly Vertex[]): number | null {
-  return runSteps(getAreaMarginInSteps(vertices));
 }

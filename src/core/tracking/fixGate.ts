@@ -1,23 +1,28 @@
 import { getDistanceM } from '../geo/distance';
-import { isValidPosition } from '../geo/position';
+import { isSamePosition, isValidPosition } from '../geo/position';
 import type { Fix } from './fix';
 import { getAccuracyM, getElapsedS, MAX_ACCURACY_M, SIGNAL_GAP_S } from './fixQuality';
+import { getSpeedMps, isJump, MAX_SPEED_GAIN_MPS } from './jumps';
 
-/** A step is a jump when it exceeds this tolerance plus the distance that the user can cover. */
-const JUMP_TOLERANCE_M = 6;
-const JUMP_TOLERANCE_ACCURACY_RATIO = 0.5;
-const SPEED_GAIN_RATIO = 1.5;
-const MAX_ACCELERATION_MPS2 = 4;
-const MAX_SPEED_GAIN_MPS = 40;
 /** The number of fixes that the recent speed is measured over. */
 const HISTORY_FIX_COUNT = 6;
 /** A jump that lasts this long is a real change of position, not a reflection. */
 const MAX_HOLD_S = 10;
 const MAX_HELD_FIX_COUNT = 20;
+/** A fix this close to the previous one in both time and space adds nothing but noise. */
+const MIN_INTERVAL_S = 0.75;
+const MIN_STEP_M = 2;
+/** Some receivers repeat a position with new timestamps until they have the next one. */
+const MIN_REPEAT_INTERVAL_S = 5;
+/** This many fixes that lag by this long mean that the clock was set back. */
+const CLOCK_RESET_FIX_COUNT = 3;
+export const CLOCK_RESET_LAG_S = 60;
 
 /** The first stage of the track filter: rejects unusable fixes, jumps and bad first fixes. */
 export interface FixGate {
   latestTimestampMs: number;
+  /** The consecutive fixes that continue the track although their timestamps lag far behind. */
+  laggingCount: number;
   acceptedCount: number;
   /** False until three consecutive fixes agree; there is no track to test against before. */
   isEstablished: boolean;
@@ -37,6 +42,7 @@ export interface GateResult {
 export function createFixGate(): FixGate {
   return {
     latestTimestampMs: -Infinity,
+    laggingCount: 0,
     acceptedCount: 0,
     isEstablished: false,
     history: [],
@@ -45,11 +51,18 @@ export function createFixGate(): FixGate {
 }
 
 export function stepFixGate(previousGate: FixGate, fix: Fix): GateResult {
-  if (!isUsable(fix) || !(fix.timestampMs > previousGate.latestTimestampMs)) {
-    return { gate: previousGate, accepted: [], isRestart: false };
+  const lastAccepted = previousGate.history.at(-1);
+  if (!isUsable(fix)) return acceptNothing(previousGate);
+  if (!(fix.timestampMs > previousGate.latestTimestampMs)) {
+    const isLagging = lastAccepted !== undefined && isLaggingFix(lastAccepted, fix);
+    return acceptNothing({
+      ...previousGate,
+      laggingCount: isLagging ? previousGate.laggingCount + 1 : 0,
+    });
   }
-  const gate = { ...previousGate, latestTimestampMs: fix.timestampMs };
-  const lastAccepted = gate.history.at(-1);
+  if (lastAccepted && isRedundantFix(lastAccepted, fix)) return acceptNothing(previousGate);
+
+  const gate = { ...previousGate, latestTimestampMs: fix.timestampMs, laggingCount: 0 };
   if (!gate.isEstablished || !lastAccepted) return acceptInitialFix(gate, fix);
 
   const speedMps = getRecentSpeedMps(gate.history);
@@ -62,11 +75,28 @@ export function stepFixGate(previousGate: FixGate, fix: Fix): GateResult {
     held.length === 2 && getSteadySpeedMps(lastAccepted, lastHeld ?? fix, fix) !== null;
   if (isAcceleration) return acceptFixes({ ...gate, history: [] }, held);
   if (getElapsedS(gate.held[0] ?? fix, fix) < MAX_HOLD_S && held.length < MAX_HELD_FIX_COUNT) {
-    return { gate: { ...gate, held }, accepted: [], isRestart: false };
+    return acceptNothing({ ...gate, held });
   }
   return held.length > gate.acceptedCount
     ? restartTrack(gate, held)
     : acceptFixes({ ...gate, history: [] }, held);
+}
+
+/** True when `gate` would reject fixes until their timestamps catch up, and must be replaced. */
+export function isClockReset(gate: FixGate): boolean {
+  return gate.laggingCount >= CLOCK_RESET_FIX_COUNT;
+}
+
+/** A late copy of an old fix lags too, but lies where the user was then. */
+function isLaggingFix(latest: Fix, fix: Fix): boolean {
+  return (
+    getElapsedS(fix, latest) > CLOCK_RESET_LAG_S && getDistanceM(latest, fix) < 2 * MAX_ACCURACY_M
+  );
+}
+
+function isRedundantFix(latest: Fix, fix: Fix): boolean {
+  const minIntervalS = isSamePosition(latest, fix) ? MIN_REPEAT_INTERVAL_S : MIN_INTERVAL_S;
+  return getElapsedS(latest, fix) < minIntervalS && getDistanceM(latest, fix) < MIN_STEP_M;
 }
 
 /** Accepts `fix` at once. The first three fixes that agree discard earlier ones that contradict them. */
@@ -98,6 +128,10 @@ function getSteadySpeedMps(a: Fix, b: Fix, c: Fix): number | null {
   return isJump(a, b, speedMps) || isJump(b, c, speedMps) ? null : speedMps;
 }
 
+function acceptNothing(gate: FixGate): GateResult {
+  return { gate, accepted: [], isRestart: false };
+}
+
 function acceptFixes(gate: FixGate, accepted: Fix[]): GateResult {
   const history = [...gate.history, ...accepted].slice(-HISTORY_FIX_COUNT);
   const acceptedCount = gate.acceptedCount + accepted.length;
@@ -117,26 +151,7 @@ function isUsable(fix: Fix): boolean {
   return hasPosition(fix) && getAccuracyM(fix) <= MAX_ACCURACY_M;
 }
 
-/** True when `to` is out of reach from `from` for a user who travels at about `speedMps`. */
-function isJump(from: Fix, to: Fix, speedMps: number): boolean {
-  const intervalS = getIntervalS(from, to);
-  const speedGainMps = Math.min((MAX_ACCELERATION_MPS2 * intervalS) / 2, MAX_SPEED_GAIN_MPS);
-  const reachM = (SPEED_GAIN_RATIO * speedMps + speedGainMps) * intervalS;
-  const accuracyM = Math.min(getAccuracyM(from), getAccuracyM(to));
-  const toleranceM = JUMP_TOLERANCE_M + JUMP_TOLERANCE_ACCURACY_RATIO * accuracyM;
-  return getDistanceM(from, to) > reachM + toleranceM;
-}
-
 function getRecentSpeedMps(fixes: readonly Fix[]): number {
   const speedsMps = fixes.slice(1).map((fix, index) => getSpeedMps(fixes[index] ?? fix, fix));
   return speedsMps.reduce((sum, speedMps) => sum + speedMps, 0) / speedsMps.length;
-}
-
-function getSpeedMps(from: Fix, to: Fix): number {
-  return getDistanceM(from, to) / getIntervalS(from, to);
-}
-
-/** At least a second, because some platforms timestamp a fix on delivery, in bursts. */
-function getIntervalS(from: Fix, to: Fix): number {
-  return Math.max(1, getElapsedS(from, to));
 }

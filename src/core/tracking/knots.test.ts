@@ -1,9 +1,9 @@
-import { filterFixes } from '../../../test/filterFixes';
+import { filterFixes, recordArea } from '../../../test/filterFixes';
+import { findCrossings } from '../../../test/shapes';
 import { simulateFixes } from '../../../test/simulateFixes';
-import { findCrossings } from '../geo/crossings';
 
 /** Three sides of a square, with a loop of side `loopM` at the first corner. */
-function countCrossings(loopM, isRing) {
+function simulateLoopedCorner(loopM) {
   const route = [
     [0, 0],
     [40 + loopM, 0],
@@ -12,17 +12,17 @@ function countCrossings(loopM, isRing) {
     [40.3, 40],
     [0, 40],
   ];
-  return findCrossings(filterFixes(simulateFixes(route, { speedMps: 0.9 }), { isRing })).length;
+  return simulateFixes(route, { speedMps: 0.9 });
 }
 
 test('a 3 m loop is removed from an outline', () => {
-  expect(countCrossings(3, true)).toBe(0);
+  expect(findCrossings(recordArea(simulateLoopedCorner(3)).ring)).toHaveLength(0);
 });
 
 test('a 15 m loop stays in an outline', () => {
-  expect(countCrossings(15, true)).toBe(1);
+  expect(findCrossings(recordArea(simulateLoopedCorner(15)).ring)).toHaveLength(1);
 });
 
 test('a 3 m loop stays in a path', () => {
-  expect(countCrossings(3, false)).toBe(1);
+  expect(findCrossings(filterFixes(simulateLoopedCorner(3)))).toHaveLength(1);
 });

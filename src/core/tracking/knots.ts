@@ -4,9 +4,18 @@ import { getLonDeltaDeg } from '../geo/unwrap';
 import { getAccuracyM } from './fixQuality';
 
 export const MAX_KNOT_POINT_COUNT = 12;
-/** A loop is a knot when it is smaller than the squared accuracy radius, within these limits. */
+/** A loop is a knot when it is smaller than this many squared accuracy radii, within these limits. */
+const KNOT_AREA_RATIO = 1.5;
 const MIN_KNOT_AREA_M2 = 10;
-const MAX_KNOT_AREA_M2 = 40;
+const MAX_KNOT_AREA_M2 = 60;
+/** How many vertices on each side of a ring's closing edge are checked for crossings. */
+const CLOSING_VERTEX_COUNT = 8;
+
+/** The first `vertexCount` vertices, without those before `startIndex`. */
+export interface VertexRange {
+  startIndex: number;
+  vertexCount: number;
+}
 
 /**
  * Drift around a stop can tie a knot into an outline: a loop too small for GPS to resolve. True
@@ -19,12 +28,30 @@ export function closesKnot(
   const recent = points.slice(-MAX_KNOT_POINT_COUNT - 1);
   const edgeIndex = findCrossedEdge(recent, recent.at(-1) ?? next, next);
   if (edgeIndex < 0) return false;
-  const limitM2 = Math.min(MAX_KNOT_AREA_M2, Math.max(MIN_KNOT_AREA_M2, getAccuracyM(next) ** 2));
+  const driftAreaM2 = KNOT_AREA_RATIO * getAccuracyM(next) ** 2;
+  const limitM2 = Math.min(MAX_KNOT_AREA_M2, Math.max(MIN_KNOT_AREA_M2, driftAreaM2));
   return measureSimpleRing(recent.slice(edgeIndex + 1)).areaM2 < limitM2;
 }
 
+/** Leaves out the fewest of a ring's last and first vertices that stop its two ends from crossing. */
+export function trimClosingKnot(ring: readonly Position[], vertexCount: number): VertexRange {
+  const sideCount = Math.min(CLOSING_VERTEX_COUNT, Math.ceil(vertexCount / 3));
+  for (let trimmedCount = 0; trimmedCount < sideCount; trimmedCount++) {
+    for (let startIndex = 0; startIndex <= trimmedCount; startIndex++) {
+      const endIndex = vertexCount - (trimmedCount - startIndex);
+      const tail = ring.slice(vertexCount - sideCount, endIndex);
+      const line = [...tail, ...ring.slice(startIndex, sideCount)];
+      const hasCrossing = tail.some(
+        (start, index) => findCrossedEdge(line, start, line[index + 1] ?? start) >= 0,
+      );
+      if (!hasCrossing) return { startIndex, vertexCount: endIndex };
+    }
+  }
+  return { startIndex: 0, vertexCount };
+}
+
 /** The index of the first edge of `line` that the edge from `start` to `end` crosses, or -1. */
-export function findCrossedEdge(line: readonly Position[], start: Position, end: Position): number {
+function findCrossedEdge(line: readonly Position[], start: Position, end: Position): number {
   return line.findIndex((edgeStart, index) => {
     const edgeEnd = line[index + 1];
     return (

@@ -1,7 +1,12 @@
-import { createLocalPlane, getSegmentDistanceM, type PlanePoint } from '../geo/localPlane';
+import {
+  createLocalPlane,
+  getSegmentDistanceM,
+  type LocalPlane,
+  type PlanePoint,
+} from '../geo/localPlane';
 import type { Vertex } from '../items/model';
 import { getAccuracyM } from './fixQuality';
-import { findCrossedEdge } from './knots';
+import { trimClosingKnot, type VertexRange } from './knots';
 
 const START: PlanePoint = { x: 0, y: 0 };
 /** Two passes are over the same ground within this many accuracy radii, between these limits. */
@@ -10,15 +15,14 @@ const MIN_TOLERANCE_M = 8;
 const MAX_TOLERANCE_M = 20;
 /** Keeps the far side of a small plot from counting as its start. */
 const MAX_RADIUS_EXTENT_RATIO = 0.35;
+/** Ground that is enclosed after the lap counts once its mean width exceeds this share of the tolerance. */
+const MIN_WIDTH_TOLERANCE_RATIO = 1 / 3;
 /** How many edges before and after the last match are searched for the retraced edge. */
 const SEARCH_EDGE_COUNT = 16;
-/** How many vertices on each side of the closing edge are checked for crossings. */
-const SEAM_VERTEX_COUNT = 8;
 const MIN_CLOSING_EDGE_M = 1;
 
-export interface LoopClosure {
-  /** The ring consists of its first `vertexCount` vertices; the rest enclose no new ground. */
-  vertexCount: number;
+/** The vertices that form the ring; the rest enclose no new ground. */
+export interface LoopClosure extends VertexRange {
   isNearStart: boolean;
 }
 
@@ -33,7 +37,6 @@ export interface LoopTracker {
 
 /** The state after one vertex, in a plane whose origin is the ring's first vertex. */
 interface Prefix extends PlanePoint {
-  vertex: Vertex;
   pinnedCount: number;
   /** The largest distance from the start so far. */
   extentM: number;
@@ -42,35 +45,38 @@ interface Prefix extends PlanePoint {
   lap: Lap | null;
 }
 
-interface Lap {
-  vertexCount: number;
+interface Lap extends VertexRange {
+  /** 1 for a counterclockwise lap, -1 for a clockwise one. */
+  orientation: number;
   /** How closely the walk has passed the start; 0 once that pass is over. */
   missM: number;
   /** The edge of the lap that the walk last retraced, by the index of its first vertex. */
   edgeIndex: number;
-  /** The last vertex that lay on the lap. */
-  contactIndex: number;
+  /** Where the walk last lay on the lap, with the area that it had swept by then. */
+  contact: PlanePoint & { signedAreaM2: number };
 }
 
 export function createLoopTracker(): LoopTracker {
+  const vertices: Vertex[] = [];
   const prefixes: Prefix[] = [];
+  let plane: LocalPlane | undefined;
 
   function append(vertex: Vertex, isPinned: boolean): void {
-    const startVertex = prefixes[0]?.vertex ?? vertex;
-    const point = createLocalPlane(startVertex).toPlane(vertex);
+    if (!plane || vertices.length === 0) plane = createLocalPlane(vertex);
+    const point = plane.toPlane(vertex);
     const last = prefixes.at(-1);
     const prefix: Prefix = {
       x: point.x,
       y: point.y,
-      vertex,
       pinnedCount: isPinned ? prefixes.length + 1 : (last?.pinnedCount ?? 0),
       extentM: Math.max(last?.extentM ?? 0, Math.hypot(point.x, point.y)),
       signedAreaM2: last ? last.signedAreaM2 + getTriangleAreaM2(last, point) : 0,
       isNearStart: false,
       lap: null,
     };
+    vertices.push(vertex);
     prefixes.push(prefix);
-    if (last) updateLap(last, prefix, getToleranceM(startVertex, vertex));
+    if (last) updateLap(last, prefix, getToleranceM(vertices[0] ?? vertex, vertex));
   }
 
   function updateLap(last: Prefix, next: Prefix, toleranceM: number): void {
@@ -82,8 +88,10 @@ export function createLoopTracker(): LoopTracker {
     if (hasLeftStart && enclosesGround && missM < (last.lap?.missM ?? radiusM)) {
       const isApproaching = next.x * (next.x - last.x) + next.y * (next.y - last.y) < 0;
       const includesNext = isApproaching && missM > MIN_CLOSING_EDGE_M;
-      const vertexCount = trimSeam(prefixes, prefixes.length - (includesNext ? 0 : 1));
-      next.lap = { vertexCount, missM, edgeIndex: 0, contactIndex: prefixes.length - 1 };
+      const range = trimClosingKnot(vertices, vertices.length - (includesNext ? 0 : 1));
+      const { signedAreaM2 } = next;
+      const contact = { ...START, signedAreaM2 };
+      next.lap = { ...range, orientation: Math.sign(signedAreaM2), missM, edgeIndex: 0, contact };
     } else if (last.lap) {
       const lap = missM < radiusM ? last.lap : { ...last.lap, missM: 0 };
       next.lap = followLap(lap, next, toleranceM);
@@ -94,12 +102,18 @@ export function createLoopTracker(): LoopTracker {
   /** Returns null once the walk has left the lap and encloses ground of its own. */
   function followLap(lap: Lap, next: Prefix, toleranceM: number): Lap | null {
     const { edgeIndex, distanceM } = findNearestEdge(lap, next);
-    if (distanceM < toleranceM) return { ...lap, edgeIndex, contactIndex: prefixes.length - 1 };
+    const isNearLap = distanceM < toleranceM;
+    // Everything around the start is near the lap, without retracing it.
+    const isRetracing = isNearLap && distanceM < Math.hypot(next.x, next.y) / 2;
 
-    const contact = prefixes[lap.contactIndex] ?? next;
-    const excursionM2 = next.signedAreaM2 - contact.signedAreaM2 + getTriangleAreaM2(next, contact);
+    const { contact, orientation } = lap;
+    const sweptM2 = next.signedAreaM2 - contact.signedAreaM2 + getTriangleAreaM2(next, contact);
+    // A turn against the lap's orientation leads away from the plot, unless it comes back.
+    const enclosedM2 = isNearLap ? Math.abs(sweptM2) : orientation * sweptM2;
     const chordM = Math.hypot(next.x - contact.x, next.y - contact.y);
-    return Math.abs(excursionM2) < (toleranceM * chordM) / 2 ? lap : null;
+    const meanWidthM = enclosedM2 / Math.max(chordM, toleranceM);
+    if (meanWidthM > MIN_WIDTH_TOLERANCE_RATIO * toleranceM) return null;
+    return isRetracing ? { ...lap, edgeIndex, contact: next } : lap;
   }
 
   function findNearestEdge(lap: Lap, point: PlanePoint) {
@@ -115,6 +129,7 @@ export function createLoopTracker(): LoopTracker {
   }
 
   function removeLast(): void {
+    vertices.pop();
     prefixes.pop();
   }
 
@@ -122,7 +137,8 @@ export function createLoopTracker(): LoopTracker {
     const last = prefixes.at(-1);
     if (!last?.lap) return null;
     const vertexCount = Math.max(last.lap.vertexCount, last.pinnedCount);
-    return { vertexCount, isNearStart: last.isNearStart };
+    const startIndex = last.pinnedCount > 0 ? 0 : last.lap.startIndex;
+    return { startIndex, vertexCount, isNearStart: last.isNearStart };
   }
 
   return { append, removeLast, getClosure };
@@ -131,21 +147,6 @@ export function createLoopTracker(): LoopTracker {
 function getToleranceM(a: Vertex, b: Vertex): number {
   const toleranceM = TOLERANCE_ACCURACY_RATIO * Math.max(getAccuracyM(a), getAccuracyM(b));
   return Math.min(MAX_TOLERANCE_M, Math.max(MIN_TOLERANCE_M, toleranceM));
-}
-
-/** Lowers `vertexCount` until the ring's end crosses neither its beginning nor itself. */
-function trimSeam(prefixes: readonly Prefix[], vertexCount: number): number {
-  const sideCount = Math.min(SEAM_VERTEX_COUNT, Math.ceil(vertexCount / 3));
-  const head = prefixes.slice(0, sideCount).map(({ vertex }) => vertex);
-  for (let count = vertexCount; count > vertexCount - sideCount; count--) {
-    const tail = prefixes.slice(vertexCount - sideCount, count).map(({ vertex }) => vertex);
-    const seam = [...tail, ...head];
-    const hasCrossing = tail.some(
-      (start, index) => findCrossedEdge(seam, start, seam[index + 1] ?? start) >= 0,
-    );
-    if (!hasCrossing) return count;
-  }
-  return vertexCount;
 }
 
 /** The signed area of the triangle of the origin, `from` and `to`. */

@@ -68,6 +68,7 @@ function summarizeTiming(segments: readonly Visit[][]): PathTiming | null {
   let movingLengthM = 0;
   for (const visits of segments) {
     let paceMps = 0;
+    let previousSpeedMps = 0;
     visits.forEach((visit, index) => {
       startS = Math.min(startS, visit.timeS);
       endS = Math.max(endS, visit.timeS);
@@ -84,7 +85,9 @@ function summarizeTiming(segments: readonly Visit[][]): PathTiming | null {
         movingTimeS += lengthM / movingSpeedMps;
         movingLengthM += lengthM;
       }
-      paceMps = speedMps;
+      // The edge that leads into a stop is slow already.
+      paceMps = Math.max(previousSpeedMps, speedMps);
+      previousSpeedMps = speedMps;
     });
   }
   if (!(endS > startS)) return null;

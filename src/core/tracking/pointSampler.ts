@@ -3,10 +3,16 @@ import type { Position } from '../geo/position';
 import type { Preferences } from '../settings';
 import { getAccuracyM, getElapsedS, SIGNAL_GAP_S } from './fixQuality';
 import { closesKnot } from './knots';
+import {
+  getSlowDeparture,
+  MAX_SLOW_SPEED_MPS,
+  NO_SLOW_TRAVEL,
+  updateSlowTravel,
+  type SlowTravel,
+} from './slowTravel';
 import type { Sample } from './smoothFixes';
 import {
   CONFIRMATION_S,
-  createStop,
   extendStop,
   getClearDeparture,
   hasLeftStop,
@@ -18,12 +24,14 @@ import { toTrackPoint, type TrackPoint } from './trackPoint';
 /** A corner gets its own point when cutting it would lose this share of `trackDistanceM`. */
 const CORNER_DETOUR_RATIO = 0.05;
 const MIN_STEP_M = 1;
+/** Slow travel can pass for a stop for this long, and pulls the stop's center along meanwhile. */
+const MAX_SLOW_DEPARTURE_S = 300;
 /** Where fixes are always sparse, a gap has to be this many times longer than the usual interval. */
 const GAP_INTERVAL_RATIO = 3;
 
 export interface TrackOptions extends Pick<Preferences, 'trackDistanceM' | 'trackIntervalS'> {
-  /** True for an area's outline, which must not cross itself. */
-  isRing?: boolean;
+  /** Knots are removed from an area's outline, up to this timestamp. By default they stay. */
+  removesKnotsUntilMs?: number;
 }
 
 /** The last stage of the track filter: chooses which smoothed samples become points. */
@@ -38,6 +46,7 @@ export interface PointSampler {
   stop: Stop | null;
   /** The sample since the last point that makes the longest detour. */
   corner: Sample | null;
+  slowTravel: SlowTravel;
 }
 
 export function createPointSampler(): PointSampler {
@@ -49,6 +58,7 @@ export function createPointSampler(): PointSampler {
     isMoving: false,
     stop: null,
     corner: null,
+    slowTravel: NO_SLOW_TRAVEL,
   };
 }
 
@@ -61,9 +71,10 @@ export function addSamples(
   const sampler = { ...initial, points: [...initial.points] };
   for (const sample of samples) {
     const previous = sampler.previous ?? sampler.pinnedPoint;
+    sampler.slowTravel = updateSlowTravel(sampler.slowTravel, sample);
     if (!previous) {
       appendPoint(sampler, sample, options);
-      sampler.stop = createStop(sample);
+      sampler.stop = extendStop(null, sample);
     } else if (isSignalGap(previous, sample, sampler.previousIntervalS)) {
       sampler.points = [...getCompletedPoints(sampler), toTrackPoint(sample, true)];
       Object.assign(sampler, { isMoving: true, stop: null, corner: null });
@@ -107,18 +118,20 @@ function isSignalGap(
 }
 
 function addMovingSample(sampler: PointSampler, sample: Sample, options: TrackOptions): void {
+  const stepM = getDistanceM(sampler.previous ?? sampler.points.at(-1) ?? sample, sample);
   // Between sparse fixes the speed is also near zero where the route turns back.
-  if (
-    isStill(sample) &&
-    getDistanceM(sampler.previous ?? sampler.points.at(-1) ?? sample, sample) < getAccuracyM(sample)
-  ) {
-    sampler.stop = sampler.stop ? extendStop(sampler.stop, sample) : createStop(sample);
+  if (isStill(sample) && stepM < getAccuracyM(sample) && !sampler.slowTravel.isSteady) {
+    sampler.stop = extendStop(sampler.stop, sample);
     updateCorner(sampler, sample);
     if (getElapsedS(sampler.stop, sample) >= CONFIRMATION_S)
       beginRest(sampler, sampler.stop, sample, options);
     return;
   }
   sampler.stop = null;
+  addDuePoints(sampler, sample, options);
+}
+
+function addDuePoints(sampler: PointSampler, sample: Sample, options: TrackOptions): void {
   const detourM = updateCorner(sampler, sample);
   const { corner } = sampler;
   const isSharp = detourM > CORNER_DETOUR_RATIO * options.trackDistanceM;
@@ -148,21 +161,31 @@ function beginRest(sampler: PointSampler, stop: Stop, sample: Sample, options: T
 }
 
 function addRestingSample(sampler: PointSampler, sample: Sample, options: TrackOptions): void {
-  const lastPoint = sampler.points.at(-1);
-  const stop = sampler.stop ? extendStop(sampler.stop, sample) : createStop(sample);
-  if (hasLeftStop(stop, sample)) {
-    Object.assign(sampler, { isMoving: true, stop: null, previous: null });
-    for (const departed of getClearDeparture(stop, lastPoint ?? stop.center)) {
-      addMovingSample(sampler, departed, options);
-      sampler.previous = departed;
-    }
+  const stop = extendStop(sampler.stop, sample);
+  if (!sampler.slowTravel.isSteady && !hasLeftStop(stop, sample)) {
+    sampler.stop = stop;
+    moveLastPoint(sampler, stop.center, options);
     return;
   }
-  sampler.stop = stop;
-  if (lastPoint && lastPoint !== sampler.pinnedPoint) {
-    sampler.points.pop();
-    pushPoint(sampler, { ...lastPoint, ...stop.center }, options);
+  const isSlow = sample.speedMps < MAX_SLOW_SPEED_MPS;
+  const hasCenterFollowed = isSlow && getElapsedS(stop, sample) < MAX_SLOW_DEPARTURE_S;
+  if (hasCenterFollowed) moveLastPoint(sampler, stop.origin, options);
+  const point = sampler.points.at(-1) ?? stop.center;
+  const departure = isSlow
+    ? getSlowDeparture(sampler.slowTravel, stop, point)
+    : getClearDeparture(stop, point);
+  Object.assign(sampler, { isMoving: true, stop: null, previous: null });
+  for (const departed of departure) {
+    addDuePoints(sampler, departed, options);
+    sampler.previous = departed;
   }
+}
+
+function moveLastPoint(sampler: PointSampler, { lat, lon }: Position, options: TrackOptions): void {
+  const lastPoint = sampler.points.at(-1);
+  if (!lastPoint || lastPoint === sampler.pinnedPoint) return;
+  sampler.points.pop();
+  pushPoint(sampler, { ...lastPoint, lat, lon }, options);
 }
 
 function appendPoint(sampler: PointSampler, sample: Sample, options: TrackOptions): void {
@@ -170,9 +193,10 @@ function appendPoint(sampler: PointSampler, sample: Sample, options: TrackOption
   sampler.corner = null;
 }
 
-function pushPoint({ points }: PointSampler, point: TrackPoint, { isRing }: TrackOptions): void {
+function pushPoint({ points }: PointSampler, point: TrackPoint, options: TrackOptions): void {
+  const removesKnots = point.timestampMs <= (options.removesKnotsUntilMs ?? -Infinity);
   // Removing one point of a knot at a time keeps as much of the corner as possible.
-  while (isRing && closesKnot(points, point)) points.pop();
+  while (removesKnots && closesKnot(points, point)) points.pop();
   points.push(point);
 }
 

@@ -53,11 +53,11 @@ interface Ring {
 export interface RunningMargin {
   append: (vertex: Vertex) => void;
   removeLast: () => void;
-  /** The margin of the first `vertexCount` vertices (default: all); null if none is from GPS. */
-  getMarginM2: (vertexCount?: number) => number | null;
+  /** Null if no vertex is from GPS. */
+  getMarginM2: () => number | null;
 }
 
-export function createRunningMargin(initialVertices: readonly Vertex[] = []): RunningMargin {
+export function createRunningMargin(): RunningMargin {
   const prefixes: Prefix[] = [];
 
   /** The variance of all rings up to `last`, with the ring of `last` closed there. */
@@ -87,13 +87,12 @@ export function createRunningMargin(initialVertices: readonly Vertex[] = []): Ru
     prefixes.pop();
   }
 
-  function getMarginM2(vertexCount = prefixes.length): number | null {
-    const last = prefixes[vertexCount - 1];
-    if (vertexCount < 3 || !last?.hasGpsVertex) return null;
+  function getMarginM2(): number | null {
+    const last = prefixes.at(-1);
+    if (prefixes.length < 3 || !last?.hasGpsVertex) return null;
     return Z_SCORE_95 * Math.sqrt(Math.max(0, getClosedVariance(last)));
   }
 
-  initialVertices.forEach(append);
   return { append, removeLast, getMarginM2 };
 }
 

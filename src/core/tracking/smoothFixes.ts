@@ -25,8 +25,10 @@ const VELOCITY_NOISE_MPS = 0.3;
 /** Drift and noise rarely reach this speed. */
 const CLEAR_SPEED_MPS = 0.5;
 const WALKING_SPEED_MPS = 1.5;
-/** In m²/s³: a walker's velocity changes by about 0.2 m/s in a second. */
-const WALKING_ACCELERATION_DENSITY = 0.05;
+/** In m²/s³: between turns, a walker's velocity changes by about 0.2 m/s in a second. */
+const WALKING_ACCELERATION_DENSITY = 0.03;
+/** A real turn is about this many times sharper than it is after smoothing. */
+const TURN_SHARPNESS_RATIO = 2;
 const MAX_SPEED_RATIO = 100;
 
 /** Seconds, per metre of roughness, on each side of a sample over which its speed is measured. */
@@ -85,7 +87,7 @@ export function smoothFixes(fixes: readonly Fix[], firstFix: Fix): Sample[] {
     };
   });
 
-  const estimates = smoothMeasurements(measurements);
+  const estimates = smoothPreservingTurns(measurements);
   // The rougher the fixes, the longer it takes for real movement to stand out from drift.
   const spanS = Math.min(MAX_SPEED_SPAN_S, SPEED_SPAN_ROUGHNESS_RATIO * roughnessM);
   const spanCount = fixes.filter((fix) => getElapsedS(fix, latestFix) <= spanS).length - 1;
@@ -105,6 +107,21 @@ export function smoothFixes(fixes: readonly Fix[], firstFix: Fix): Sample[] {
       isDopplerMoving: (speedMps ?? 0) > CLEAR_SPEED_MPS,
     };
   });
+}
+
+/** A first pass finds the turns, and the second allows more acceleration in them. */
+function smoothPreservingTurns(measurements: readonly Measurement[]): Estimate[] {
+  const estimates = smoothMeasurements(measurements);
+  return smoothMeasurements(
+    measurements.map((measurement, index) => {
+      const from = estimates[index - 1];
+      const to = estimates[index];
+      if (!from || !to) return measurement;
+      const changeMps = Math.hypot(to.velocityX - from.velocityX, to.velocityY - from.velocityY);
+      const turnDensity = (TURN_SHARPNESS_RATIO * changeMps) ** 2 / (to.timeS - from.timeS);
+      return { ...measurement, accelerationDensity: measurement.accelerationDensity + turnDensity };
+    }),
+  );
 }
 
 /** The median offset of a point from the chord between its neighbours, beyond a plausible bend. */

@@ -1,6 +1,6 @@
 import { createFilterDriver, filterFixes } from '../../../test/filterFixes';
 import { fromMeters } from '../../../test/shapes';
-import { simulateFixes, simulateLine, START_MS } from '../../../test/simulateFixes';
+import { parseRoute, simulateFixes, simulateLine, START_MS } from '../../../test/simulateFixes';
 import { getDestination, getDistanceM } from '../geo/distance';
 import { sumEdges } from '../geo/edgeSums';
 
@@ -53,6 +53,31 @@ describe('bad fixes', () => {
       100,
       0,
     );
+  });
+
+  test.each([5, 10])('a 60 m jump among fixes %i s apart is dropped', (intervalS) => {
+    const fixes = simulateLine(200, { intervalS });
+    fixes[8] = shiftFix(fixes[8], 60);
+    expect(getLengthM(filterFixes(fixes))).toBeCloseTo(200, 0);
+  });
+
+  test('a bad first fix after a tunnel is dropped', () => {
+    const fixes = simulateLine(3000, { speedMps: 30 });
+    const received = [...fixes.slice(0, 20), shiftFix(fixes[70], 400), ...fixes.slice(71)];
+    expect(getLengthM(filterFixes(received))).toBeCloseTo(3000, 0);
+  });
+
+  test('the turning point among sparse fixes is not a jump', () => {
+    const fixes = simulateFixes(parseRoute('0,0 300,0 0,0'), { intervalS: 60 });
+    expect(getLengthM(filterFixes(fixes))).toBeCloseTo(600, 0);
+  });
+
+  test('positions that repeat with new timestamps add no length', () => {
+    const fixes = simulateLine(100).map(({ timestampMs }, index, line) => ({
+      ...line[index - (index % 5)],
+      timestampMs,
+    }));
+    expect(getLengthM(filterFixes(fixes))).toBeCloseTo(100, 0);
   });
 
   test('the track follows a jump that persists', () => {

@@ -1,4 +1,4 @@
-import { createFilterDriver, filterFixes } from '../../../test/filterFixes';
+import { createFilterDriver, filterFixes, recordArea } from '../../../test/filterFixes';
 import { ORIGIN } from '../../../test/shapes';
 import {
   createSquareRoute,
@@ -63,9 +63,15 @@ describe.each([true, false])('length and area with hasDoppler %s', (hasDoppler) 
     expect(getRelativeError(getLengthM(filterFixes(fixes)), 200)).toBeLessThan(0.03);
   });
 
+  test('hairpins keep most of their length under rough fixes', () => {
+    const route = Array.from({ length: 11 }, (_, index) => [(index % 2) * 20, index * 3]);
+    const fixes = simulateFixes(route, { jitterM: 0.3, hasDoppler });
+    expect(getRelativeError(getLengthM(filterFixes(fixes)), 202)).toBeLessThan(0.07);
+  });
+
   test('a 10 m × 10 m garden keeps its corners', () => {
     const fixes = simulateFixes(createSquareRoute(10), { speedMps: 0.9, jitterM: 0.1, hasDoppler });
-    const { areaM2 } = measureSimpleRing(filterFixes(fixes, { isRing: true }));
+    const { areaM2 } = measureSimpleRing(recordArea(fixes).ring);
     expect(getRelativeError(areaM2, 100)).toBeLessThan(0.07);
   });
 
@@ -76,7 +82,7 @@ describe.each([true, false])('length and area with hasDoppler %s', (hasDoppler) 
   });
 
   test.each([
-    ['on foot at 2 Hz', 50, { intervalS: 0.5 }],
+    ['on foot at 5 Hz', 50, { intervalS: 0.2 }],
     ['on foot at one fix a minute', 300, { intervalS: 60 }],
     ['by bike', 240, { speedMps: 6, intervalS: 2 }],
     ['by car', 900, { speedMps: 30 }],
@@ -146,7 +152,7 @@ describe('pinned vertices', () => {
       { driftM: 3 },
     );
     const placedVertex = createVertex({ ...ORIGIN, source: 'gps' });
-    const driver = createFilterDriver({ isRing: true });
+    const driver = createFilterDriver({ removesKnots: true });
     driver.addFixes(fixes.slice(0, 45));
     driver.addPinnedVertex(placedVertex);
     const pinnedVertices = [...driver.vertices];

@@ -3,6 +3,7 @@ import type { Vertex } from '../items/model';
 import type { Fix } from './fix';
 import { createFixGate, stepFixGate, type FixGate } from './fixGate';
 import { getGpsTimestampMs } from './fixQuality';
+import { appendFix } from './jumps';
 import { MAX_KNOT_POINT_COUNT } from './knots';
 import {
   addSamples,
@@ -13,6 +14,7 @@ import {
   type TrackOptions,
 } from './pointSampler';
 import { smoothFixes } from './smoothFixes';
+import { createStop } from './stop';
 import type { TrackPoint } from './trackPoint';
 
 /** The number of fixes that are smoothed together. */
@@ -74,7 +76,7 @@ export function stepTrackFilter(
   const [firstAccepted] = accepted;
   if (!firstAccepted) return { filter: { ...previous, gate }, replacedCount: 0, points: [] };
 
-  const fixes = isRestart ? accepted : [...previous.window, ...accepted];
+  const fixes = accepted.reduce<readonly Fix[]>(appendFix, isRestart ? [] : previous.window);
   const firstFix = isRestart ? firstAccepted : (previous.firstFix ?? firstAccepted);
   const samples = smoothFixes(fixes, firstFix).filter(
     (sample) => sample.timestampMs > previous.finalUntilMs,
@@ -116,7 +118,7 @@ export function pinTrackFilter(filter: TrackFilter, lastVertex: Vertex | null): 
     sampler.points = [sampler.pinnedPoint];
     sampler.previousIntervalS = filter.draftSampler.previousIntervalS;
     // The next point waits until the user moves, even if `lastVertex` was drawn far away.
-    sampler.stop = lastFix && { timestampMs, center: lastFix, sampleCount: 1, departure: [] };
+    sampler.stop = lastFix && createStop(lastFix, []);
   }
   return {
     ...filter,

@@ -36,7 +36,7 @@ test('a recorded exclusion is subtracted, live and after Finish', async () => {
   const app = await continueSavedItem('area', PARCEL, 'exclusion');
   await app.addPoints(...POND);
 
-  expect(app.getRecording().checkArea().netM2).toBeCloseTo(48_192.29, 1);
+  expect(app.checkArea().netM2).toBeCloseTo(48_192.29, 1);
   expect((await app.recorder.finish()).areaM2).toBeCloseTo(48_192.29, 1);
 });
 

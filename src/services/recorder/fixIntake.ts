@@ -25,5 +25,5 @@ export function applyFixes(session: Session, batch: readonly Fix[], settings: Se
   const sortedFixes = [...batch].sort((a, b) => a.timestampMs - b.timestampMs);
   const fixes =
     session.interruption === 'undecided' ? screenFirstFixes(session, sortedFixes) : sortedFixes;
-  for (const fix of fixes) session.recording.applyEvent({ type: 'fix', fix, spacing: settings });
+  for (const fix of fixes) session.recording.applyFix(fix, settings);
 }

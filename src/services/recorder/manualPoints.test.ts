@@ -72,14 +72,14 @@ test('an area stays one ring across a pause', async () => {
 test('a bow-tie reports its crossing until Undo removes it', async () => {
   const app = await startRecording('area');
   await app.addPoints([0, 0], [0.001, 0.001], [0, 0.001], [0.001, 0]);
-  expect(app.getRecording().checkArea()).toMatchObject({
+  expect(app.checkArea()).toMatchObject({
     netM2: expect.closeTo(6154.54, 1),
     crossings: [expect.anything()],
   });
 
   await app.recorder.undoLastPoint();
 
-  expect(app.getRecording().checkArea().crossings).toEqual([]);
+  expect(app.checkArea().crossings).toEqual([]);
   expect((await app.recorder.finish()).hasCrossing).toBe(false);
 });
 

@@ -12,7 +12,6 @@ export interface RecordingSnapshot extends RecordingSummary {
   /** The recorder's own array, which changes in place so that no fix copies it. */
   vertices: Recording['vertices'];
   getVerticesToCheck: Recording['getVerticesToCheck'];
-  checkArea: Recording['checkArea'];
 }
 
 export interface RecorderState {

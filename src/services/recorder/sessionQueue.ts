@@ -7,18 +7,9 @@ import type { Session } from './sessions';
 
 function createSnapshot(session: Session): RecordingSnapshot {
   const { itemId, name, color, target, recording } = session;
-  const { vertices, getVerticesToCheck, checkArea } = recording;
+  const { vertices, getVerticesToCheck } = recording;
   const isInterrupted = session.interruption !== null;
-  const details = {
-    itemId,
-    name,
-    color,
-    target,
-    isInterrupted,
-    vertices,
-    getVerticesToCheck,
-    checkArea,
-  };
+  const details = { itemId, name, color, target, isInterrupted, vertices, getVerticesToCheck };
   return { ...recording.getSummary(), ...details };
 }
 

@@ -1,8 +1,9 @@
 import { MAX_VERTEX_COUNT } from '../../core/items/model';
 import type { Item, LoadedItem, RecordingTarget } from '../../core/items/model';
-import { createRecording, type Recording } from '../../core/recording/recording';
+import { loadRecording, type Recording } from '../../core/recording/recording';
 import { VERTEX_LIMIT_MESSAGE, type RecordingKind } from '../../core/recording/step';
 import type { LoadedTarget } from '../../core/recording/target';
+import { runStepsAsync } from '../../core/steps';
 import { UserError } from '../../core/userError';
 import type { Locks } from '../../ports/locks';
 import type { ItemsService } from '../items/createItemsService';
@@ -43,7 +44,10 @@ export function createSessions({ items, unfinishedItems, locks }: SessionDepende
   async function createSession(loadedItem: LoadedItem, releaseLock: () => void): Promise<Session> {
     const { id: itemId, name, color } = loadedItem.item;
     const target = loadedItem.item.target ? await loadTarget(loadedItem.item.target) : null;
-    const recording = createRecording(loadedItem, target);
+    // A database call lets input through between the steps; a timer would freeze in the background.
+    const recording = await runStepsAsync(loadRecording(loadedItem, target), async () => {
+      await items.getItem(itemId);
+    });
     return { itemId, name, color, target, recording, interruption: null, releaseLock };
   }
 
