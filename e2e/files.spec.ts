@@ -54,7 +54,7 @@ test('import: a picked file is previewed offline, and the chosen shapes are save
 test('import: a dropped table becomes an area', async ({ app }) => {
   await dropFiles(app, [['corners.csv', toTable(PARCEL)]]);
   await app.getByRole('radio', { name: 'An area' }).click();
-  await expect(app.getByRole('checkbox', { name: /^corners, 52,573.43 sq m/ })).toBeVisible();
+  await expect(app.getByRole('checkbox', { name: /^corners, Area, 52,573.43 sq m/ })).toBeVisible();
   await pressButton(app, 'Import 1 record');
   await expect(app.getByRole('heading', { name: 'corners' })).toBeVisible();
 });
@@ -74,7 +74,7 @@ test('export: each format downloads, and imports again with the same name and ar
   }
 
   await dropFiles(app, files);
-  await expect(app.getByRole('checkbox', { name: `${name}, 48,192.29 sq m` })).toHaveCount(5);
+  await expect(app.getByRole('checkbox', { name: `${name}, Area, 48,192.29 sq m` })).toHaveCount(5);
   await pressButton(app, 'Import 5 records');
   await expect(getVisibleText(app, 'Imported 5 records')).toBeVisible();
 });

@@ -74,7 +74,7 @@ test('a press on the middle of a side inserts a point there', async () => {
 test('deleting a point moves its photo to the whole Item after confirmation', async () => {
   const { saveAndLoad } = await openEdit({ hasPhoto: true });
   await deleteFirstPoint();
-  await pressButton('Delete');
+  await act(async () => fireEvent.press(screen.getByLabelText('Delete')));
   expect((await saveAndLoad()).item).toMatchObject({
     vertexCount: 3,
     photos: [{ vertexId: null }],
