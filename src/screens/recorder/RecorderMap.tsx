@@ -27,7 +27,7 @@ function createShapes(recording: RecordingSnapshot, showsCorners: boolean): MapS
     id: itemId,
     kind,
     color,
-    vertices: closure ? vertices.slice(0, closure.vertexCount) : vertices,
+    vertices: closure ? vertices.slice(closure.startIndex, closure.vertexCount) : vertices,
     showsVertices: showsCorners,
     showsSideLengths: showsCorners,
   });
