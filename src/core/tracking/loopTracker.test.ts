@@ -40,6 +40,11 @@ test('a double lap of a 10 m garden counts once', () => {
 
 test.each([
   ['a second field', '0,0 60,0 60,60 -4,60 -4,4 -44,4 -44,-40 0,-40 0,0', 5760],
+  [
+    'a field after a small loop the other way',
+    '0,0 -12,0 -12,12 0,12 0,0 200,0 200,200 0,200',
+    40_000,
+  ],
   ['the short end of a strip', '0,0 100,0 100,10 -14,10 -14,0 0,0', 1140],
   ['half of a strip, with its last side not walked', '0,0 100,0 100,10 -100,10 -100,0', 2000],
 ])('ground beyond a pass near the start is kept: %s', (_, route, expectedM2) => {

@@ -15,8 +15,10 @@ const MIN_TOLERANCE_M = 8;
 const MAX_TOLERANCE_M = 20;
 /** Keeps the far side of a small plot from counting as its start. */
 const MAX_RADIUS_EXTENT_RATIO = 0.35;
-/** Ground that is enclosed after the lap counts once its mean width exceeds this share of the tolerance. */
+/** Ground that is enclosed after the lap counts from this mean width, as a share of the tolerance. */
 const MIN_WIDTH_TOLERANCE_RATIO = 1 / 3;
+/** A bend against the lap's direction is the way off the plot, up to this share of the lap's area. */
+const MAX_LEAVING_LAP_SHARE = 1 / 3;
 /** How many edges before and after the last match are searched for the retraced edge. */
 const SEARCH_EDGE_COUNT = 16;
 const MIN_CLOSING_EDGE_M = 1;
@@ -46,8 +48,7 @@ interface Prefix extends PlanePoint {
 }
 
 interface Lap extends VertexRange {
-  /** 1 for a counterclockwise lap, -1 for a clockwise one. */
-  orientation: number;
+  signedAreaM2: number;
   /** How closely the walk has passed the start; 0 once that pass is over. */
   missM: number;
   /** The edge of the lap that the walk last retraced, by the index of its first vertex. */
@@ -91,7 +92,7 @@ export function createLoopTracker(): LoopTracker {
       const range = trimClosingKnot(vertices, vertices.length - (includesNext ? 0 : 1));
       const { signedAreaM2 } = next;
       const contact = { ...START, signedAreaM2 };
-      next.lap = { ...range, orientation: Math.sign(signedAreaM2), missM, edgeIndex: 0, contact };
+      next.lap = { ...range, signedAreaM2, missM, edgeIndex: 0, contact };
     } else if (last.lap) {
       const lap = missM < radiusM ? last.lap : { ...last.lap, missM: 0 };
       next.lap = followLap(lap, next, toleranceM);
@@ -106,13 +107,13 @@ export function createLoopTracker(): LoopTracker {
     // Everything around the start is near the lap, without retracing it.
     const isRetracing = isNearLap && distanceM < Math.hypot(next.x, next.y) / 2;
 
-    const { contact, orientation } = lap;
+    const { contact } = lap;
     const sweptM2 = next.signedAreaM2 - contact.signedAreaM2 + getTriangleAreaM2(next, contact);
-    // A turn against the lap's orientation leads away from the plot, unless it comes back.
-    const enclosedM2 = isNearLap ? Math.abs(sweptM2) : orientation * sweptM2;
     const chordM = Math.hypot(next.x - contact.x, next.y - contact.y);
-    const meanWidthM = enclosedM2 / Math.max(chordM, toleranceM);
-    if (meanWidthM > MIN_WIDTH_TOLERANCE_RATIO * toleranceM) return null;
+    const meanWidthM = Math.abs(sweptM2) / Math.max(chordM, toleranceM);
+    const lapShare = sweptM2 / lap.signedAreaM2;
+    const isLeavingPlot = !isNearLap && lapShare < 0 && lapShare > -MAX_LEAVING_LAP_SHARE;
+    if (meanWidthM > MIN_WIDTH_TOLERANCE_RATIO * toleranceM && !isLeavingPlot) return null;
     return isRetracing ? { ...lap, edgeIndex, contact: next } : lap;
   }
 

@@ -1,7 +1,7 @@
 import { getDistanceM } from '../geo/distance';
 import type { Position } from '../geo/position';
 import type { Preferences } from '../settings';
-import { getAccuracyM, getElapsedS, SIGNAL_GAP_S } from './fixQuality';
+import { getAccuracyM, getElapsedS, isSignalGap, SIGNAL_GAP_S } from './fixQuality';
 import { closesKnot } from './knots';
 import {
   getSlowDeparture,
@@ -26,8 +26,6 @@ const CORNER_DETOUR_RATIO = 0.05;
 const MIN_STEP_M = 1;
 /** Slow travel can pass for a stop for this long, and pulls the stop's center along meanwhile. */
 const MAX_SLOW_DEPARTURE_S = 300;
-/** Where fixes are always sparse, a gap has to be this many times longer than the usual interval. */
-const GAP_INTERVAL_RATIO = 3;
 
 export interface TrackOptions extends Pick<Preferences, 'trackDistanceM' | 'trackIntervalS'> {
   /** Knots are removed from an area's outline, up to this timestamp. By default they stay. */
@@ -101,22 +99,6 @@ export function isAtRest({ isMoving, stop, previous }: PointSampler): boolean {
   return stop.sampleCount > 1 && getElapsedS(stop, previous) >= CONFIRMATION_S;
 }
 
-function isSignalGap(
-  previous: Sample | TrackPoint,
-  sample: Sample,
-  usualIntervalS: number,
-): boolean {
-  const minGapS = Math.max(
-    SIGNAL_GAP_S,
-    GAP_INTERVAL_RATIO * Math.min(usualIntervalS, SIGNAL_GAP_S),
-  );
-  // Some platforms deliver no fixes at rest, and no ground is missed then.
-  return (
-    getElapsedS(previous, sample) > minGapS &&
-    getDistanceM(previous, sample) > 2 * getAccuracyM(sample)
-  );
-}
-
 function addMovingSample(sampler: PointSampler, sample: Sample, options: TrackOptions): void {
   const stepM = getDistanceM(sampler.previous ?? sampler.points.at(-1) ?? sample, sample);
   // Between sparse fixes the speed is also near zero where the route turns back.
@@ -162,17 +144,22 @@ function beginRest(sampler: PointSampler, stop: Stop, sample: Sample, options: T
 
 function addRestingSample(sampler: PointSampler, sample: Sample, options: TrackOptions): void {
   const stop = extendStop(sampler.stop, sample);
-  if (!sampler.slowTravel.isSteady && !hasLeftStop(stop, sample)) {
+  if (sampler.slowTravel.isSteady || hasLeftStop(stop, sample)) {
+    endRest(sampler, stop, sample, options);
+  } else {
     sampler.stop = stop;
     moveLastPoint(sampler, stop.center, options);
-    return;
   }
+}
+
+/** Fills in the points since the user set off. */
+function endRest(sampler: PointSampler, stop: Stop, sample: Sample, options: TrackOptions): void {
   const isSlow = sample.speedMps < MAX_SLOW_SPEED_MPS;
   const hasCenterFollowed = isSlow && getElapsedS(stop, sample) < MAX_SLOW_DEPARTURE_S;
   if (hasCenterFollowed) moveLastPoint(sampler, stop.origin, options);
   const point = sampler.points.at(-1) ?? stop.center;
   const departure = isSlow
-    ? getSlowDeparture(sampler.slowTravel, stop, point)
+    ? [...getSlowDeparture(sampler.slowTravel, stop, point), sample]
     : getClearDeparture(stop, point);
   Object.assign(sampler, { isMoving: true, stop: null, previous: null });
   for (const departed of departure) {

@@ -22,8 +22,10 @@ const MAX_ROUGH_DRIFT_M = 5;
 /** Drift is a random walk: its squared displacement grows by at most this much per second. */
 const MIN_DIFFUSION_M2PS = 4;
 const DIFFUSION_ROUGHNESS_RATIO = 100;
+/** Fixes this smooth show the route itself, so a walk round a small plot counts at its full length. */
 const MAX_SMOOTH_ROUGHNESS_M = 0.1;
 const MIN_ROUTE_SAMPLE_COUNT = 10;
+/** The receiver's own speed has to show movement for this many samples in a row. */
 const DOPPLER_SAMPLE_COUNT = 3;
 const MAX_DEPARTURE_SAMPLE_COUNT = 90;
 const MIN_CLEARANCE_M = 2;
@@ -83,7 +85,6 @@ export function hasLeftStop(stop: Stop, sample: Sample): boolean {
   const start = departure[0] ?? sample;
   const durationS = getElapsedS(start, sample);
   if (durationS < CONFIRMATION_S) return false;
-  // Smooth fixes show the route itself, so a walk round a small plot counts in full.
   const progressM =
     isSmooth(sample) && departure.length >= MIN_ROUTE_SAMPLE_COUNT
       ? durationS * getMedian(departure.map(({ speedMps }) => speedMps))
