@@ -13,7 +13,9 @@ function findChromium(): string {
     .flatMap((directory) =>
       ['chromium', 'chromium-browser', 'google-chrome'].map((name) => path.join(directory, name)),
     );
-  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find((file) => existsSync(file));
+  const executablePath =
+    (process.env.CHROMIUM_PATH as string | undefined) ??
+    candidates.find((file) => existsSync(file));
   if (!executablePath) throw new Error('Chromium is not on PATH; install it or set CHROMIUM_PATH');
   return executablePath;
 }
