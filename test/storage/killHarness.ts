@@ -11,10 +11,13 @@ export async function bundleChild(entryPath: string): Promise<string> {
     entryPoints: [entryPath],
     outfile,
     bundle: true,
-    platform: 'node',
-    // The ES module builds can be tree-shaken, which shortens each start.
+    format: 'cjs',
+    minify: true,
+    // Platform 'node' would pick the CommonJS builds, which cannot be tree-shaken and start slowly.
+    platform: 'neutral',
+    mainFields: ['module', 'main'],
     conditions: ['es2015', 'module'],
-    external: ['better-sqlite3', 'esbuild'],
+    external: ['node:*', 'better-sqlite3', 'esbuild'],
   });
   return outfile;
 }
@@ -25,6 +28,7 @@ export async function bundleChild(entryPath: string): Promise<string> {
  */
 export async function runChild(bundlePath: string, args: string[], killAfterLineCount = Infinity) {
   const child = spawn(process.execPath, [bundlePath, ...args], {
+    env: {},
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const lines: string[] = [];
