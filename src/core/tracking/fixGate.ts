@@ -21,8 +21,11 @@ export const CLOCK_RESET_LAG_S = 60;
 /** The first stage of the track filter: rejects unusable fixes, jumps and bad first fixes. */
 export interface FixGate {
   latestTimestampMs: number;
-  /** The consecutive fixes that continue the track although their timestamps lag far behind. */
-  laggingCount: number;
+  /**
+   * The consecutive fixes that continue the track although their timestamps lag far behind. Null
+   * during a late batch, whose fixes lag too, but begin where the user was then.
+   */
+  laggingCount: number | null;
   acceptedCount: number;
   /** False until three consecutive fixes agree; there is no track to test against before. */
   isEstablished: boolean;
@@ -54,11 +57,7 @@ export function stepFixGate(previousGate: FixGate, fix: Fix): GateResult {
   const lastAccepted = previousGate.history.at(-1);
   if (!isUsable(fix)) return acceptNothing(previousGate);
   if (!(fix.timestampMs > previousGate.latestTimestampMs)) {
-    const isLagging = lastAccepted !== undefined && isLaggingFix(lastAccepted, fix);
-    return acceptNothing({
-      ...previousGate,
-      laggingCount: isLagging ? previousGate.laggingCount + 1 : 0,
-    });
+    return acceptNothing(countLaggingFix(previousGate, fix));
   }
   if (lastAccepted && isRedundantFix(lastAccepted, fix)) return acceptNothing(previousGate);
 
@@ -84,14 +83,14 @@ export function stepFixGate(previousGate: FixGate, fix: Fix): GateResult {
 
 /** True when `gate` would reject fixes until their timestamps catch up, and must be replaced. */
 export function isClockReset(gate: FixGate): boolean {
-  return gate.laggingCount >= CLOCK_RESET_FIX_COUNT;
+  return (gate.laggingCount ?? 0) >= CLOCK_RESET_FIX_COUNT;
 }
 
-/** A late copy of an old fix lags too, but lies where the user was then. */
-function isLaggingFix(latest: Fix, fix: Fix): boolean {
-  return (
-    getElapsedS(fix, latest) > CLOCK_RESET_LAG_S && getDistanceM(latest, fix) < 2 * MAX_ACCURACY_M
-  );
+function countLaggingFix(gate: FixGate, fix: Fix): FixGate {
+  const latest = gate.history.at(-1) ?? fix;
+  if (gate.laggingCount === null || getElapsedS(fix, latest) <= CLOCK_RESET_LAG_S) return gate;
+  const continuesTrack = getDistanceM(latest, fix) < 2 * MAX_ACCURACY_M;
+  return { ...gate, laggingCount: continuesTrack ? gate.laggingCount + 1 : null };
 }
 
 function isRedundantFix(latest: Fix, fix: Fix): boolean {

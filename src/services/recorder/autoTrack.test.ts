@@ -1,5 +1,5 @@
 import { startRecording } from '../../../test/recorder/testRecorder';
-import { createSquareRoute, simulateFixes } from '../../../test/simulateFixes';
+import { createSquareRoute, parseRoute, simulateFixes } from '../../../test/simulateFixes';
 import { createGpsPoint } from '../../core/recording/placedPoint';
 
 const WALK = simulateFixes([
@@ -62,6 +62,14 @@ describe('fixes', () => {
     await app.emitFixes(WALK.slice(0, 40));
     await app.gps.emitBackgroundFixes(WALK);
     expect((await app.recorder.finish()).lengthM).toBeCloseTo(250, -1);
+  });
+
+  test('a batch that repeats the last minutes is not taken for a clock reset', async () => {
+    const fixes = simulateFixes(parseRoute('0,0 100,0,90'));
+    const app = await startTracking();
+    await app.gps.emitBackgroundFixes(fixes);
+    await app.gps.emitBackgroundFixes(fixes);
+    expect((await app.recorder.finish()).lengthM).toBeCloseTo(100, 0);
   });
 
   test('two minutes without a fix mark one gap', async () => {
