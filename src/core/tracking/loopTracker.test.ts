@@ -20,6 +20,10 @@ test.each([
   ['an overshoot from the middle of a side', parseRoute('30,0 60,0 60,60 0,60 0,0 55,0')],
   ['a walk across the plot after the lap', [...SQUARE, [40, 40]]],
   ['a double lap', createSquareRoute(60, 2)],
+  [
+    'a second lap that swings wide of the start',
+    [...SQUARE.slice(0, 4), ...parseRoute('-3,0 -2,-7 6,-10 30,-5 60,0 60,60')],
+  ],
   ['a triple lap', createSquareRoute(60, 3)],
 ])('%s gives the area once and no crossing', (_, route) => {
   const { ring } = walkRoute(route, NOISE);

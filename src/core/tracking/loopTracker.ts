@@ -82,6 +82,7 @@ export function createLoopTracker(): LoopTracker {
 
   function updateLap(last: Prefix, next: Prefix, toleranceM: number): void {
     const radiusM = Math.min(toleranceM, MAX_RADIUS_EXTENT_RATIO * next.extentM);
+    next.isNearStart = Math.hypot(next.x, next.y) < radiusM;
     const missM = getSegmentDistanceM(START, last, next);
     // A walk out and back along one line returns to the start too.
     const enclosesGround = Math.abs(last.signedAreaM2) > (radiusM * next.extentM) / 4;
@@ -97,23 +98,15 @@ export function createLoopTracker(): LoopTracker {
       const lap = missM < radiusM ? last.lap : { ...last.lap, missM: 0 };
       next.lap = followLap(lap, next, toleranceM);
     }
-    next.isNearStart = Math.hypot(next.x, next.y) < radiusM;
   }
 
   /** Returns null once the walk has left the lap and encloses ground of its own. */
   function followLap(lap: Lap, next: Prefix, toleranceM: number): Lap | null {
     const { edgeIndex, distanceM } = findNearestEdge(lap, next);
     const isNearLap = distanceM < toleranceM;
+    if ((!isNearLap || next.isNearStart) && enclosesNewGround(lap, next, toleranceM)) return null;
     // Everything around the start is near the lap, without retracing it.
     const isRetracing = isNearLap && distanceM < Math.hypot(next.x, next.y) / 2;
-
-    const { contact } = lap;
-    const sweptM2 = next.signedAreaM2 - contact.signedAreaM2 + getTriangleAreaM2(next, contact);
-    const chordM = Math.hypot(next.x - contact.x, next.y - contact.y);
-    const meanWidthM = Math.abs(sweptM2) / Math.max(chordM, toleranceM);
-    const lapShare = sweptM2 / lap.signedAreaM2;
-    const isLeavingPlot = !isNearLap && lapShare < 0 && lapShare > -MAX_LEAVING_LAP_SHARE;
-    if (meanWidthM > MIN_WIDTH_TOLERANCE_RATIO * toleranceM && !isLeavingPlot) return null;
     return isRetracing ? { ...lap, edgeIndex, contact: next } : lap;
   }
 
@@ -143,6 +136,18 @@ export function createLoopTracker(): LoopTracker {
   }
 
   return { append, removeLast, getClosure };
+}
+
+/** Judges the ground between the walk since `lap.contact` and its chord. */
+function enclosesNewGround(lap: Lap, next: Prefix, toleranceM: number): boolean {
+  const { contact } = lap;
+  const sweptM2 = next.signedAreaM2 - contact.signedAreaM2 + getTriangleAreaM2(next, contact);
+  const lapShare = sweptM2 / lap.signedAreaM2;
+  if (!next.isNearStart && lapShare < 0 && lapShare > -MAX_LEAVING_LAP_SHARE) return false;
+
+  const chordM = Math.hypot(next.x - contact.x, next.y - contact.y);
+  const meanWidthM = Math.abs(sweptM2) / Math.max(chordM, toleranceM);
+  return meanWidthM > MIN_WIDTH_TOLERANCE_RATIO * toleranceM;
 }
 
 function getToleranceM(a: Vertex, b: Vertex): number {
