@@ -46,7 +46,7 @@ export function Button({
 }: ButtonProps) {
   const colors = useColors();
   const { fill, tone } = disabled && variant !== 'plain' ? DISABLED_VARIANT : VARIANTS[variant];
-  const textProps = { tone, isCompact: layout !== 'regular', style: styles.label };
+  const textProps = { tone, isCompact: true, style: styles.label };
   return (
     <Touchable
       {...pressHandlers}

@@ -85,7 +85,7 @@ export const MAX_FONT_SCALE = {
   captionStrong: 2,
 } satisfies Record<keyof typeof typography, number>;
 
-/** The limit for text that cannot scroll away, such as on docked controls and over a map. */
+/** The limit for text with no room to wrap: controls, headers, and text over or beside a map. */
 export const COMPACT_FONT_SCALE = 1.4;
 
 /** Centres content and keeps it at a readable width in wide windows. */

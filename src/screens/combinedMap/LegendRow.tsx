@@ -1,10 +1,10 @@
 import { View } from 'react-native';
-import { formatPosition } from '../../core/coordinates/formatPosition';
 import { CROSSING_WARNING } from '../../core/geo/crossings';
+import { formatMeasurement } from '../../core/items/describe';
 import type { Item } from '../../core/items/model';
 import type { LegendEntry } from '../../core/map/legend';
 import type { Settings } from '../../core/settings';
-import { formatArea, formatAreaMargin, formatLength } from '../../core/units/format';
+import { formatAreaMargin, formatLength } from '../../core/units/format';
 import { Column, layout, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { createStylesHook, radius, size, spacing } from '../../ui/theme';
@@ -12,17 +12,15 @@ import { Touchable } from '../../ui/Touchable';
 import { KIND_ICONS } from '../widgets/kindIcons';
 import { useSettings } from '../widgets/useSettings';
 
-function formatFigure({ kind, areaM2, lengthM }: Item, { units }: Settings): string | null {
-  if (kind === 'point') return null;
-  return areaM2 === null ? formatLength(lengthM, units) : formatArea(areaM2, units);
-}
-
-function formatCaption(item: Item, { units, coordinateFormat }: Settings): string | null {
-  const { kind, areaM2, areaMarginM2, hasCrossing, preview } = item;
-  const position = preview[0]?.[0];
-  if (kind === 'point' && position) return formatPosition(position, coordinateFormat);
+function formatCaption(item: Item, settings: Settings): string {
+  const { kind, areaM2, areaMarginM2, perimeterM, hasCrossing } = item;
+  if (kind === 'point') return formatMeasurement(item, settings);
   if (hasCrossing) return CROSSING_WARNING;
-  return areaM2 && areaMarginM2 !== null ? formatAreaMargin(areaMarginM2, areaM2, units) : null;
+  const facts = [];
+  if (areaM2 && areaMarginM2 !== null)
+    facts.push(formatAreaMargin(areaMarginM2, areaM2, settings.units));
+  if (perimeterM !== null) facts.push(`Perimeter ${formatLength(perimeterM, settings.units)}`);
+  return facts.join(' · ');
 }
 
 interface LegendRowProps extends LegendEntry {
@@ -33,7 +31,7 @@ interface LegendRowProps extends LegendEntry {
 export function LegendRow({ item, relativeSize, isSelected, onPress }: LegendRowProps) {
   const styles = useStyles();
   const settings = useSettings();
-  const figure = formatFigure(item, settings);
+  const figure = item.kind === 'point' ? null : formatMeasurement(item, settings);
   const caption = formatCaption(item, settings);
   const KindIcon = KIND_ICONS[item.kind];
   const itemColor = { backgroundColor: item.color };
@@ -48,22 +46,22 @@ export function LegendRow({ item, relativeSize, isSelected, onPress }: LegendRow
       </View>
       <Column gap="none" fills>
         <Row gap="none" wraps style={styles.heading}>
-          <Text variant="bodyStrong" numberOfLines={2} style={layout.grow}>
+          <Text isCompact numberOfLines={2} style={layout.grow}>
             {item.name}
           </Text>
-          {figure !== null && <Text variant="figure">{figure}</Text>}
+          {figure !== null && (
+            <Text isCompact variant="bodyStrong">
+              {figure}
+            </Text>
+          )}
         </Row>
         {figure !== null && (
           <View style={styles.track}>
             <View style={[styles.bar, itemColor, { width: `${relativeSize * 100}%` }]} />
           </View>
         )}
-        {caption !== null && (
-          <Text
-            variant="caption"
-            tone={item.hasCrossing ? 'warning' : 'muted'}
-            style={figure !== null && styles.trailingCaption}
-          >
+        {caption !== '' && (
+          <Text isCompact variant="caption" tone={item.hasCrossing ? 'warning' : 'muted'}>
             {caption}
           </Text>
         )}
@@ -88,5 +86,4 @@ const useStyles = createStylesHook((colors) => ({
   heading: { columnGap: spacing.sm },
   track: { marginVertical: 2, borderRadius: radius.round, backgroundColor: colors.divider },
   bar: { height: 6, minWidth: 6, borderRadius: radius.round },
-  trailingCaption: { alignSelf: 'flex-end' },
 }));

@@ -1,9 +1,11 @@
+import { View } from 'react-native';
 import type { Item } from '../../core/items/model';
 import { sumLegendTotals } from '../../core/map/legend';
-import { formatAreaMargin, formatAreaWithSecondUnit, formatLength } from '../../core/units/format';
+import { formatAreaWithSecondUnit, formatLength } from '../../core/units/format';
 import { Column, layout, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { createStylesHook, spacing } from '../../ui/theme';
+import { AreaMargin } from '../widgets/AreaMargin';
 import { useSettings } from '../widgets/useSettings';
 
 function TotalRow({ label, value }: { label: string; value: string }) {
@@ -30,11 +32,9 @@ export function LegendTotals({ items }: { items: readonly Item[] }) {
       {areaM2 !== null && (
         <TotalRow label="Total area" value={formatAreaWithSecondUnit(areaM2, units)} />
       )}
-      {areaM2 !== null && areaM2 > 0 && areaMarginM2 !== null && (
-        <Text variant="caption" tone="muted" isCompact style={styles.margin}>
-          {formatAreaMargin(areaMarginM2, areaM2, units)}
-        </Text>
-      )}
+      <View style={styles.margin}>
+        <AreaMargin areaM2={areaM2} areaMarginM2={areaMarginM2} />
+      </View>
       {lengthM !== null && <TotalRow label="Total length" value={formatLength(lengthM, units)} />}
     </Column>
   );

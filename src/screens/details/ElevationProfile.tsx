@@ -48,8 +48,8 @@ export function ElevationProfile({ elevation, width }: { elevation: Elevation; w
           />
         </GraphPaper>
         <View style={[StyleSheet.absoluteFill, styles.altitudeLabels]}>
-          <Text variant="captionStrong">{`Highest ${highest}`}</Text>
-          <Text variant="captionStrong">{`Lowest ${lowest}`}</Text>
+          <Text isCompact variant="captionStrong">{`Highest ${highest}`}</Text>
+          <Text isCompact variant="captionStrong">{`Lowest ${lowest}`}</Text>
         </View>
       </View>
       <FactRow isQuiet label="Start" value={`End, ${formatLength(lengthM, units)}`} />

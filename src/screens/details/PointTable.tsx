@@ -26,14 +26,14 @@ export function PointTableHeader({ item }: Pick<LoadedItem, 'item'>) {
   const numberColumnStyle = useNumberColumnStyle(item.vertexCount);
   return (
     <View aria-hidden style={[styles.row, styles.header]}>
-      <Text variant="captionStrong" tone="muted" style={numberColumnStyle}>
+      <Text isCompact variant="captionStrong" tone="muted" style={numberColumnStyle}>
         #
       </Text>
-      <Text variant="captionStrong" tone="muted" style={layout.fill}>
+      <Text isCompact variant="captionStrong" tone="muted" style={layout.fill}>
         Position, time
       </Text>
       {item.kind !== 'point' && (
-        <Text variant="captionStrong" tone="muted">
+        <Text isCompact variant="captionStrong" tone="muted">
           Side, bearing
         </Text>
       )}

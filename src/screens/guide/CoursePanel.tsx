@@ -45,6 +45,7 @@ export function CoursePanel({ course, staleAgeS }: CoursePanelProps) {
         />
         <View style={styles.figures}>
           <Text
+            isCompact
             variant={isStacked ? 'title' : 'figure'}
             tone={tone}
             aria-live="polite"
@@ -61,7 +62,7 @@ export function CoursePanel({ course, staleAgeS }: CoursePanelProps) {
               >
                 {formatLength(course.distanceM, units)}
               </Text>
-              <Text variant="bodyStrong" style={layout.centeredText}>
+              <Text isCompact variant="bodyStrong" style={layout.centeredText}>
                 {`${formatBearing(course.bearingDeg)} ${formatCompassPoint(course.bearingDeg)} from\u00a0true\u00a0north`}
               </Text>
             </>

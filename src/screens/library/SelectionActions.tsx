@@ -3,10 +3,8 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { formatCount } from '../../core/units/formatNumber';
-import { Button } from '../../ui/Button';
+import { ActionBar } from '../../ui/ActionBar';
 import { askConfirmation } from '../../ui/dialog';
-import { IconButton } from '../../ui/IconButton';
-import { layout, Row } from '../../ui/Stack';
 import { useAppNavigation } from '../routes';
 import { useServices } from '../servicesContext';
 import { ShareSheet } from '../widgets/share/ShareSheet';
@@ -36,29 +34,27 @@ export function SelectionActions({ itemIds, onDeleted }: SelectionActionsProps) 
 
   const disabled = itemIds.length === 0 || deleteSelection.isBusy;
   return (
-    <Row>
-      <IconButton
-        icon={Trash}
-        label="Delete"
-        tone="danger"
-        disabled={disabled}
-        onPress={deleteSelection.run}
-      />
-      <IconButton
-        icon={Share2}
-        label="Share"
-        disabled={disabled}
-        onPress={() => setIsSharing(true)}
-      />
-      <Button
-        label="Combined Map"
-        icon={Layers}
-        variant="primary"
-        disabled={disabled}
-        onPress={() => navigation.navigate('CombinedMap', { itemIds })}
-        style={layout.fill}
+    <>
+      <ActionBar
+        buttons={[
+          {
+            label: 'Delete',
+            icon: Trash,
+            variant: 'danger',
+            disabled,
+            onPress: deleteSelection.run,
+          },
+          { label: 'Share', icon: Share2, disabled, onPress: () => setIsSharing(true) },
+          {
+            label: 'Combined Map',
+            icon: Layers,
+            variant: 'primary',
+            disabled,
+            onPress: () => navigation.navigate('CombinedMap', { itemIds }),
+          },
+        ]}
       />
       <ShareSheet itemIds={itemIds} isOpen={isSharing} onClose={() => setIsSharing(false)} />
-    </Row>
+    </>
   );
 }

@@ -49,10 +49,10 @@ export function PositionPicker(props: PositionPickerProps) {
   return (
     <Column gap="sm">
       <Column gap="none">
-        <Text variant="figure">
+        <Text isCompact variant="figure">
           {position ? formatPosition(position, coordinateFormat) : 'No position yet'}
         </Text>
-        <Text variant="caption" tone="muted">
+        <Text isCompact variant="caption" tone="muted">
           {describeOrigin(props, units)}
         </Text>
       </Column>

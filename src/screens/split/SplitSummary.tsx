@@ -25,8 +25,10 @@ export function SplitSummary({ split, isPending, totalAreaM2 }: SplitSummaryProp
     if (!split) {
       return (
         <>
-          <Text variant="figure">Draw a line across the area</Text>
-          <Text variant="caption" tone="muted">
+          <Text isCompact variant="figure">
+            Draw a line across the area
+          </Text>
+          <Text isCompact variant="caption" tone="muted">
             Tap two or more points, then drag them to adjust. The original is kept.
           </Text>
         </>
@@ -45,10 +47,12 @@ export function SplitSummary({ split, isPending, totalAreaM2 }: SplitSummaryProp
       <Row key={index} gap="md" accessible>
         <View style={[styles.swatch, { backgroundColor: getPieceColor(index) }]} />
         <Column gap="none" fills>
-          <Text variant="caption" tone="muted">
+          <Text isCompact variant="caption" tone="muted">
             {`Part ${index + 1} · ${formatNumber((100 * areaM2) / totalAreaM2, 1)}%`}
           </Text>
-          <Text variant="figure">{formatAreaWithSecondUnit(areaM2, units)}</Text>
+          <Text isCompact variant="figure">
+            {formatAreaWithSecondUnit(areaM2, units)}
+          </Text>
         </Column>
       </Row>
     ));

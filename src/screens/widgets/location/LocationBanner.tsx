@@ -15,7 +15,7 @@ const PROBLEMS = {
     title: 'Enable location',
     message: 'Tap to allow GPS in settings.',
   },
-  disabled: { title: 'Enable location', message: 'It is switched off. Tap to turn it on.' },
+  disabled: { title: 'Enable location', message: 'It is off. Tap to switch it on.' },
   unavailable: { title: 'Enable location', message: 'GPS did not answer. Tap to check settings.' },
   approximate: {
     title: 'Enable precise location',
