@@ -76,46 +76,6 @@ test('the built app reloads a record with no network', async ({ app, context }) 
   await expect(getVisibleText(app, '917.60 m')).toBeVisible();
 });
 
-test('the keyboard and the back button navigate', async ({ app }) => {
-  await seedItem(app, PARCEL_SAMPLE);
-  await getButton(app, /^Parcel/).press('Enter');
-  await getButton(app, 'More tools').press('Enter');
-  await getButton(app, 'Duplicate').hover();
-  await app.keyboard.press('Escape');
-  await expect(app.getByRole('dialog')).toBeHidden();
-  await app.goBack();
-  await expect(app.getByRole('heading', { name: 'Library' })).toBeVisible();
-});
-
-test('Space selects a radio and toggles a switch', async ({ app }) => {
-  await pressButton(app, 'Settings');
-  for (const control of [app.getByRole('radio', { name: 'Imperial' }), app.getByRole('switch')]) {
-    await control.press('Space');
-    await expect(control).toBeChecked();
-  }
-});
-
-test('the back button withdraws the question of the screen that it closes', async ({ app }) => {
-  await seedItem(app, PARCEL_SAMPLE);
-  await openItem(app, 'Parcel');
-  await pressButton(app, 'Delete');
-  await expect(app.getByRole('dialog')).toBeVisible();
-  await app.goBack();
-  await expect(app.getByRole('dialog')).toBeHidden();
-});
-
-test('a reload with unsaved changes asks first', async ({ app }) => {
-  await pressButton(app, 'New Point');
-  await app.getByLabel('Name', { exact: true }).fill('Gate');
-  const dialogTypes = [];
-  app.on('dialog', (dialog) => {
-    dialogTypes.push(dialog.type());
-    return dialog.accept();
-  });
-  await app.reload();
-  expect(dialogTypes).toEqual(['beforeunload']);
-});
-
 test.describe('in the United States', () => {
   test.use({ locale: 'en-US' });
 

@@ -41,7 +41,9 @@ test('check 8: the Combined Map shows three coloured shapes, name markers and a 
   await waitForMap(app);
   await expectMapColors(app, expectedColors, 40);
   for (const { name } of SAMPLES) await expect(getButton(getMap(app), name)).toBeVisible();
-  await expect(getButton(app, 'North field 52,573.43 sq m')).toBeVisible();
+  await expect(
+    getButton(app, 'North field 52,573.43 sq m (5.26 ha) Perimeter 917.60 m'),
+  ).toBeVisible();
   await expect(getButton(app, 'Lane 111.13 m')).toBeVisible();
   await expect(getVisibleText(app, /Total area 105,146\.8\d sq m \(10\.51 ha\)/)).toBeVisible();
   await expect(getVisibleText(app, 'Total length 111.13 m')).toBeVisible();

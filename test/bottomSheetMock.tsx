@@ -7,10 +7,13 @@ export {
 } from 'react-native';
 
 /** Unlike the library's own mock, this one hides closed content and reports its dismissal. */
-export function BottomSheetModal({ ref, onDismiss, children }) {
+export function BottomSheetModal({ ref, onChange, onDismiss, children }) {
   const [isPresented, setIsPresented] = useState(false);
   useImperativeHandle(ref, () => ({
-    present: () => setIsPresented(true),
+    present() {
+      setIsPresented(true);
+      onChange(0);
+    },
     dismiss() {
       setIsPresented(false);
       onDismiss();

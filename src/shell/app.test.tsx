@@ -82,7 +82,7 @@ describe('Library', () => {
     await pressButton('Select all');
     await pressButton('Delete');
     expect(services.items.state.getState().items).toHaveLength(2);
-    await act(async () => fireEvent.press(screen.getByText('Delete')));
+    await act(async () => fireEvent.press(screen.getAllByText('Delete').at(-1)));
     expect(await screen.findByText('No records yet')).toBeOnTheScreen();
   });
 });

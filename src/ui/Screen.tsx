@@ -1,14 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
 import { Column, layout, Row } from './Stack';
 import { Text } from './Text';
-import { createStylesHook, readableColumn, spacing } from './theme';
+import { createStylesHook, readableColumn, size, spacing } from './theme';
 
-const MAX_LARGE_TITLE_LENGTH = 24;
+const TITLE_CHARACTER_WIDTH = 10;
+const HEADER_BUTTONS_WIDTH = 3 * size.target;
 
 interface ScreenProps {
   /** A string becomes the heading; a node takes the heading's position. */
@@ -68,9 +69,10 @@ export function ScrollBody({ children }: { children: ReactNode }) {
 
 /** A long title, such as a record's name, is set smaller so that all of it shows. */
 function Title({ text }: { text: string }) {
-  const variant = text.length > MAX_LARGE_TITLE_LENGTH ? 'bodyStrong' : 'title';
+  const { width, fontScale } = useWindowDimensions();
+  const isLong = text.length * TITLE_CHARACTER_WIDTH * fontScale > width - HEADER_BUTTONS_WIDTH;
   return (
-    <Text isCompact variant={variant} role="heading" numberOfLines={3}>
+    <Text isCompact variant={isLong ? 'bodyStrong' : 'title'} role="heading" numberOfLines={3}>
       {text}
     </Text>
   );

@@ -2,13 +2,19 @@ import {
   BottomSheetBackdrop,
   BottomSheetModal,
   BottomSheetScrollView,
-  useBottomSheetModal,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { NavigationContext } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { useContext, useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import {
+  useCallback,
+  useContext,
+  useEffect,
+  useRef,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import { Keyboard, Modal, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { subscribeToBackButton } from './backButton';
@@ -39,34 +45,51 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps) {
   const { width } = useWindowDimensions();
   const screenNavigation = useContext(NavigationContext);
   const modalRef = useRef<BottomSheetModal>(null);
-  // Dismissing a modal that is not presented leaves it unable to present again.
-  const isPresentedRef = useRef(false);
+  const phaseRef = useRef<'closed' | 'opening' | 'dismissPending' | 'open'>('closed');
+
+  // The library gets stuck if it is dismissed before it has finished opening.
+  const dismissSheet = useCallback(() => {
+    if (phaseRef.current === 'open') modalRef.current?.dismiss();
+    else if (phaseRef.current === 'opening') phaseRef.current = 'dismissPending';
+  }, []);
 
   useEffect(() => {
-    if (!isOpen) {
-      if (isPresentedRef.current) modalRef.current?.dismiss();
-      return;
-    }
+    if (!isOpen) return dismissSheet();
     Keyboard.dismiss();
-    isPresentedRef.current = true;
+    if (phaseRef.current !== 'open') phaseRef.current = 'opening';
     modalRef.current?.present();
-    const dismissSheet = () => modalRef.current?.dismiss();
     const unsubscribeFromBack = subscribeToBackButton(dismissSheet);
     const unsubscribeFromBlur = screenNavigation?.addListener('blur', dismissSheet);
     return () => {
       unsubscribeFromBack();
       unsubscribeFromBlur?.();
     };
-  }, [isOpen, screenNavigation]);
+  }, [isOpen, screenNavigation, dismissSheet]);
+
+  function handleSnap() {
+    const isDismissPending = phaseRef.current === 'dismissPending';
+    phaseRef.current = 'open';
+    if (isDismissPending) dismissSheet();
+  }
 
   function handleDismiss() {
-    isPresentedRef.current = false;
+    if (phaseRef.current === 'closed') return;
+    phaseRef.current = 'closed';
+    // A render at this moment would restore the library's portal as an invisible modal over the
+    // app. A second dismissal makes it ignore that render, and it then calls onDismiss again.
+    modalRef.current?.dismiss();
     onClose();
   }
+
+  const renderContainer = useCallback(
+    (props: PropsWithChildren) => <Container {...props} onEscape={dismissSheet} />,
+    [dismissSheet],
+  );
 
   return (
     <BottomSheetModal
       ref={modalRef}
+      onChange={handleSnap}
       onDismiss={handleDismiss}
       accessible={false}
       accessibilityRole="none"
@@ -77,7 +100,7 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps) {
       enableContentPanningGesture={Platform.OS !== 'web'}
       // Otherwise the container clips, and a browser scrolls it when a control takes the focus.
       detached={Platform.OS === 'web'}
-      containerComponent={Platform.OS === 'web' ? FocusTrap : AccessibilityModal}
+      containerComponent={renderContainer}
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
@@ -89,7 +112,7 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps) {
             <Text variant="title" role="heading" id={TITLE_ID} style={layout.fill}>
               {title}
             </Text>
-            <IconButton icon={X} label="Close" onPress={() => modalRef.current?.dismiss()} />
+            <IconButton icon={X} label="Close" onPress={dismissSheet} />
           </Row>
           <IsInSheetContext value>{children}</IsInSheetContext>
         </Column>
@@ -100,11 +123,14 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps) {
 
 const TITLE_ID = 'sheet-title';
 
+type ContainerProps = PropsWithChildren<{ onEscape: () => void }>;
+
+const Container = Platform.OS === 'web' ? FocusTrap : AccessibilityModal;
+
 /** In browsers a Modal keeps keyboard focus inside the sheet and closes it on Escape. */
-function FocusTrap({ children }: PropsWithChildren) {
-  const sheets = useBottomSheetModal();
+function FocusTrap({ children, onEscape }: ContainerProps) {
   return (
-    <Modal transparent aria-labelledby={TITLE_ID} onRequestClose={() => sheets.dismiss()}>
+    <Modal transparent aria-labelledby={TITLE_ID} onRequestClose={onEscape}>
       {children}
       <ToastHost />
     </Modal>
@@ -112,12 +138,11 @@ function FocusTrap({ children }: PropsWithChildren) {
 }
 
 /** Hides the screen from VoiceOver, which ignores only the siblings of a modal view. */
-function AccessibilityModal({ children }: PropsWithChildren) {
-  const sheets = useBottomSheetModal();
+function AccessibilityModal({ children, onEscape }: ContainerProps) {
   return (
     <View
       accessibilityViewIsModal
-      onAccessibilityEscape={() => sheets.dismiss()}
+      onAccessibilityEscape={onEscape}
       style={[StyleSheet.absoluteFill, { pointerEvents: 'box-none' }]}
     >
       {children}

@@ -63,7 +63,7 @@ export function CoursePanel({ course, staleAgeS }: CoursePanelProps) {
                 {formatLength(course.distanceM, units)}
               </Text>
               <Text isCompact variant="bodyStrong" style={layout.centeredText}>
-                {`${formatBearing(course.bearingDeg)} ${formatCompassPoint(course.bearingDeg)} from\u00a0true\u00a0north`}
+                {`${formatBearing(course.bearingDeg)} ${formatCompassPoint(course.bearingDeg)} from true\u00a0north`}
               </Text>
             </>
           )}
