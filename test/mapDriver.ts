@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { HeadlessMapView } from '../dev/standIns/headlessMapView';
 
-export const MAP_SIZE = { widthPx: 390, heightPx: 400 };
+const MAP_SIZE = { widthPx: 390, heightPx: 400 };
 
 /** The props that the visible map's renderer has received. */
 export function getMapProps() {

@@ -2,7 +2,7 @@ import { UserError } from '../../src/core/userError';
 import type { ExportStore } from '../../src/ports/exportStore';
 import type { Files } from '../../src/ports/files';
 
-export const LOCAL_EXPORT_DIRECTORY = 'local-cloud';
+const LOCAL_EXPORT_DIRECTORY = 'local-cloud';
 
 /** Writes exports into the app's documents directory, so that the flow runs without a server. */
 export function createLocalExportStore(files: Files): ExportStore {

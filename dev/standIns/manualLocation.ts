@@ -43,5 +43,3 @@ export function createManualLocation() {
     isBackgroundTracking: () => isBackgroundTracking,
   };
 }
-
-export type ManualLocation = ReturnType<typeof createManualLocation>;

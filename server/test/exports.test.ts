@@ -16,7 +16,7 @@ test('a file stored through one instance is returned unchanged by another', asyn
   expect(await device.getStatus('PUT', photoPath, photo)).toBe(204);
 
   const otherServer = await servers.startServer();
-  const response = await device.send('GET', otherServer.url + photoPath);
+  const response = await device.sendRequest('GET', otherServer.url + photoPath);
   expect(response.headers.get('content-type')).toBe('image/jpeg');
   expect(photo.equals(Buffer.from(await response.arrayBuffer()))).toBe(true);
 });
@@ -24,43 +24,43 @@ test('a file stored through one instance is returned unchanged by another', asyn
 test.each(['text/csv', 'text/plain', 'application/json', ''])(
   'a second PUT, sent as %j, replaces the file',
   async (contentType) => {
-    await device.send('PUT', device.csvPath, 'first');
-    await device.send('PUT', device.csvPath, 'second', { 'content-type': contentType });
-    expect(await (await device.send('GET', device.csvPath)).text()).toBe('second');
+    await device.sendRequest('PUT', device.csvPath, 'first');
+    await device.sendRequest('PUT', device.csvPath, 'second', { 'content-type': contentType });
+    expect(await (await device.sendRequest('GET', device.csvPath)).text()).toBe('second');
   },
 );
 
 test('DELETE removes the file and can be repeated', async () => {
-  await device.send('PUT', device.csvPath, 'csv');
+  await device.sendRequest('PUT', device.csvPath, 'csv');
   expect(await device.getStatus('DELETE', device.csvPath)).toBe(204);
   expect(await device.getStatus('DELETE', device.csvPath)).toBe(204);
   expect(await device.getStatus('GET', device.csvPath)).toBe(404);
 });
 
 test('an upload that is cut off leaves the previous file', async () => {
-  await device.send('PUT', device.csvPath, 'complete');
+  await device.sendRequest('PUT', device.csvPath, 'complete');
   const headers = { ...device.headers, 'content-length': 100, expect: '100-continue' };
   const upload = request(server.url + device.csvPath, { method: 'PUT', headers });
   await once(upload, 'continue');
   upload.write('partial', () => upload.destroy());
   await once(upload, 'error');
-  expect(await (await device.send('GET', device.csvPath)).text()).toBe('complete');
+  expect(await (await device.sendRequest('GET', device.csvPath)).text()).toBe('complete');
 });
 
 describe.each(['GET', 'PUT', 'DELETE'])("%s on another device's file", (method) => {
   const body = method === 'PUT' ? 'overwritten' : undefined;
 
-  beforeEach(() => device.send('PUT', device.csvPath, 'private'));
+  beforeEach(() => device.sendRequest('PUT', device.csvPath, 'private'));
 
   test('gets 403 with its own identity', async () => {
     expect(await createTestDevice(server.url).getStatus(method, device.csvPath, body)).toBe(403);
-    expect(await (await device.send('GET', device.csvPath)).text()).toBe('private');
+    expect(await (await device.sendRequest('GET', device.csvPath)).text()).toBe('private');
   });
 
   test("gets 401 with the owner's ID", async () => {
     const { authorization } = createTestDevice(server.url).headers;
     expect(await device.getStatus(method, device.csvPath, body, { authorization })).toBe(401);
-    expect(await (await device.send('GET', device.csvPath)).text()).toBe('private');
+    expect(await (await device.sendRequest('GET', device.csvPath)).text()).toBe('private');
   });
 });
 
@@ -92,7 +92,7 @@ test('a CORS preflight allows the identity headers', async () => {
 });
 
 test('the log holds no secret, link token or coordinate', async () => {
-  await device.send('PUT', device.csvPath, 'Spring,point,0,45.123456,10.654321,,,,');
+  await device.sendRequest('PUT', device.csvPath, 'Spring,point,0,45.123456,10.654321,,,,');
   const linkUrl = await device.createLinkUrl();
   for (const suffix of ['', '/item.csv', '/item.zip', '/unknown', '/%']) {
     await (await fetch(linkUrl + suffix)).arrayBuffer();

@@ -34,13 +34,13 @@ test("concurrent uploads to two instances cannot exceed a device's quota", async
 
 test('a replaced file does not count twice against the quota', async () => {
   const device = await startDevice({ MAX_DEVICE_MB: '1' });
-  await device.send('PUT', device.csvPath, Buffer.alloc(1024 * KB));
+  await device.sendRequest('PUT', device.csvPath, Buffer.alloc(1024 * KB));
   expect(await device.getStatus('PUT', device.csvPath, Buffer.alloc(1024 * KB))).toBe(204);
 });
 
 test('empty files count against the file limit', async () => {
   const device = await startDevice({ MAX_DEVICE_FILES: '1' });
-  await device.send('PUT', device.getPhotoPath(), '');
+  await device.sendRequest('PUT', device.getPhotoPath(), '');
   expect(await device.getStatus('PUT', device.getPhotoPath(), '')).toBe(413);
 });
 
@@ -83,8 +83,8 @@ test.each([
 
 test('a 429 carries a Retry-After that a browser may read', async () => {
   const device = await startDevice({ ADDRESS_REQUESTS_PER_MINUTE: '1' });
-  await device.send('DELETE', device.csvPath);
-  const { headers } = await device.send('DELETE', device.csvPath);
+  await device.sendRequest('DELETE', device.csvPath);
+  const { headers } = await device.sendRequest('DELETE', device.csvPath);
   expect(Number(headers.get('retry-after'))).toBeGreaterThan(0);
   expect(headers.get('access-control-expose-headers')).toBe('retry-after');
 });
@@ -105,11 +105,11 @@ test.each([
 
 test('an upload gets 503 only while the memory budget is in use', async () => {
   const uploadBuffer = createUploadBuffer(1, 100);
-  const upload = (consumeBody = async () => {}) =>
+  const uploadBody = (consumeBody = async () => {}) =>
     uploadBuffer.readBody(
       Object.assign(Readable.from([Buffer.alloc(60)]), { headers: {} }),
       consumeBody,
     );
-  await upload(() => expect(upload()).rejects.toMatchObject({ statusCode: 503 }));
-  await expect(upload()).resolves.toBeUndefined();
+  await uploadBody(() => expect(uploadBody()).rejects.toMatchObject({ statusCode: 503 }));
+  await expect(uploadBody()).resolves.toBeUndefined();
 });

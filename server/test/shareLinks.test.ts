@@ -38,8 +38,8 @@ describe('a link', () => {
   beforeEach(async () => {
     server = await servers.startServer();
     device = createTestDevice(server.url);
-    await device.send('PUT', device.getPhotoPath(PHOTO_ID), PHOTO);
-    await device.send('PUT', device.csvPath, createCsv());
+    await device.sendRequest('PUT', device.getPhotoPath(PHOTO_ID), PHOTO);
+    await device.sendRequest('PUT', device.csvPath, createCsv());
     linkUrl = await device.createLinkUrl();
   });
 
@@ -63,7 +63,11 @@ describe('a link', () => {
 
   test('shows a name with markup as text', async () => {
     await getPage();
-    await device.send('PUT', device.csvPath, createCsv({ name: '"><script>alert(1)</script>' }));
+    await device.sendRequest(
+      'PUT',
+      device.csvPath,
+      createCsv({ name: '"><script>alert(1)</script>' }),
+    );
     const page = await getPage();
     expect(page).toContain('&quot;&gt;&lt;script&gt;alert(1)');
     expect(page).not.toContain('<script');
@@ -78,35 +82,35 @@ describe('a link', () => {
   });
 
   test('expires after 30 days', async () => {
-    const { expiresAt } = await (await device.send('POST', device.linkPath)).json();
+    const { expiresAt } = await (await device.sendRequest('POST', device.linkPath)).json();
     expect((Date.parse(expiresAt) - Date.now()) / 86_400_000).toBeCloseTo(30, 1);
   });
 
   test.each([
-    ['is revoked', () => device.send('DELETE', device.linkPath)],
+    ['is revoked', () => device.sendRequest('DELETE', device.linkPath)],
     ['is replaced', () => device.createLinkUrl()],
     [
       'has expired',
       () => servers.database.client.query('UPDATE share_links SET expires_at = now()'),
     ],
-    ['loses its Item', () => device.send('DELETE', device.csvPath)],
+    ['loses its Item', () => device.sendRequest('DELETE', device.csvPath)],
   ])('is dead once it %s, also after another export', async (_name, endLink) => {
     await endLink();
-    await device.send('PUT', device.csvPath, createCsv());
+    await device.sendRequest('PUT', device.csvPath, createCsv());
     expect(await getLinkStatuses()).toEqual([404, 404, 404, 404]);
   });
 
   test('cannot be made or revoked by another device', async () => {
     const otherDevice = createTestDevice(server.url);
     expect(await otherDevice.getStatus('POST', device.linkPath)).toBe(404);
-    await otherDevice.send('DELETE', device.linkPath);
+    await otherDevice.sendRequest('DELETE', device.linkPath);
     expect((await fetch(linkUrl)).status).toBe(200);
   });
 
   test("does not reach the device's other Items", async () => {
     const otherItem = createTestDevice(server.url, device.secret);
     const photoId = randomUUID();
-    await otherItem.send('PUT', otherItem.getPhotoPath(photoId), PHOTO);
+    await otherItem.sendRequest('PUT', otherItem.getPhotoPath(photoId), PHOTO);
     expect((await fetch(`${linkUrl}/photos/${photoId}.jpg`)).status).toBe(404);
   });
 });

@@ -4,8 +4,6 @@ import pg from 'pg';
 const DATABASE_URL =
   process.env.DATABASE_URL || 'postgres://postgres:postgres@127.0.0.1:5432/postgres';
 
-export type TestDatabase = Awaited<ReturnType<typeof createTestDatabase>>;
-
 /** Creates a throw-away schema. Connections through the returned `url` see only that schema. */
 export async function createTestDatabase() {
   const schema = `test_${randomBytes(8).toString('hex')}`;

@@ -36,7 +36,7 @@ export function createTestDevice(serverUrl, secret = randomBytes(32).toString('h
   const itemId = randomUUID();
   const itemPath = `/exports/exports/${getDeviceId(secret)}/${itemId}`;
   const headers = createIdentityHeaders(secret);
-  const send = (method, path, body = undefined, extraHeaders = {}) =>
+  const sendRequest = (method, path, body = undefined, extraHeaders = {}) =>
     fetch(new URL(path, serverUrl), {
       method,
       body,
@@ -49,10 +49,10 @@ export function createTestDevice(serverUrl, secret = randomBytes(32).toString('h
     csvPath: `${itemPath}/item.csv`,
     linkPath: `/links/${itemId}`,
     getPhotoPath: (photoId = randomUUID()) => `${itemPath}/photos/${photoId}.jpg`,
-    send,
-    getStatus: async (...request) => (await send(...request)).status,
+    sendRequest,
+    getStatus: async (...request) => (await sendRequest(...request)).status,
     async createLinkUrl() {
-      const response = await send('POST', `/links/${itemId}`);
+      const response = await sendRequest('POST', `/links/${itemId}`);
       return serverUrl + (await response.json()).path;
     },
   };

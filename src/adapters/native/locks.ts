@@ -9,11 +9,11 @@ export function createInProcessLocks(): Locks {
     const previousTail = queueTails.get(name) ?? Promise.resolve();
     return new Promise((grantLock) => {
       const tail = new Promise<void>((resolveTail) => {
-        const release = () => {
+        const releaseLock = () => {
           if (queueTails.get(name) === tail) queueTails.delete(name);
           resolveTail();
         };
-        void previousTail.then(() => grantLock(release));
+        void previousTail.then(() => grantLock(releaseLock));
       });
       queueTails.set(name, tail);
     });
@@ -21,11 +21,11 @@ export function createInProcessLocks(): Locks {
 
   return {
     async runExclusive(name, task) {
-      const release = await acquireLock(name);
+      const releaseLock = await acquireLock(name);
       try {
         return await task();
       } finally {
-        release();
+        releaseLock();
       }
     },
 

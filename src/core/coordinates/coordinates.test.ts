@@ -154,13 +154,13 @@ describe('formatPosition', () => {
   test.each(['decimal', 'degreesMinutes', 'dms', 'utm', 'mgrs'])(
     '%s parses back within 1.5 m anywhere on Earth',
     (format) => {
-      const degrees = (limit) =>
+      const generateDegrees = (limit) =>
         fc.oneof(
           fc.integer({ min: -limit, max: limit }),
           fc.integer({ min: -limit * 1e7, max: limit * 1e7 }).map((value) => value / 1e7),
         );
       fc.assert(
-        fc.property(degrees(90), degrees(180), (lat, lon) => {
+        fc.property(generateDegrees(90), generateDegrees(180), (lat, lon) => {
           const { value } = parsePosition(formatPosition({ lat, lon }, format));
           expect(isValidPosition(value)).toBe(true);
           expect(Geodesic.WGS84.Inverse(lat, lon, value.lat, value.lon).s12).toBeLessThan(1.5);

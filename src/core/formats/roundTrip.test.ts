@@ -9,7 +9,7 @@ const FORMATS_WITH_TIMES = ['csv', 'gpx', 'geojson'];
 const roundTrip = async (loadedItems, format) => importFile(await exportFile(loadedItems, format));
 
 const TEXT_UNITS = [...`aZ7 ,;"'&<>=+-@\\é語😀`, '&amp;', '<b>', ']]>'];
-const textArbitrary = (units) =>
+const generateText = (units) =>
   fc.string({ unit: fc.constantFrom(...units), maxLength: 10 }).map((text) => text.trim());
 
 const fieldsArbitrary = fc.record({
@@ -21,8 +21,8 @@ const fieldsArbitrary = fc.record({
 const itemArbitrary = fc
   .record({
     kind: fc.constantFrom('point', 'path', 'area'),
-    name: textArbitrary(TEXT_UNITS).filter((name) => name !== ''),
-    notes: textArbitrary([...TEXT_UNITS, '\n']),
+    name: generateText(TEXT_UNITS).filter((name) => name !== ''),
+    notes: generateText([...TEXT_UNITS, '\n']),
     lat: fc.integer({ min: -80, max: 80 }),
     lon: fc.integer({ min: -179, max: 179 }),
     partFields: fc.array(fc.array(fieldsArbitrary, { minLength: 3 }), {

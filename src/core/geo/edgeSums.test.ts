@@ -7,10 +7,14 @@ import { wrapLon } from './unwrap';
 
 fc.configureGlobal({ seed: 1, numRuns: 100 });
 
-const uniform = (min, max) =>
+const generateUniform = (min, max) =>
   fc.integer({ min: 0, max: 1e9 }).map((step) => min + ((max - min) * step) / 1e9);
-const anyPosition = fc.record({ lat: uniform(-90, 90), lon: uniform(-180, 180) });
-const radiusFactors = fc.array(uniform(0.3, 1), { minLength: 3, maxLength: 60, size: 'max' });
+const anyPosition = fc.record({ lat: generateUniform(-90, 90), lon: generateUniform(-180, 180) });
+const radiusFactors = fc.array(generateUniform(0.3, 1), {
+  minLength: 3,
+  maxLength: 60,
+  size: 'max',
+});
 
 function getReferenceAreaM2(ring) {
   const polygon = Geodesic.WGS84.Polygon(false);
@@ -34,7 +38,7 @@ describe('a length is within 1 mm of GeographicLib', () => {
   });
 
   test('on both sides of the limit for short edges', () => {
-    const deltaDeg = uniform(-0.05, 0.05);
+    const deltaDeg = generateUniform(-0.05, 0.05);
     fc.assert(
       fc.property(anyPosition, deltaDeg, deltaDeg, (start, latDeltaDeg, lonDeltaDeg) => {
         const end = { lat: start.lat + latDeltaDeg, lon: wrapLon(start.lon + lonDeltaDeg) };
@@ -51,9 +55,9 @@ describe('a length is within 1 mm of GeographicLib', () => {
 });
 
 describe('an area is within 0.001% of GeographicLib', () => {
-  const inhabited = fc.record({ lat: uniform(-85, 85), lon: uniform(-180, 180) });
-  const onAntimeridian = fc.record({ lat: uniform(-85, 85), lon: fc.constant(180) });
-  const atPole = fc.record({ lat: fc.constantFrom(-90, 90), lon: uniform(-180, 180) });
+  const inhabited = fc.record({ lat: generateUniform(-85, 85), lon: generateUniform(-180, 180) });
+  const onAntimeridian = fc.record({ lat: generateUniform(-85, 85), lon: fc.constant(180) });
+  const atPole = fc.record({ lat: fc.constantFrom(-90, 90), lon: generateUniform(-180, 180) });
 
   test.each([
     ['a garden', inhabited, 3, 20],
@@ -67,7 +71,7 @@ describe('an area is within 0.001% of GeographicLib', () => {
     fc.assert(
       fc.property(
         center,
-        uniform(minRadiusM, maxRadiusM),
+        generateUniform(minRadiusM, maxRadiusM),
         radiusFactors,
         (origin, radiusM, factors) => {
           const radiiM = factors.map((factor) => factor * radiusM);
@@ -79,11 +83,16 @@ describe('an area is within 0.001% of GeographicLib', () => {
 
   test('for a sliver that is kilometres long and 1 m wide', () => {
     fc.assert(
-      fc.property(inhabited, uniform(0, 360), uniform(1000, 8000), (start, bearingDeg, lengthM) => {
-        const middle = getDestination(start, bearingDeg, lengthM / 2);
-        const end = getDestination(start, bearingDeg, lengthM);
-        expectReferenceArea([start, getDestination(middle, bearingDeg + 90, 1), end]);
-      }),
+      fc.property(
+        inhabited,
+        generateUniform(0, 360),
+        generateUniform(1000, 8000),
+        (start, bearingDeg, lengthM) => {
+          const middle = getDestination(start, bearingDeg, lengthM / 2);
+          const end = getDestination(start, bearingDeg, lengthM);
+          expectReferenceArea([start, getDestination(middle, bearingDeg + 90, 1), end]);
+        },
+      ),
     );
   });
 

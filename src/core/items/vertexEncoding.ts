@@ -14,14 +14,14 @@ type VertexRow = [
   followsGap: boolean,
 ];
 
-function toRow(vertex: Vertex): VertexRow {
+function encodeRow(vertex: Vertex): VertexRow {
   if (!isValidVertex(vertex)) throw new Error(`Vertex ${vertex.id} has an invalid field`);
   const { id, lat, lon, part, accuracyM, altitudeM, recordedAt, source, followsGap } = vertex;
   return [id, lat, lon, part, accuracyM, altitudeM, recordedAt, source, followsGap];
 }
 
 // Indexed rather than destructured: array destructuring runs the slow iterator protocol.
-function fromRow(row: VertexRow): Vertex {
+function decodeRow(row: VertexRow): Vertex {
   return {
     id: row[0],
     lat: row[1],
@@ -37,9 +37,9 @@ function fromRow(row: VertexRow): Vertex {
 
 /** A JSON array of rows on one line. Throws on an invalid vertex. */
 export function encodeVertices(vertices: readonly Vertex[]): string {
-  return JSON.stringify(vertices.map(toRow));
+  return JSON.stringify(vertices.map(encodeRow));
 }
 
 export function decodeVertices(text: string): Vertex[] {
-  return (JSON.parse(text) as VertexRow[]).map(fromRow);
+  return (JSON.parse(text) as VertexRow[]).map(decodeRow);
 }

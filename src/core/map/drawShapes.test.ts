@@ -19,7 +19,7 @@ const OUTLINE = createRectangle(-50, -50, 50, 50);
 const HOLE = createRectangle(-20, -20, 20, 20);
 const BOW_TIE = parseMeters('-40,-40 40,40 40,-40 -40,40');
 
-function draw(kind, vertices, options = {}, view = viewport) {
+function drawShape(kind, vertices, options = {}, view = viewport) {
   return drawShapes([{ id: 'shape', kind, color: '#E05E00', vertices, ...options }], view);
 }
 
@@ -30,7 +30,7 @@ function getCoordinates({ features }, role) {
 /** The area of each ring of each filled polygon, rounded. */
 function listFilledAreasM2(vertices) {
   const measureRing = (ring) => measureSimpleRing(ring.map(([lon, lat]) => ({ lat, lon }))).areaM2;
-  return draw('area', vertices)
+  return drawShape('area', vertices)
     .features.features.filter(({ properties }) => properties.role === 'fill')
     .map(({ geometry }) => geometry.coordinates.map(measureRing).map(Math.round));
 }
@@ -45,7 +45,7 @@ function createWindingTrack(vertexCount) {
 
 describe('lines and fills', () => {
   test('an area is filled with its holes cut out', () => {
-    const rings = getCoordinates(draw('area', toVertices(OUTLINE, HOLE)), 'fill');
+    const rings = getCoordinates(drawShape('area', toVertices(OUTLINE, HOLE)), 'fill');
     const toClosedRing = (ring) => [...ring, ring[0]].map(({ lat, lon }) => [lon, lat]);
     expect(rings).toEqual([OUTLINE, HOLE].map(toClosedRing));
   });
@@ -66,32 +66,32 @@ describe('lines and fills', () => {
   });
 
   test('an area of two points is a line with no fill', () => {
-    const drawing = draw('area', toVertices(OUTLINE.slice(0, 2)));
+    const drawing = drawShape('area', toVertices(OUTLINE.slice(0, 2)));
     expect(drawing.features.features.map(({ properties }) => properties.role)).toEqual(['solid']);
   });
 
   test("nothing joins a path's segments", () => {
     const vertices = toVertices(parseMeters('0,0 10,0'), parseMeters('30,0 40,0'));
-    const lines = getCoordinates(draw('path', vertices), 'solid');
+    const lines = getCoordinates(drawShape('path', vertices), 'solid');
     expect(lines.map((line) => line.length)).toEqual([2, 2]);
   });
 
   test('the edge across a signal gap is dashed', () => {
     const [a, b, c, d] = parseMeters('0,0 10,0 50,0 60,0');
-    const drawing = draw('path', toVertices([a, b, { ...c, followsGap: true }, d]));
+    const drawing = drawShape('path', toVertices([a, b, { ...c, followsGap: true }, d]));
     expect(getCoordinates(drawing, 'dashed')).toEqual([[b, c].map(({ lat, lon }) => [lon, lat])]);
     expect(getCoordinates(drawing, 'solid')).toHaveLength(2);
   });
 
   test('an area across the antimeridian is one narrow piece', () => {
     const ring = toPositions([-16.8, 179.9995], [-16.8, -179.9995], [-16.799, -179.9995]);
-    const drawing = draw('area', toVertices(ring), {}, { ...viewport, center: ring[1] });
+    const drawing = drawShape('area', toVertices(ring), {}, { ...viewport, center: ring[1] });
     const lons = getCoordinates(drawing, 'fill')[0].map(([lon]) => lon);
     expect(Math.max(...lons) - Math.min(...lons)).toBeCloseTo(0.001, 9);
   });
 
   test('a shape too small to see is drawn as a point', () => {
-    const drawing = draw('area', toVertices(OUTLINE), {}, { ...viewport, zoom: 5 });
+    const drawing = drawShape('area', toVertices(OUTLINE), {}, { ...viewport, zoom: 5 });
     expect(getCoordinates(drawing, 'point')).toEqual([OUTLINE[0].lon, OUTLINE[0].lat]);
   });
 });
@@ -100,13 +100,13 @@ describe('a long track', () => {
   const track = createWindingTrack(10_000);
 
   test.each([10, 17, 20])('takes under a tenth of its vertices at zoom %d', (zoom) => {
-    const [line] = getCoordinates(draw('path', track, {}, { ...viewport, zoom }), 'solid');
+    const [line] = getCoordinates(drawShape('path', track, {}, { ...viewport, zoom }), 'solid');
     expect(line.length).toBeLessThan(1000);
   });
 
   test.each([15.2, 17, 19])('is within 1.5 px of every vertex on screen at zoom %d', (zoom) => {
     const view = { ...viewport, zoom };
-    const [line] = getCoordinates(draw('path', track, {}, view), 'solid');
+    const [line] = getCoordinates(drawShape('path', track, {}, view), 'solid');
     const points = line.map(([lon, lat]) => toScreenPoint({ lat, lon }, view));
     const deviationsPx = track
       .map((vertex) => toScreenPoint(vertex, view))
@@ -130,12 +130,12 @@ describe('a long track', () => {
     const property = fc.property(fc.array(change, { maxLength: 4 }), (changes) => {
       const vertices = createWindingTrack(513);
       for (const { index, deleteCount, insertsVertex } of changes) {
-        draw('area', vertices, options);
+        drawShape('area', vertices, options);
         const inserted = insertsVertex ? toVertices(fromMeters([[index / 10, 70]])) : [];
         vertices.splice(index, deleteCount, ...inserted);
       }
       const copies = vertices.map((vertex) => ({ ...vertex }));
-      expect(draw('area', vertices, options)).toEqual(draw('area', copies, options));
+      expect(drawShape('area', vertices, options)).toEqual(drawShape('area', copies, options));
     });
     fc.assert(property, { seed: 1, numRuns: 30 });
   });
@@ -143,7 +143,7 @@ describe('a long track', () => {
 
 describe('a press', () => {
   const options = { showsVertices: true, showsMidpoints: true };
-  const { handles } = draw('area', toVertices(OUTLINE, HOLE), options);
+  const { handles } = drawShape('area', toVertices(OUTLINE, HOLE), options);
   const getHit = (text) => resolvePress(parseMeters(text)[0], handles, viewport).hit;
 
   test("near a hole's corner hits its index in the whole vertex array", () => {
@@ -160,7 +160,7 @@ describe('a press', () => {
 
   test('can reach each vertex of a straight line once zoomed in', () => {
     const vertices = toVertices(parseMeters('0,0 1,0 2,0 3,0'));
-    const drawing = draw('path', vertices, { showsVertices: true }, { ...viewport, zoom: 21 });
+    const drawing = drawShape('path', vertices, { showsVertices: true }, { ...viewport, zoom: 21 });
     expect(drawing.handles.map((handle) => handle.vertexIndex)).toEqual([0, 1, 2, 3]);
   });
 });

@@ -106,7 +106,7 @@ test('an area the size of a continent splits without loss', () => {
 });
 
 test('the pieces of a concave area with holes sum to the whole within 0.001%', () => {
-  const radii = (min, max, minLength) =>
+  const generateRadii = (min, max, minLength) =>
     fc.array(fc.integer({ min, max }), { minLength, maxLength: 24 });
   const coordinate = fc.integer({ min: -5, max: 5 }).map((step) => step * 10);
   // Ascending eastings keep the line from crossing itself.
@@ -127,8 +127,8 @@ test('the pieces of a concave area with holes sum to the whole within 0.001%', (
   fc.assert(
     fc.property(
       origin,
-      radii(100, 400, 8),
-      fc.array(radii(5, 25, 3), { maxLength: 3 }),
+      generateRadii(100, 400, 8),
+      fc.array(generateRadii(5, 25, 3), { maxLength: 3 }),
       line,
       (center, outlineRadiiM, holeRadiiM, offsets) => {
         const centers = fromMeters(holeCenters, center);

@@ -15,7 +15,7 @@ function setUp() {
     return map.importArchive(options);
   }
 
-  async function relaunch() {
+  async function relaunchService() {
     const relaunchedMap = createMapService(adapters);
     await relaunchedMap.loadArchive();
     return relaunchedMap.state.getState().archive;
@@ -24,7 +24,7 @@ function setUp() {
   return {
     map,
     files: adapters.files,
-    relaunch,
+    relaunchService,
     importFile,
     importBytes: (bytes, name = 'map.pmtiles') => importFile(createReadableFile(name, bytes)),
     listArchives: () => adapters.files.listFiles('maps/archives'),
@@ -32,11 +32,11 @@ function setUp() {
 }
 
 test('an archive is copied whole, in pieces', async () => {
-  const { files, importFile, relaunch } = setUp();
+  const { files, importFile, relaunchService } = setUp();
   const file = createReadableFile('large.pmtiles', LARGE_ARCHIVE);
   const readRange = jest.spyOn(file, 'readRange');
   await importFile(file);
-  expect(LARGE_ARCHIVE.equals(await files.readFile((await relaunch()).path))).toBe(true);
+  expect(LARGE_ARCHIVE.equals(await files.readFile((await relaunchService()).path))).toBe(true);
   expect(Math.max(...readRange.mock.calls.map(([, length]) => length))).toBe(2_000_000);
 });
 
@@ -56,26 +56,26 @@ test('a second import replaces the first file', async () => {
 });
 
 test('a cancelled import keeps the previous archive and leaves no file', async () => {
-  const { importBytes, importFile, listArchives, relaunch } = setUp();
+  const { importBytes, importFile, listArchives, relaunchService } = setUp();
   await importBytes(createPmtiles(), 'first.pmtiles');
   const file = createReadableFile('second.pmtiles', LARGE_ARCHIVE);
   await expect(importFile(file, { signal: AbortSignal.abort() })).rejects.toThrow('cancelled');
   expect(await listArchives()).toHaveLength(1);
-  expect((await relaunch()).name).toBe('first.pmtiles');
+  expect((await relaunchService()).name).toBe('first.pmtiles');
 });
 
 test('the partial file of a killed import is removed after a relaunch', async () => {
-  const { files, listArchives, relaunch } = setUp();
+  const { files, listArchives, relaunchService } = setUp();
   await files.writeFile('maps/archives/partial.pmtiles', Uint8Array.of(1));
-  expect(await relaunch()).toBeNull();
+  expect(await relaunchService()).toBeNull();
   expect(await listArchives()).toEqual([]);
 });
 
 test('the choice not to open maps with the archive survives a relaunch', async () => {
-  const { map, importBytes, relaunch } = setUp();
+  const { map, importBytes, relaunchService } = setUp();
   await importBytes(createPmtiles());
   await map.setArchiveDefault(false);
-  expect((await relaunch()).isDefault).toBe(false);
+  expect((await relaunchService()).isDefault).toBe(false);
 });
 
 test('removing the archive leaves no file', async () => {

@@ -13,8 +13,6 @@ export interface PremiumState {
   displayPrice: string | null;
 }
 
-export type PremiumService = ReturnType<typeof createPremiumService>;
-
 interface Dependencies {
   purchases: Purchases | null;
   settings: SettingsService;

@@ -28,7 +28,7 @@ export function createAutoTracking(
   { location, backgroundLocation, device }: AutoTrackingDependencies,
   { onFixes, onBackgroundResult }: Listeners,
 ) {
-  const enqueue = pLimit(1);
+  const enqueueTask = pLimit(1);
   let mode: TrackingMode = 'inherited';
   let stopWatch: Unsubscribe | null = null;
   /** Null while the platform's state is unknown. */
@@ -51,7 +51,7 @@ export function createAutoTracking(
     const isOn = mode === 'on' && (access === 'granted' || isBackgroundRequested === true);
     if (isOn === isBackgroundRequested) return;
     isBackgroundRequested = isOn;
-    void enqueue(switchBackground, isOn);
+    void enqueueTask(switchBackground, isOn);
   }
 
   /** Begins with the fix on screen, because browsers send no other while the user stands still. */
@@ -76,7 +76,7 @@ export function createAutoTracking(
   location.state.subscribe(syncBackground);
   // Android starts the service only while the app is visible, and may have ended it meanwhile.
   device.watchForeground((isForeground) => {
-    if (isForeground && isBackgroundRequested) void enqueue(switchBackground, true);
+    if (isForeground && isBackgroundRequested) void enqueueTask(switchBackground, true);
   });
 
   return { setMode };

@@ -12,8 +12,6 @@ import { needsAlert } from './recorderState';
 import { createSessionQueue } from './sessionQueue';
 import { createSessions, type Session, type SessionDependencies } from './sessions';
 
-export type RecorderService = ReturnType<typeof createRecorderService>;
-
 interface Dependencies extends SessionDependencies, AutoTrackingDependencies {
   settings: Pick<SettingsService, 'state'>;
   device: Pick<Device, 'vibrate' | 'watchForeground'>;
@@ -23,7 +21,7 @@ interface Dependencies extends SessionDependencies, AutoTrackingDependencies {
 export function createRecorderService(dependencies: Dependencies) {
   const { items, settings, device } = dependencies;
   const sessions = createSessions(dependencies);
-  const { state, enqueue, enqueueFixes, setSession, commitSession } = createSessionQueue({
+  const { state, enqueueTask, enqueueFixes, setSession, commitSession } = createSessionQueue({
     unfinishedItems: dependencies.unfinishedItems,
     onTaskEnd: (session) =>
       autoTracking.setMode(getTrackingMode(session, settings.state.getState())),
@@ -34,7 +32,7 @@ export function createRecorderService(dependencies: Dependencies) {
   });
 
   function runInSession<Result>(task: (session: Session) => Promise<Result>): Promise<Result> {
-    return enqueue((session) => {
+    return enqueueTask((session) => {
       if (!session) throw new UserError('This recording has ended.');
       return task(session);
     });
@@ -64,7 +62,7 @@ export function createRecorderService(dependencies: Dependencies) {
 
   /** Adopts an unsaved Item that no other tab is recording. */
   function restoreRecording(): void {
-    enqueue(async (session) => {
+    enqueueTask(async (session) => {
       if (!session) setSession(await sessions.restoreSession());
     }).then(
       () => state.setState({ restoreError: null }),
@@ -91,7 +89,7 @@ export function createRecorderService(dependencies: Dependencies) {
 
   settings.state.subscribe(({ autoTrack }, previous) => {
     if (autoTrack === previous.autoTrack) return;
-    void enqueue(async (session) => {
+    void enqueueTask(async (session) => {
       session?.recording.applyEvent({ type: 'flush' });
       if (session) await commitSession(session);
     });
@@ -99,7 +97,7 @@ export function createRecorderService(dependencies: Dependencies) {
   // While away, the user may have freed storage, or closed the tab that was recording.
   device.watchForeground((isForeground) => {
     if (!isForeground) return;
-    void enqueue(async (session) => session && commitSession(session));
+    void enqueueTask(async (session) => session && commitSession(session));
     restoreRecording();
   });
   restoreRecording();
@@ -109,7 +107,7 @@ export function createRecorderService(dependencies: Dependencies) {
 
     /** Resolves with false, and changes nothing, while a recording with content is open. */
     start: (kind: RecordingKind) =>
-      enqueue(async (session) => {
+      enqueueTask(async (session) => {
         if (session && !(await sessions.isSessionEmpty(session))) return false;
         if (session) await deleteSession(session);
         setSession(await sessions.startSession(kind));
@@ -118,7 +116,7 @@ export function createRecorderService(dependencies: Dependencies) {
 
     /** Records into an Item of its own, so the saved Item stays untouched until `finish`. */
     continueItem: (itemId: string, mode: RecordingTarget['mode']) =>
-      enqueue(async (session) => {
+      enqueueTask(async (session) => {
         if (session)
           throw new UserError(`Finish or discard the recording “${session.name}” first.`);
         setSession(await sessions.startTargetSession({ itemId, mode }));
@@ -144,7 +142,7 @@ export function createRecorderService(dependencies: Dependencies) {
 
     /** Ends a recording that holds nothing and is not waiting for automatic points. */
     discardIfEmpty: () =>
-      enqueue(async (session) => {
+      enqueueTask(async (session) => {
         if (!session || getTrackingMode(session, settings.state.getState()) !== 'off') return;
         if (await sessions.isSessionEmpty(session)) await deleteSession(session);
       }),

@@ -11,7 +11,7 @@ export function getTrackingMode(session: Session | null, { autoTrack }: Settings
 }
 
 /** After a process restart the platform can repeat fixes, or deliver those of a later outing. */
-function screenFirstFixes(session: Session, fixes: Fix[]): Fix[] {
+function filterFirstFixes(session: Session, fixes: Fix[]): Fix[] {
   const lastVertex = session.recording.vertices.at(-1);
   const lastTimestampMs = lastVertex?.recordedAt ? Date.parse(lastVertex.recordedAt) : -Infinity;
   const newFixes = fixes.filter((fix) => fix.timestampMs > lastTimestampMs);
@@ -24,6 +24,6 @@ function screenFirstFixes(session: Session, fixes: Fix[]): Fix[] {
 export function applyFixes(session: Session, batch: readonly Fix[], settings: Settings): void {
   const sortedFixes = [...batch].sort((a, b) => a.timestampMs - b.timestampMs);
   const fixes =
-    session.interruption === 'undecided' ? screenFirstFixes(session, sortedFixes) : sortedFixes;
+    session.interruption === 'undecided' ? filterFirstFixes(session, sortedFixes) : sortedFixes;
   for (const fix of fixes) session.recording.applyFix(fix, settings);
 }

@@ -31,7 +31,9 @@ export function createSessionQueue({ unfinishedItems, onTaskEnd }: Dependencies)
   /** The fixes at the end of the queue, if their task has not started. */
   let openBatch: { fixes: Fix[]; completion: Promise<void> } | null = null;
 
-  function enqueue<Result>(task: (session: Session | null) => Promise<Result>): Promise<Result> {
+  function enqueueTask<Result>(
+    task: (session: Session | null) => Promise<Result>,
+  ): Promise<Result> {
     openBatch = null;
     return limit(async () => {
       try {
@@ -49,7 +51,7 @@ export function createSessionQueue({ unfinishedItems, onTaskEnd }: Dependencies)
   ): Promise<void> {
     if (!openBatch) {
       const batchFixes: Fix[] = [];
-      const completion = enqueue(async (session) => {
+      const completion = enqueueTask(async (session) => {
         if (openBatch?.fixes === batchFixes) openBatch = null;
         if (session) await task(session, batchFixes);
       });
@@ -79,5 +81,5 @@ export function createSessionQueue({ unfinishedItems, onTaskEnd }: Dependencies)
     return true;
   }
 
-  return { state, enqueue, enqueueFixes, setSession, commitSession };
+  return { state, enqueueTask, enqueueFixes, setSession, commitSession };
 }

@@ -29,8 +29,6 @@ interface Dependencies extends Pick<Adapters, 'files' | 'imageEncoder' | 'sharin
   settings: SettingsService;
 }
 
-export type SharingService = ReturnType<typeof createSharingService>;
-
 export function createSharingService(dependencies: Dependencies) {
   const { cloud, fileExport, items, records, settings, sharing } = dependencies;
   const builder = createAttachmentBuilder(dependencies);
