@@ -2,6 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { memo, type ReactNode } from 'react';
 
+/** Below FlashList's default, because mounting off-screen rows delays the first paint. */
+const DRAW_DISTANCE = 150;
 const KEEP_SCROLL_OFFSET = { disabled: true };
 
 const FrozenWhileCovered = memo(
@@ -17,6 +19,7 @@ export function ScreenList<T>(props: FlashListProps<T>) {
   return (
     <FrozenWhileCovered isCovered={!useIsFocused()}>
       <FlashList
+        drawDistance={DRAW_DISTANCE}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
         {...props}

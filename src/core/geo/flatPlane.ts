@@ -1,4 +1,5 @@
 import { getCenter } from 'geolib';
+import type { Steps } from '../steps';
 import { RADIANS_PER_DEGREE } from './ellipsoid';
 import type { Position } from './position';
 import { unwrapPositions } from './unwrap';
@@ -6,8 +7,9 @@ import { unwrapPositions } from './unwrap';
 const MEAN_EARTH_RADIUS_M = 6_371_008.8;
 const DEGREE_LENGTH_M = MEAN_EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 
-function getRingAreaM2(ring: readonly Position[]): number {
+function* getRingAreaInSteps(ring: readonly Position[]): Steps<number> {
   const centroid = getCenter(ring.map(({ lat, lon }): [number, number] => [lon, lat]));
+  yield;
   const positions = unwrapPositions(ring);
   let previous = positions.at(-1);
   if (!centroid || !previous) return 0;
@@ -26,8 +28,9 @@ function getRingAreaM2(ring: readonly Position[]): number {
  * The shoelace area of the outline (`rings[0]`) less its holes, each on a spherical equirectangular
  * plane about its centroid. It is meaningless if edges cross or a ring encircles a pole.
  */
-export function getFlatPlaneAreaM2(rings: readonly (readonly Position[])[]): number {
-  const [outlineAreaM2 = 0, ...holeAreasM2] = rings.map(getRingAreaM2);
-  const netAreaM2 = holeAreasM2.reduce((netM2, holeM2) => netM2 - holeM2, outlineAreaM2);
+export function* getFlatPlaneAreaInSteps(rings: readonly (readonly Position[])[]): Steps<number> {
+  const [outline = [], ...holes] = rings;
+  let netAreaM2 = yield* getRingAreaInSteps(outline);
+  for (const hole of holes) netAreaM2 -= yield* getRingAreaInSteps(hole);
   return Math.max(0, netAreaM2);
 }

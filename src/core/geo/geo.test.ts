@@ -1,7 +1,8 @@
+import { runSteps } from '../steps';
 import { parseMeters, toPositions } from '../../../test/shapes';
 import { clampToBounds } from './bounds';
 import { getBearingDeg, getDistanceM } from './distance';
-import { getFlatPlaneAreaM2 } from './flatPlane';
+import { getFlatPlaneAreaInSteps } from './flatPlane';
 import { createLocalPlane } from './localPlane';
 import { simplifyPositions } from './simplify';
 import { unwrapPositions } from './unwrap';
@@ -21,7 +22,7 @@ test.each([
   ['across the antimeridian', 179.9995, -179.9995],
 ])('the flat-plane estimate of a square %s uses the mean sphere', (_, west, east) => {
   const ring = toPositions([0, west], [0, east], [0.001, east], [0.001, west]);
-  expect(getFlatPlaneAreaM2([ring])).toBeCloseTo(12_364.35);
+  expect(runSteps(getFlatPlaneAreaInSteps([ring]))).toBeCloseTo(12_364.35);
 });
 
 describe('across the antimeridian', () => {

@@ -1,7 +1,7 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useMemo } from 'react';
+import { useCallback } from 'react';
 import { CROSSING_WARNING } from '../../core/geo/crossings';
-import { getFlatPlaneAreaM2 } from '../../core/geo/flatPlane';
+import { getFlatPlaneAreaInSteps } from '../../core/geo/flatPlane';
 import { HOLE_PROBLEM_MESSAGES, type AreaBreakdown } from '../../core/items/areaBreakdown';
 import { compareWithDeed } from '../../core/items/deed';
 import type { LoadedItem } from '../../core/items/model';
@@ -14,6 +14,7 @@ import {
 import { Banner } from '../../ui/Banner';
 import { Card } from '../../ui/Card';
 import { FactRow } from '../../ui/FactRow';
+import { useDeferredResult } from '../widgets/useDeferredResult';
 import { useSettings } from '../widgets/useSettings';
 
 interface AreaFactsProps extends LoadedItem {
@@ -23,7 +24,11 @@ interface AreaFactsProps extends LoadedItem {
 export function AreaFacts({ item, vertices, breakdown }: AreaFactsProps) {
   const { units } = useSettings();
   const deed = compareWithDeed(item, units);
-  const flatPlaneAreaM2 = useMemo(() => getFlatPlaneAreaM2(splitIntoParts(vertices)), [vertices]);
+  const measure = useCallback(() => getFlatPlaneAreaInSteps(splitIntoParts(vertices)), [vertices]);
+  const { result: flatPlaneAreaM2 } = useDeferredResult(
+    vertices.length > 0 ? measure : null,
+    vertices.length,
+  );
 
   return (
     <>
@@ -65,7 +70,7 @@ export function AreaFacts({ item, vertices, breakdown }: AreaFactsProps) {
           <FactRow
             isQuiet
             label="Flat-plane estimate"
-            value={vertices.length > 0 ? formatArea(flatPlaneAreaM2, units) : '…'}
+            value={flatPlaneAreaM2 === null ? '…' : formatArea(flatPlaneAreaM2, units)}
           />
         )}
       </Card>

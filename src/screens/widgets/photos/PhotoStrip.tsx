@@ -76,8 +76,8 @@ export function PhotoStrip(props: PhotoStripProps) {
           renderItem={({ item, index }) => renderTile(item, index)}
           getItemLayout={(_, index) => ({ index, length: TILE_PITCH, offset: index * TILE_PITCH })}
           onContentSizeChange={revealAddedPhoto}
-          initialNumToRender={4}
-          windowSize={3}
+          initialNumToRender={5}
+          windowSize={2}
           keyboardShouldPersistTaps="handled"
         />
       )}
