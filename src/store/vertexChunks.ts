@@ -11,7 +11,7 @@ const MAX_TAIL_SIZE = 32;
 /** Left in the tail when it overflows, so that Undo and replacing the last vertex stay cheap. */
 const MIN_TAIL_SIZE = 4;
 /** Chunks per database call. Input events are handled between calls. */
-export const CHUNK_BATCH_SIZE = 24;
+export const CHUNK_BATCH_SIZE = 16;
 
 const chunkSchema = z.object({ id: z.string(), vertices: z.string() });
 export type ChunkDocument = z.infer<typeof chunkSchema>;
