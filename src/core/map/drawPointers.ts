@@ -16,20 +16,19 @@ function drawAccuracyCircle(center: Position, radiusM: number): Feature {
   return createFeature('accuracy', { type: 'Polygon', coordinates: [toLineCoordinates(ring)] });
 }
 
-/** The user's position with its accuracy circle, and the selected, draggable point. */
-export function drawPointers(
-  userLocation: UserLocation | null,
+export function drawUserLocation(location: UserLocation | null): FeatureCollection {
+  if (!location) return collectFeatures([]);
+  const dot = createFeature('user', { type: 'Point', coordinates: toLonLat(location) });
+  const circles = location.accuracyM ? [drawAccuracyCircle(location, location.accuracyM)] : [];
+  return collectFeatures([...circles, dot]);
+}
+
+/** The selected point shares the shapes' source, so that a drag moves both in the same frame. */
+export function addSelection(
+  shapes: FeatureCollection,
   selection: Position | null,
 ): FeatureCollection {
-  const features: Feature[] = [];
-  if (userLocation?.accuracyM) {
-    features.push(drawAccuracyCircle(userLocation, userLocation.accuracyM));
-  }
-  if (userLocation) {
-    features.push(createFeature('user', { type: 'Point', coordinates: toLonLat(userLocation) }));
-  }
-  if (selection) {
-    features.push(createFeature('selection', { type: 'Point', coordinates: toLonLat(selection) }));
-  }
-  return collectFeatures(features);
+  if (!selection) return shapes;
+  const dot = createFeature('selection', { type: 'Point', coordinates: toLonLat(selection) });
+  return collectFeatures([...shapes.features, dot]);
 }

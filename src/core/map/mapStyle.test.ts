@@ -2,7 +2,7 @@ import { validateStyleMin } from '@maplibre/maplibre-gl-style-spec';
 import { getDistanceM } from '../geo/distance';
 import { createArchiveStyle } from './archiveStyle';
 import { createCustomStyle, normalizeTileUrl, validateTileUrl } from './customTiles';
-import { drawPointers } from './drawPointers';
+import { drawUserLocation } from './drawPointers';
 import { collectFeatures } from './features';
 import { composeStyle, embedOverlays } from './mapStyle';
 import { WORLD_OUTLINE } from './worldOutline';
@@ -11,7 +11,7 @@ const TILE_URL = 'https://a.tiles.example.com/{z}/{x}/{y}.png';
 
 function buildStyle(baseStyle, scheme = 'light') {
   const empty = collectFeatures([]);
-  const overlayData = { world: empty, grid: empty, shapes: empty, pointers: empty };
+  const overlayData = { world: empty, grid: empty, shapes: empty, user: empty };
   return embedOverlays(composeStyle(baseStyle, scheme), overlayData);
 }
 
@@ -38,7 +38,7 @@ test('tiles draw above the grid and below the shapes', () => {
     'overlay-grid',
     'raster-0',
     'overlay-shapes',
-    'overlay-pointers',
+    'overlay-user',
   ]);
 });
 
@@ -55,7 +55,7 @@ test('no edge of the world outline wraps round the globe', () => {
 
 test("the accuracy circle has the fix's radius on the ground", () => {
   const fix = { lat: 60, lon: 10, accuracyM: 25 };
-  const [ring] = drawPointers(fix, null).features[0].geometry.coordinates;
+  const [ring] = drawUserLocation(fix).features[0].geometry.coordinates;
   const radiiM = ring.map(([lon, lat]) => getDistanceM(fix, { lat, lon }));
   expect(radiiM).toEqual(Array(49).fill(expect.closeTo(25)));
 });

@@ -55,7 +55,7 @@ export function composeStyle(
     layers: overlayLayers[id],
   });
   const belowTiles = [createOverlay('world'), createOverlay('grid')];
-  const aboveTiles = [createOverlay('shapes'), createOverlay('pointers')];
+  const aboveTiles = [createOverlay('shapes'), createOverlay('user')];
   // Other root properties are dropped: a projection or terrain would break the viewport's maths.
   const { sources = {}, layers = [], glyphs, sprite } = baseStyle ?? {};
   const groundPaint = { 'background-color': BACKDROP_COLORS[scheme].land };

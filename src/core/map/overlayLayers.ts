@@ -8,7 +8,7 @@ import type { ColorScheme } from './baseStyle';
 import type { FeatureRole } from './features';
 
 /** The app's own GeoJSON sources, from the bottom up. Tiles draw between `grid` and `shapes`. */
-export type OverlayId = 'world' | 'grid' | 'shapes' | 'pointers';
+export type OverlayId = 'world' | 'grid' | 'shapes' | 'user';
 
 type WithoutSource<T> = T extends unknown ? Omit<T, 'source'> : never;
 export type OverlayLayer = WithoutSource<
@@ -73,18 +73,18 @@ const SHAPE_LAYERS = [
   createDot('midpoint', 4, SHAPE_COLOR, { color: WHITE, widthPx: 3 }),
   createDot('point', 9, SHAPE_COLOR, { color: WHITE, widthPx: 3 }),
   createDot('vertex', 4, WHITE, { color: SHAPE_COLOR, widthPx: 2.5 }),
-];
-
-const POINTER_LAYERS: OverlayLayer[] = [
-  createFill('accuracy', { 'fill-color': LOCATION_BLUE, 'fill-opacity': 0.14 }),
-  createLine('accuracy', { 'line-color': LOCATION_BLUE, 'line-opacity': 0.5, 'line-width': 1 }),
-  createDot('user', 7, LOCATION_BLUE, { color: WHITE, widthPx: 3 }),
   {
     ...selectRole('selection', 'halo'),
     type: 'circle',
     paint: { 'circle-radius': 24, 'circle-color': '#FFC247', 'circle-opacity': 0.45 },
   },
   createDot('selection', 9, '#FFC247', { color: INK, widthPx: 3 }),
+];
+
+const USER_LAYERS: OverlayLayer[] = [
+  createFill('accuracy', { 'fill-color': LOCATION_BLUE, 'fill-opacity': 0.14 }),
+  createLine('accuracy', { 'line-color': LOCATION_BLUE, 'line-opacity': 0.5, 'line-width': 1 }),
+  createDot('user', 7, LOCATION_BLUE, { color: WHITE, widthPx: 3 }),
 ];
 
 export function createOverlayLayers(scheme: ColorScheme): Record<OverlayId, OverlayLayer[]> {
@@ -105,6 +105,6 @@ export function createOverlayLayers(scheme: ColorScheme): Record<OverlayId, Over
     ],
     grid: [createLine('grid', { 'line-color': colors.grid, 'line-width': 1 })],
     shapes: SHAPE_LAYERS,
-    pointers: POINTER_LAYERS,
+    user: USER_LAYERS,
   };
 }

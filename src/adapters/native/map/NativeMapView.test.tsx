@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { Platform, Text, TurboModuleRegistry } from 'react-native';
 import { createCustomStyle } from '../../../core/map/customTiles';
-import { drawPointers } from '../../../core/map/drawPointers';
+import { drawUserLocation } from '../../../core/map/drawPointers';
 import { collectFeatures } from '../../../core/map/features';
 import { composeStyle } from '../../../core/map/mapStyle';
 import { testOnAndroid, testOnIos } from '../test/fakePlatform';
@@ -41,7 +41,7 @@ async function renderMap(overrides = {}) {
   const MapView = await loadMapView();
   const props = {
     composedStyle: composeStyle(null, 'light'),
-    overlayData: { world: EMPTY, grid: EMPTY, shapes: EMPTY, pointers: drawPointers(CENTER, null) },
+    overlayData: { world: EMPTY, grid: EMPTY, shapes: EMPTY, user: drawUserLocation(CENTER) },
     annotations: [],
     initialCamera: { center: CENTER, zoom: 17 },
     cameraMove: null,
@@ -62,7 +62,7 @@ beforeEach(() => jest.clearAllMocks());
 test('overlay data reaches its native source', async () => {
   const { overlayData } = await renderMap();
   const source = getNativeViews('MLRNGeoJSONSource').at(-1);
-  expect(JSON.parse(source.props.data)).toEqual(overlayData.pointers);
+  expect(JSON.parse(source.props.data)).toEqual(overlayData.user);
 });
 
 test('every overlay layer is anchored to a layer of the style', async () => {

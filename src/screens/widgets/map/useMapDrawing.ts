@@ -2,7 +2,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import type { Position } from '../../../core/geo/position';
 import { drawGrid } from '../../../core/map/drawGrid';
-import { drawPointers } from '../../../core/map/drawPointers';
+import { addSelection, drawUserLocation } from '../../../core/map/drawPointers';
 import { drawShapes } from '../../../core/map/drawShapes';
 import { collectFeatures } from '../../../core/map/features';
 import { layOutLabels } from '../../../core/map/labels';
@@ -39,7 +39,8 @@ export function useMapDrawing(
     () => drawShapes(shapes, viewport),
     [shapes, viewport],
   );
-  const pointers = useMemo(() => drawPointers(userLocation, selection), [userLocation, selection]);
+  const shapeData = useMemo(() => addSelection(features, selection), [features, selection]);
+  const user = useMemo(() => drawUserLocation(userLocation), [userLocation]);
   const grid = useMemo(
     () => (showsBackdrop ? drawGrid(viewport) : NO_FEATURES),
     [showsBackdrop, viewport],
@@ -49,8 +50,8 @@ export function useMapDrawing(
   return {
     handles,
     overlayData: useMemo(
-      () => ({ world, grid, shapes: features, pointers }),
-      [world, grid, features, pointers],
+      () => ({ world, grid, shapes: shapeData, user }),
+      [world, grid, shapeData, user],
     ),
     labels: useMemo(
       () => layOutLabels({ markers, sides }, viewport, { units, fontScale }),
