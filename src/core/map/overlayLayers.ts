@@ -62,7 +62,7 @@ function createDot(
   return { ...selectRole(role, 'dot'), type: 'circle', paint };
 }
 
-const SHAPE_LAYERS = [
+const SHAPE_LAYERS: OverlayLayer[] = [
   createCasing('thin', 4),
   createLine('thin', { 'line-color': SHAPE_COLOR, 'line-width': 2 }),
   createFill('fill', { 'fill-color': SHAPE_COLOR, 'fill-opacity': 0.2, 'fill-antialias': false }),
