@@ -33,7 +33,7 @@ export function createApp(adapters: Adapters) {
           message="Nothing has been deleted. Free some storage space or restart the device, then try again."
           error={state.error}
           actionLabel="Try again"
-          onAction={startup.retry}
+          onAction={startup.attemptStart}
         />
       );
     }

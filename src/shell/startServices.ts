@@ -26,5 +26,5 @@ export function startServices(adapters: Adapters) {
   }
 
   attemptStart();
-  return { state, servicesPromise, retry: attemptStart };
+  return { state, servicesPromise, attemptStart };
 }

@@ -13,7 +13,7 @@ async function savePoint({ services, navigationRef }) {
   return services.items.loadItem(navigationRef.getCurrentRoute().params.itemId);
 }
 
-function typeInto(label, text) {
+function fillField(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);
 }
 
@@ -27,7 +27,7 @@ test('Save alone stores the current fix as Point 1', async () => {
 
 test('leaving with a typed name asks first', async () => {
   await openNewPoint();
-  typeInto('Name', 'Well');
+  fillField('Name', 'Well');
   await pressButton('Back');
   await pressButton('Keep editing');
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Well');
@@ -42,14 +42,14 @@ describe('the coordinate sheet', () => {
 
   test('spreads a pasted pair over both fields', async () => {
     await openSheet();
-    typeInto('Latitude', '41,25, -8,625');
+    fillField('Latitude', '41,25, -8,625');
     expect(screen.getByLabelText('Latitude')).toHaveDisplayValue('41.25');
     expect(screen.getByLabelText('Longitude')).toHaveDisplayValue('-8.625');
   });
 
   test('names the fault of each field', async () => {
     await openSheet();
-    typeInto('Latitude', '91');
+    fillField('Latitude', '91');
     await pressButton('Use this position');
     expect(screen.getByText('Latitude must be between -90 and 90')).toBeOnTheScreen();
     expect(screen.getByText('Enter a longitude')).toBeOnTheScreen();
@@ -57,7 +57,7 @@ describe('the coordinate sheet', () => {
 
   test('keeps its text when it is dismissed', async () => {
     await openSheet();
-    typeInto('Latitude', 'S 37 30');
+    fillField('Latitude', 'S 37 30');
     await pressButton('Close');
     await pressButton('Type coordinates');
     expect(screen.getByLabelText('Latitude')).toHaveDisplayValue('S 37 30');
@@ -67,8 +67,8 @@ describe('the coordinate sheet', () => {
     const place = { lat: 40.01, lon: -105.27, name: 'Trailhead', city: '', country: '' };
     const geocoder = { search: jest.fn().mockResolvedValue([place]) };
     const app = await openSheet({ adapters: { geocoder } });
-    typeInto('Search for a place', 'Tr');
-    typeInto('Search for a place', 'Trail');
+    fillField('Search for a place', 'Tr');
+    fillField('Search for a place', 'Trail');
     await pressButton('Trailhead');
     await pressButton('Use this position');
 
@@ -81,7 +81,7 @@ describe('the coordinate sheet', () => {
   test('says that search is unavailable offline', async () => {
     const { adapters } = await openSheet();
     await act(async () => adapters.network.setOnline(false));
-    typeInto('Search for a place', 'Trail');
+    fillField('Search for a place', 'Trail');
     expect(await screen.findByText('Search unavailable')).toBeOnTheScreen();
     expect(screen.getByText('Offline – try later')).toBeOnTheScreen();
   });

@@ -102,5 +102,3 @@ export function usePhotoCapture({ photoCount, onPhotos }: PhotoCaptureOptions) {
     modal,
   };
 }
-
-export type PhotoCapture = ReturnType<typeof usePhotoCapture>;

@@ -37,7 +37,7 @@ export function ShareTaskStatus({ state, onSendEmail }: ShareTaskStatusProps) {
   }
   return (
     <Banner tone="danger" title="Sharing failed" message={describeError(state.error)}>
-      <Button label="Retry" onPress={state.retry} />
+      <Button label="Retry" onPress={state.retryTask} />
     </Banner>
   );
 }

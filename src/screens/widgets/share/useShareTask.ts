@@ -8,7 +8,7 @@ export type ShareTask = (options: TaskOptions) => Promise<ShareResult>;
 export type ShareTaskState = { channel: DeviceChannel } & (
   | { kind: 'running'; fraction: number }
   | { kind: 'finished'; result: ShareResult }
-  | { kind: 'failed'; error: unknown; retry: () => void }
+  | { kind: 'failed'; error: unknown; retryTask: () => void }
 );
 
 /** Runs one task at a time. Unmounting cancels it, so no composer opens after the sheet closed. */
@@ -26,11 +26,11 @@ export function useShareTask() {
       if (!signal.aborted) setState(nextState);
     };
     const onProgress = (fraction: number) => reportState({ channel, kind: 'running', fraction });
-    const retry = () => startTask(channel, task);
+    const retryTask = () => startTask(channel, task);
     onProgress(0);
     task({ signal, onProgress }).then(
       (result) => reportState({ channel, kind: 'finished', result }),
-      (error: unknown) => reportState({ channel, kind: 'failed', error, retry }),
+      (error: unknown) => reportState({ channel, kind: 'failed', error, retryTask }),
     );
   }
 
