@@ -26,12 +26,12 @@ export function DialogHost() {
         </Text>
         <Text tone="muted">{dialog.message}</Text>
         <Row wraps style={styles.choices}>
-          {dialog.choices.map(({ label, variant }, index) => (
+          {dialog.choices.map(({ label, confirms, variant }) => (
             <Button
               key={label}
               label={label}
               variant={variant}
-              onPress={() => dialog.close(index)}
+              onPress={() => dialog.close(confirms)}
               style={layout.grow}
             />
           ))}
@@ -43,7 +43,7 @@ export function DialogHost() {
   // iOS cannot present a Modal while a sibling one, such as the photo viewer, is on screen.
   if (Platform.OS === 'ios') return <FullWindowOverlay>{content}</FullWindowOverlay>;
   return (
-    <Modal transparent aria-label={dialog.title} onRequestClose={() => dialog.close(null)}>
+    <Modal transparent aria-label={dialog.title} onRequestClose={() => dialog.close(false)}>
       {content}
     </Modal>
   );

@@ -1,34 +1,33 @@
 import { createStore } from 'zustand/vanilla';
 import type { ButtonVariant } from './Button';
 
-interface DialogChoice<T> {
+interface DialogChoice {
   label: string;
-  value: T;
+  confirms: boolean;
   variant?: ButtonVariant;
 }
 
-interface DialogContent<T> {
+interface DialogContent {
   title: string;
   message: string;
-  choices: DialogChoice<T>[];
+  choices: DialogChoice[];
 }
 
-interface PendingDialog extends DialogContent<unknown> {
-  /** `choiceIndex` is null when the dialog is dismissed without a choice. */
-  close: (choiceIndex: number | null) => void;
+interface PendingDialog extends DialogContent {
+  close: (isConfirmed: boolean) => void;
 }
 
 /** DialogHost shows the first dialog in this queue. */
 export const dialogQueue = createStore<PendingDialog[]>(() => []);
 
-/** Resolves with the chosen value, or with null after the system back action or Escape. */
-export function showDialog<T>(content: DialogContent<T>): Promise<T | null> {
+/** Resolves with the choice's `confirms`, or with false after the system back action or Escape. */
+function showDialog(content: DialogContent): Promise<boolean> {
   return new Promise((resolve) => {
     const dialog: PendingDialog = {
       ...content,
-      close(choiceIndex) {
+      close(isConfirmed) {
         dialogQueue.setState((queue) => queue.filter((other) => other !== dialog), true);
-        resolve(choiceIndex === null ? null : (content.choices[choiceIndex]?.value ?? null));
+        resolve(isConfirmed);
       },
     };
     dialogQueue.setState((queue) => [...queue, dialog], true);
@@ -36,10 +35,10 @@ export function showDialog<T>(content: DialogContent<T>): Promise<T | null> {
 }
 
 export function dismissDialogs(): void {
-  for (const dialog of dialogQueue.getState()) dialog.close(null);
+  for (const dialog of dialogQueue.getState()) dialog.close(false);
 }
 
-export async function askConfirmation(options: {
+export function askConfirmation(options: {
   title: string;
   message: string;
   confirmLabel: string;
@@ -47,17 +46,20 @@ export async function askConfirmation(options: {
   isDestructive?: boolean;
 }): Promise<boolean> {
   const { title, message, confirmLabel, cancelLabel = 'Cancel', isDestructive } = options;
-  const isConfirmed = await showDialog({
+  return showDialog({
     title,
     message,
     choices: [
-      { label: cancelLabel, value: false },
-      { label: confirmLabel, value: true, variant: isDestructive ? 'danger' : 'primary' },
+      { label: cancelLabel, confirms: false },
+      { label: confirmLabel, confirms: true, variant: isDestructive ? 'danger' : 'primary' },
     ],
   });
-  return isConfirmed === true;
 }
 
 export function showNotice(title: string, message: string): void {
-  void showDialog({ title, message, choices: [{ label: 'OK', value: null, variant: 'primary' }] });
+  void showDialog({
+    title,
+    message,
+    choices: [{ label: 'OK', confirms: true, variant: 'primary' }],
+  });
 }
